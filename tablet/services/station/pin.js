@@ -1,0 +1,27 @@
+import pbkdf2 from 'crypto-js/pbkdf2.js';
+
+const KEY = 'station.pinHash';
+const SALT_BYTES = 16;
+// Hashing blocks the screen, and no count of rounds protects six digits from someone who holds the
+// hash. The real guards are secure storage and the lockout.
+const ROUNDS = 2_000;
+
+const hashOf = (pin, { salt, rounds }) =>
+  pbkdf2(pin, salt, { keySize: 8, iterations: rounds }).toString();
+
+/** The technician PIN, kept only as a salted hash. */
+export function createPin({ secrets, randomHex }) {
+  return {
+    set(pin) {
+      const recipe = { salt: randomHex(SALT_BYTES), rounds: ROUNDS };
+      return secrets.write(KEY, { ...recipe, hash: hashOf(pin, recipe) });
+    },
+
+    async matches(pin) {
+      const stored = await secrets.read(KEY);
+      return stored !== null && hashOf(pin, stored) === stored.hash;
+    },
+
+    forget: () => secrets.remove(KEY),
+  };
+}
