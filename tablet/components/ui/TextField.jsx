@@ -1,0 +1,108 @@
+import { useContext, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { colors, radius, space, target, type } from '../../constants/theme.js';
+import { TouchContext } from '../../context/TouchContext.jsx';
+import { AppText } from './AppText.jsx';
+import { Button } from './Button.jsx';
+import { Icon } from './Icon.jsx';
+
+/** A labelled input. A `secret` one is masked and has an eye that shows it. */
+export function TextField({
+  label,
+  icon,
+  unit,
+  hint,
+  error,
+  secret = false,
+  style,
+  onChangeText,
+  onBlur,
+  ...inputProps
+}) {
+  const touches = useContext(TouchContext);
+  const [isShown, setShown] = useState(false);
+  const [isFocused, setFocused] = useState(false);
+
+  return (
+    <View style={[styles.field, style]}>
+      <AppText variant="label">{label}</AppText>
+      <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
+        {icon && <Icon name={icon} color={colors.muted} />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          // The tablet is shared, so its keyboard must not learn or suggest what people type.
+          autoComplete="off"
+          autoCorrect={false}
+          autoCapitalize="none"
+          importantForAutofill="no"
+          disableFullscreenUI
+          secureTextEntry={secret && !isShown}
+          placeholderTextColor={colors.muted}
+          style={styles.input}
+          onFocus={() => setFocused(true)}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          onChangeText={(text) => {
+            // The keyboard lies outside the app, so typing is reported as a touch here.
+            touches?.report();
+            onChangeText(text);
+          }}
+          {...inputProps}
+        />
+        {unit && (
+          <AppText color={colors.muted} style={styles.unit}>
+            {unit}
+          </AppText>
+        )}
+        {secret && (
+          <Button
+            kind="quiet"
+            iconOnly
+            icon={isShown ? 'eye-off-outline' : 'eye-outline'}
+            label={isShown ? 'Hide what is typed' : 'Show what is typed'}
+            onPress={() => setShown(!isShown)}
+          />
+        )}
+      </View>
+      {Boolean(error || hint) && (
+        <AppText
+          variant="caption"
+          role={error ? 'alert' : undefined}
+          color={error ? colors.coralDeep : colors.muted}
+        >
+          {error || hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.md,
+    backgroundColor: colors.field,
+    borderRadius: radius.card,
+    borderWidth: 2,
+    borderColor: colors.line,
+  },
+  focused: { borderColor: colors.blue },
+  invalid: { borderColor: colors.coralDeep },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: target.regular,
+    fontFamily: type.body.fontFamily,
+    fontSize: type.body.fontSize,
+    color: colors.ink,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  unit: { paddingRight: space.md },
+});

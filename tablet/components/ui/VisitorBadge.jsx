@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, shadow, space } from '../../constants/theme.js';
+import { useServices } from '../../context/ServicesContext.jsx';
+import { useStore } from '../../hooks/useStore.js';
+import { AppText } from './AppText.jsx';
+import { Button } from './Button.jsx';
+import { Icon } from './Icon.jsx';
+
+/** Who the workout will be saved for, and the way back to Login. */
+export function VisitorBadge() {
+  const { visit } = useServices();
+  const user = useStore(visit, ({ visitor }) => visitor?.user);
+  return (
+    <View style={styles.badge}>
+      <Icon name={user ? 'person-circle' : 'eye-off-outline'} size={32} color={colors.ocean} />
+      <AppText variant="strong" numberOfLines={1} style={styles.name}>
+        {user?.name ?? 'Training anonymously'}
+      </AppText>
+      <Button kind="quiet" label={user ? 'Not me' : 'Log in'} onPress={() => visit.end()} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '50%',
+    paddingLeft: space.md,
+    backgroundColor: colors.card,
+    borderRadius: radius.pill,
+    ...shadow,
+  },
+  name: { flexShrink: 1, marginLeft: space.sm },
+});
