@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { FunctionCard } from '../components/ui/FunctionSelect/FunctionCard.jsx';
+import { Header } from '../components/ui/Header.jsx';
+import { Screen } from '../components/ui/Screen.jsx';
+import { VisitorBadge } from '../components/ui/VisitorBadge.jsx';
+import { space } from '../constants/theme.js';
+import { useServices } from '../context/ServicesContext.jsx';
+import { useLayout } from '../hooks/useLayout.js';
+import { useStore } from '../hooks/useStore.js';
+
+export function FunctionSelectScreen() {
+  const { station, visit } = useServices();
+  const machine = useStore(station, (state) => state.machine);
+  const lastSessions = useStore(visit, ({ visitor }) => visitor?.lastSessions);
+  const { isPortrait } = useLayout();
+
+  const header = (
+    <Header title="Choose your exercise" subtitle={machine.name}>
+      <VisitorBadge />
+    </Header>
+  );
+
+  return (
+    <Screen header={header}>
+      <View style={[styles.cards, !isPortrait && styles.sideBySide]}>
+        {machine.functions.map((machineFunction) => (
+          <FunctionCard
+            key={machineFunction.id}
+            machineFunction={machineFunction}
+            lastSession={lastSessions?.find(({ functionId }) => functionId === machineFunction.id)}
+            onPress={() => visit.chooseFunction(machineFunction)}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { flexGrow: 1, gap: space.lg, paddingVertical: space.sm },
+  sideBySide: { flexDirection: 'row' },
+});

@@ -1,0 +1,68 @@
+import { round } from '@gym-station/core/numbers';
+import { LinearGradient } from 'expo-linear-gradient';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { colors, gradients, radius, shadow, space, target } from '../../../constants/theme.js';
+import { AppText } from '../AppText.jsx';
+import { Icon } from '../Icon.jsx';
+import { MuscleFigure } from './MuscleFigure.jsx';
+
+const describeLast = ({ totalReps, loadKg }) =>
+  `Last time: ${totalReps} ${totalReps === 1 ? 'rep' : 'reps'}` +
+  (loadKg > 0 ? ` at ${round(loadKg, 1)} kg` : '');
+
+export function FunctionCard({ machineFunction: { name, muscleGroup }, lastSession, onPress }) {
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [styles.card, pressed && styles.pressed]}
+    >
+      <LinearGradient colors={gradients.workout} style={styles.picture}>
+        <MuscleFigure muscleGroup={muscleGroup} />
+      </LinearGradient>
+      <View style={styles.caption}>
+        <View style={styles.words}>
+          <AppText variant="figure" numberOfLines={2}>
+            {name}
+          </AppText>
+          <AppText variant="heading" color={colors.coralDeep} style={styles.muscleGroup}>
+            {muscleGroup}
+          </AppText>
+          {lastSession && <AppText color={colors.muted}>{describeLast(lastSession)}</AppText>}
+        </View>
+        <View style={styles.go}>
+          <Icon name="arrow-forward" size={36} color={colors.onDark} />
+        </View>
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, backgroundColor: colors.card, borderRadius: radius.dialog, ...shadow },
+  pressed: { opacity: 0.7, transform: [{ scale: 0.99 }] },
+  picture: {
+    flexGrow: 1,
+    minHeight: 240,
+    borderTopLeftRadius: radius.dialog,
+    borderTopRightRadius: radius.dialog,
+  },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 176,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.lg,
+  },
+  words: { flex: 1, gap: space.xs },
+  muscleGroup: { textTransform: 'capitalize' },
+  go: {
+    width: target.large,
+    height: target.large,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.coral,
+  },
+});

@@ -1,0 +1,40 @@
+import { format } from 'date-fns/format';
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../../../constants/theme.js';
+import { AppText } from '../AppText.jsx';
+import { Icon } from '../Icon.jsx';
+
+function standingOf({ refusal, isStored }) {
+  if (refusal) return { isProblem: true, text: `Set aside: ${refusal.message}` };
+  if (!isStored)
+    return { isProblem: true, text: 'Not stored: keep the app open until it uploads.' };
+  return { isProblem: false, text: 'Waiting for the server.' };
+}
+
+/** One workout in the queue. It names nobody, as the PIN is no leave to read a person's history. */
+export function UploadRow({ entry }) {
+  const { startedAt, totalReps, anonymous } = entry.session;
+  const { isProblem, text } = standingOf(entry);
+  const color = isProblem ? colors.coralDeep : colors.muted;
+  const facts = [
+    format(startedAt, 'd MMM, HH:mm'),
+    totalReps === 1 ? '1 rep' : `${totalReps} reps`,
+    anonymous ? 'anonymous' : 'a member’s',
+  ];
+  return (
+    <View style={styles.row}>
+      <Icon name={isProblem ? 'alert-circle' : 'time-outline'} size={28} color={color} />
+      <View style={styles.words}>
+        <AppText variant="strong">{facts.join(' · ')}</AppText>
+        <AppText variant="caption" color={color}>
+          {text}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+});
