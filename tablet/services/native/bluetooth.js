@@ -1,0 +1,91 @@
+import { SENSOR_UUIDS } from '@gym-station/core/sensor';
+import { toByteArray } from 'base64-js';
+import {
+  BleErrorCode,
+  BleManager,
+  ConnectionPriority,
+  ScanMode,
+  State,
+} from 'react-native-ble-plx';
+import { askBluetoothPermission, hasBluetoothPermission } from './bluetoothPermissions.js';
+
+const STATE_OBSTACLES = {
+  [State.PoweredOn]: null,
+  [State.PoweredOff]: 'bluetooth_off',
+  [State.Unsupported]: 'bluetooth_off',
+  [State.Unauthorized]: 'denied',
+};
+
+const SCAN_OBSTACLES = {
+  [BleErrorCode.BluetoothPoweredOff]: 'bluetooth_off',
+  [BleErrorCode.BluetoothUnauthorized]: 'denied',
+  [BleErrorCode.LocationServicesDisabled]: 'location_off',
+};
+
+// Android's default mode listens a tenth of the time; iOS reports a device once unless told.
+const SCAN_OPTIONS = { scanMode: ScanMode.LowLatency, allowDuplicates: true };
+
+const ignore = () => {};
+
+/** The tablet's own radio, in the shape that `createSensorLink` describes. */
+export function createBluetoothRadio() {
+  const manager = new BleManager();
+
+  /** Waits through Unknown and Resetting, which are on the way to some other state. */
+  const settledState = () =>
+    new Promise((resolve) => {
+      const subscription = manager.onStateChange((state) => {
+        if (!(state in STATE_OBSTACLES)) return;
+        subscription.remove();
+        resolve(state);
+      }, true);
+    });
+
+  const findObstacle = async () =>
+    (await hasBluetoothPermission()) ? STATE_OBSTACLES[await settledState()] : 'denied';
+
+  function scan({ onDevice, onFailure }) {
+    const fail = (error) => onFailure(SCAN_OBSTACLES[error.errorCode]);
+    manager
+      .startDeviceScan(null, SCAN_OPTIONS, (error, device) => {
+        if (error) fail(error);
+        else onDevice({ id: device.id, name: device.localName ?? device.name, rssi: device.rssi });
+      })
+      .catch(fail);
+    return () => manager.stopDeviceScan().catch(ignore);
+  }
+
+  function open(id, { timeoutMs, onEncoderFrame, onLoadFrame, onLoss }) {
+    const monitors = [];
+    let isClosed = false;
+
+    // A monitor's error tells of a loss. Disconnection events are not used, because one from an
+    // earlier attempt can arrive during this one.
+    const monitor = (uuid, onFrame) =>
+      manager.monitorCharacteristicForDevice(id, SENSOR_UUIDS.service, uuid, (error, update) => {
+        if (isClosed) return;
+        if (error) onLoss();
+        else onFrame(toByteArray(update.value ?? ''));
+      });
+
+    async function subscribe() {
+      await manager.connectToDevice(id, { timeout: timeoutMs });
+      if (isClosed) return;
+      await manager.discoverAllServicesAndCharacteristicsForDevice(id);
+      if (isClosed) return;
+      monitors.push(monitor(SENSOR_UUIDS.load, onLoadFrame));
+      monitors.push(monitor(SENSOR_UUIDS.encoder, onEncoderFrame));
+      manager.requestConnectionPriorityForDevice(id, ConnectionPriority.High).catch(ignore);
+    }
+    subscribe().catch(() => onLoss());
+
+    return () => {
+      isClosed = true;
+      monitors.forEach((each) => each.remove());
+      // This rejects when the link is down already.
+      return manager.cancelDeviceConnection(id).catch(ignore);
+    };
+  }
+
+  return { askPermission: askBluetoothPermission, findObstacle, scan, open };
+}

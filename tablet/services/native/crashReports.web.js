@@ -1,0 +1,2 @@
+/** Crashlytics has no web SDK, so the demo reports to the browser's console. */
+export const reportError = (error) => console.error(error);
