@@ -1,0 +1,47 @@
+import { AxiosError } from 'axios';
+import { http, request } from '../../services/api/http.js';
+import { uploadSession } from '../../services/api/sessionsApi.js';
+
+const connection = { serverUrl: 'https://gym.test', tabletToken: 'tablet-secret', token: 'secret' };
+
+function answerWith(status, data, headers = {}) {
+  http.defaults.adapter = async (config) => {
+    const response = status && { status, data, headers, config };
+    if (status && status < 300) return response;
+    throw new AxiosError('Failed', undefined, config, {}, response);
+  };
+}
+
+const failure = () =>
+  request(connection, 'POST', '/auth/login', { password: 'a-secret' }).catch((e) => e);
+
+test.each([
+  ['no answer', undefined, undefined],
+  ['a 503', 503, { error: 'unavailable', message: 'Down' }],
+  ['a portal’s page', 200, '<html>Accept the terms</html>'],
+  ['a portal’s 401', 401, '<html>Sign in to the Wi-Fi</html>'],
+])('%s counts as offline', async (_, status, data) => {
+  answerWith(status, data);
+  expect(await failure()).toMatchObject({ isOffline: true });
+});
+
+test('a refusal carries the server’s code and words, and no credential', async () => {
+  answerWith(403, { error: 'not_registered', message: 'Not here' });
+  const error = await failure();
+  expect(error).toMatchObject({ isOffline: false, code: 'not_registered', message: 'Not here' });
+  expect(JSON.stringify({ ...error, cause: error.cause })).not.toContain('secret');
+});
+
+test('a 429 is not offline, and says how long to wait', async () => {
+  answerWith(429, { error: 'rate_limited' }, { 'retry-after': '17' });
+  expect(await failure()).toMatchObject({ isOffline: false, retryAfterS: 17 });
+});
+
+test('an upload succeeds only when its own id comes back', async () => {
+  answerWith(200, { id: 'another' });
+  await expect(uploadSession(connection, { id: 'mine' })).rejects.toMatchObject({
+    isOffline: true,
+  });
+  answerWith(201, { id: 'mine' });
+  await expect(uploadSession(connection, { id: 'mine' })).resolves.toBeUndefined();
+});

@@ -1,0 +1,148 @@
+import { createLogin } from '../../services/login/createLogin.js';
+import { createVisit } from '../../services/visit/createVisit.js';
+import { ANA, refusal, scriptServer } from './scriptedServer.js';
+
+const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
+const TYPED = { id: 'ana', password: 'lift-heavy' };
+
+let server, login, visit, station;
+const visitorName = () => visit.getState().visitor?.user?.name;
+const shownCode = () => login.getState().qrText?.match(/challenge=(\w+)/)[1];
+const callsTo = (start) => server.calls.filter((route) => route.startsWith(start)).length;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  server = scriptServer();
+  station = {
+    getState: () => ({ machine: { functions: [{ id: 'press' }] } }),
+    connection: () => ({ serverUrl: 'https://gym.test', tabletId: 't', tabletToken: 'secret' }),
+    refresh: jest.fn(),
+    markRevoked: jest.fn(),
+  };
+  visit = createVisit({ station });
+  const sessions = { queueLength: () => 0, upload() {} };
+  login = createLogin({ records: { write: async () => {} }, station, visit, sessions });
+  login.open();
+  await pass(10);
+});
+
+afterEach(() => jest.clearAllTimers());
+
+describe('the QR code', () => {
+  test('changes every 60 s, whatever the date does', async () => {
+    jest.setSystemTime(new Date('2001-01-01'));
+    await pass(59_900);
+    expect(shownCode()).toBe('code1');
+    jest.setSystemTime(new Date('2061-01-01'));
+    await pass(100);
+    expect(shownCode()).toBe('code2');
+  });
+
+  test('still logs in someone who scanned it as it went', async () => {
+    await pass(61_000);
+    server.confirm('code1');
+    await pass(0);
+    expect(visitorName()).toBe('Ana');
+  });
+
+  test('is not polled while the socket answers', async () => {
+    const before = callsTo('GET');
+    await pass(50_000);
+    expect(callsTo('GET')).toBe(before);
+    expect(server.sockets).toHaveLength(1);
+  });
+
+  test('is polled every 2 s once the socket goes silent', async () => {
+    server.isSilent = true;
+    await pass(8_000);
+    const before = callsTo('GET');
+    await pass(10_000);
+    expect(callsTo('GET') - before).toBe(5);
+    expect(server.sockets.length).toBeGreaterThan(1);
+
+    server.confirm('code1');
+    await pass(2_000);
+    expect(visitorName()).toBe('Ana');
+  });
+
+  test('logs in someone whose confirmation came during a short outage', async () => {
+    server.isSilent = true;
+    server.answers['GET /challenges/code1'] = refusal(503, 'down');
+    await pass(10_000);
+    expect(login.getState().outage.code).toBe('offline');
+    server.confirm('code1');
+    await pass(5_000);
+    expect(visitorName()).toBe('Ana');
+  });
+
+  test('is not asked for again before a 429’s wait is over', async () => {
+    server.answers['POST /challenges'] = refusal(429, 'rate_limited', { 'retry-after': '40' });
+    await pass(60_000);
+    expect(login.getState().outage).toMatchObject({ code: 'rate_limited', retryAfterS: 40 });
+    delete server.answers['POST /challenges'];
+    await pass(39_000);
+    expect(callsTo('POST /challenges')).toBe(2);
+    await pass(1_000);
+    expect(login.getState()).toMatchObject({ outage: null, qrText: expect.any(String) });
+  });
+
+  test('is given up once the tablet is revoked', async () => {
+    server.answers['POST /challenges'] = refusal(401, 'tablet_revoked');
+    await pass(60_000);
+    expect(station.markRevoked).toHaveBeenCalled();
+    const before = server.calls.length;
+    await pass(600_000);
+    expect(server.calls).toHaveLength(before);
+  });
+});
+
+describe('an answer that comes after someone else has had the machine', () => {
+  async function arriveLate(route, ask, data) {
+    let answer;
+    server.answers[route] = new Promise((resolve) => (answer = resolve));
+    ask();
+    await pass(0);
+    login.beginAnonymously();
+    visit.end();
+    login.open();
+    answer({ status: 200, data });
+    await pass(10);
+  }
+
+  test('to a scan logs nobody in', async () => {
+    const scan = () =>
+      server.sockets[0].tell({ type: 'challenge.confirmed', challengeId: 'code1' });
+    await arriveLate('GET /challenges/code1', scan, { status: 'confirmed', ...ANA });
+    expect(visit.getState().visitor).toBeNull();
+  });
+
+  test('to a password logs nobody in', async () => {
+    await arriveLate('POST /auth/login', () => login.submitPassword(TYPED), ANA);
+    expect(visit.getState().visitor).toBeNull();
+  });
+});
+
+describe('the password form', () => {
+  test.each([
+    [403, 'not_registered'],
+    [429, 'rate_limited'],
+    [500, 'internal'],
+  ])('does not count a %i as a failure', async (status, code) => {
+    server.answers['POST /auth/login'] = refusal(status, code);
+    await login.submitPassword(TYPED);
+    expect(login.lockout.getState().triesLeft).toBe(5);
+    expect(login.getState().outage?.code).toBe(status === 500 ? 'offline' : undefined);
+  });
+
+  test('sends nothing for 60 s after five wrong tries', async () => {
+    server.answers['POST /auth/login'] = refusal(401, 'invalid_credentials');
+    for (let tries = 0; tries < 5; tries++) await login.submitPassword(TYPED);
+    server.answers['POST /auth/login'] = { status: 200, data: ANA };
+    await pass(59_000);
+    await login.submitPassword(TYPED);
+    expect(callsTo('POST /auth/login')).toBe(5);
+    await pass(1_000);
+    await login.submitPassword(TYPED);
+    expect(visitorName()).toBe('Ana');
+  });
+});
