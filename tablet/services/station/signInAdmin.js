@@ -1,35 +1,33 @@
 import { ApiError } from '../api/ApiError.js';
 import { listMachines, logInAccount, logOutAccount, lookUpGym } from '../api/stationApi.js';
 
+/** Rethrows an error, in the admin's own terms if the API refused with one of `statuses`. */
+const explain = (statuses, message) => (error) => {
+  const isRefusal = statuses.includes(error.status) && !error.isOffline;
+  throw isRefusal ? new ApiError({ ...error, message }) : error;
+};
+
 /**
  * Signs a gym's admin in, for as long as one job takes. The gym is given by `gymCode`, or as `gym`
  * on a tablet that already has one. The token is only ever in memory; call `signOut` when done.
  */
-export async function signInAdmin({ serverUrl, gymCode, gym, email, password }) {
-  const adminsGym = gym ?? (await findGym(serverUrl, gymCode));
-  const { token } = await logInAccount({ serverUrl }, { email, password });
+export async function signInAdmin({ serverUrl, gymCode, gym: knownGym, email, password }) {
+  const gym =
+    knownGym ??
+    (await lookUpGym({ serverUrl }, gymCode).catch(
+      explain([404], 'No gym on this server has that code.'),
+    ));
+  const { token } = await logInAccount({ serverUrl }, { email, password }).catch(
+    explain([401], 'Wrong email or password.'),
+  );
   const connection = { serverUrl, token };
   // If this fails the token is forgotten all the same, and the server lets it expire.
   const signOut = () => logOutAccount(connection).catch(() => {});
 
-  try {
-    // Only an admin may list a gym's machines, so the list is also the proof of the role.
-    const machines = await listMachines(connection, adminsGym.id);
-    return { connection, gym: adminsGym, machines, signOut };
-  } catch (error) {
+  // Only an admin may list a gym's machines, so the list is also the proof of the role.
+  const machines = await listMachines(connection, gym.id).catch(async (error) => {
     await signOut();
-    if (![403, 404].includes(error.status) || error.isOffline) throw error;
-    const message = `This account is not an admin of ${adminsGym.name}.`;
-    throw new ApiError({ code: 'not_admin', message, status: error.status });
-  }
-}
-
-async function findGym(serverUrl, code) {
-  try {
-    return await lookUpGym({ serverUrl }, code);
-  } catch (error) {
-    if (error.status !== 404 || error.isOffline) throw error;
-    const message = 'No gym on this server has that code.';
-    throw new ApiError({ code: 'unknown_gym', message, status: error.status });
-  }
+    explain([403, 404], `This account is not an admin of ${gym.name}.`)(error);
+  });
+  return { connection, gym, machines, signOut };
 }

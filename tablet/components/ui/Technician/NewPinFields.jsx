@@ -1,0 +1,21 @@
+import { PIN_DIGITS } from '@gym-station/core/limits';
+import { FormField } from '../FormField.jsx';
+import { FieldRow } from './FieldRow.jsx';
+
+export const NO_PIN = { pin: '', pinAgain: '' };
+
+const PIN_INPUT = { icon: 'keypad-outline', inputMode: 'numeric', secret: true };
+
+export function NewPinFields() {
+  return (
+    <FieldRow>
+      <FormField
+        name="pin"
+        label="New PIN"
+        hint={`${PIN_DIGITS.min} to ${PIN_DIGITS.max} digits`}
+        {...PIN_INPUT}
+      />
+      <FormField name="pinAgain" label="Repeat the PIN" {...PIN_INPUT} />
+    </FieldRow>
+  );
+}

@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+import { useServices } from '../context/ServicesContext.jsx';
+
+/** Connects to `sensor`, if there is one, and on unmounting goes back to the paired sensor. */
+export function useSensorTrial(sensor) {
+  const { sensorLink, station } = useServices();
+
+  useEffect(() => {
+    if (sensor) sensorLink.connect(sensor);
+  }, [sensorLink, sensor]);
+
+  useEffect(
+    () => () => {
+      const { config } = station.getState();
+      if (config) sensorLink.connect({ id: config.sensorDeviceId, name: config.sensorName });
+      else sensorLink.disconnect();
+    },
+    [sensorLink, station],
+  );
+}
