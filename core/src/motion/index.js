@@ -1,0 +1,3 @@
+export { kcalFor } from './energy.js';
+export { feedbackFor } from './feedback.js';
+export { createRepDetector } from './repDetector.js';
