@@ -37,12 +37,11 @@ export function createTechnician({ records, station }) {
 
     askForPin: () => setState({ screen: 'Pin' }),
 
-    /** Resolves with whether `pin` opened the Admin menu. A locked pad checks nothing. */
+    /** The right `pin` opens the Admin menu. On a locked pad an entry counts for nothing. */
     async unlock(pin) {
       const matches = await station.matchesPin(pin);
-      if (lockout.getState().remainingMs > 0) return false;
+      if (lockout.getState().remainingMs > 0) return;
       await (matches ? letIn() : lockout.recordFailure());
-      return matches;
     },
 
     async replacePin({ email, password, pin }) {
