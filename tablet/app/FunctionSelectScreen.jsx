@@ -7,12 +7,14 @@ import { space } from '../constants/theme.js';
 import { useServices } from '../context/ServicesContext.jsx';
 import { useLayout } from '../hooks/useLayout.js';
 import { useStore } from '../hooks/useStore.js';
+import { useVisitTimeout } from '../hooks/useVisitTimeout.js';
 
 export function FunctionSelectScreen() {
   const { station, visit } = useServices();
   const machine = useStore(station, (state) => state.machine);
   const lastSessions = useStore(visit, ({ visitor }) => visitor?.lastSessions);
   const { isPortrait } = useLayout();
+  useVisitTimeout();
 
   const header = (
     <Header title="Choose your exercise" subtitle={machine.name}>

@@ -14,6 +14,7 @@ export const colors = {
   coralTint: '#FFECEC',
   blue: '#007BFF',
   blueDeep: '#0B5CB8',
+  blueSoft: '#7DB9F7',
   blueTint: '#E7F2FF',
   green: '#28A745',
   greenDeep: '#176B2C',
@@ -54,6 +55,8 @@ export const fonts = {
 const face = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
 
 export const type = {
+  counter: face(fonts.bold, 280, 290),
+  hero: face(fonts.bold, 96, 112),
   display: face(fonts.bold, 64, 72),
   figure: face(fonts.bold, 44, 52),
   title: face(fonts.bold, 32, 40),

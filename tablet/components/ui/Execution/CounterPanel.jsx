@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useEffect } from 'react';
+import { colors, space } from '../../../constants/theme.js';
+import { useWorkout } from '../../../hooks/useWorkout.js';
+import { plural } from '../../../utils/format.js';
+import { AppText } from '../AppText.jsx';
+import { FeedbackChips } from './FeedbackChips.jsx';
+import { PanelLayout } from './PanelLayout.jsx';
+import { SetProgress } from './SetProgress.jsx';
+
+const PULSE = { scale: 1.12, durationMs: 220 };
+
+export function CounterPanel() {
+  const { index, reps } = useWorkout(({ sets }) => sets.at(-1));
+  const { targetSets, targetReps } = useWorkout(({ plan }) => plan);
+  const count = reps.length;
+
+  // The pulse stands in for the buzz on tablets that have no motor.
+  const scale = useSharedValue(1);
+  const pulse = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  useEffect(() => {
+    if (count === 0) return;
+    scale.set(PULSE.scale);
+    scale.set(withTiming(1, { duration: PULSE.durationMs }));
+  }, [count, scale]);
+
+  return (
+    <PanelLayout
+      top={
+        <SetProgress
+          title={`Set ${index} of ${targetSets}`}
+          setIndex={index}
+          targetSets={targetSets}
+        />
+      }
+      figure={
+        <View role="status" aria-label="Rep count" style={styles.counter}>
+          <Animated.View style={pulse}>
+            <AppText
+              variant="counter"
+              color={colors.onDark}
+              allowFontScaling={false}
+              testID="rep-count"
+            >
+              {count}
+            </AppText>
+          </Animated.View>
+          <AppText variant="title" color={colors.onDark} style={styles.target}>
+            of {plural(targetReps, 'rep')}
+          </AppText>
+        </View>
+      }
+      bottom={<FeedbackChips feedback={reps.at(-1)?.feedback} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: { alignItems: 'center' },
+  target: { marginTop: -space.xl },
+});

@@ -1,0 +1,88 @@
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { colors, space } from '../../../constants/theme.js';
+import { useSize } from '../../../hooks/useSize.js';
+import { Card } from '../Card.jsx';
+import { axisFor, plotArea } from '../Chart/geometry.js';
+import { Figure, Grid } from '../Chart/Grid.jsx';
+import { Legend } from '../Chart/Legend.jsx';
+
+const WIDEST_BAR_DP = 44;
+const NARROWEST_NAMED_SET_DP = 56;
+
+const SPEED = {
+  stroke: colors.coralDeep,
+  strokeWidth: 3,
+  strokeLinejoin: 'round',
+  strokeLinecap: 'round',
+};
+const LEGEND = [
+  { label: 'Range, cm', stroke: { stroke: colors.blueSoft, strokeWidth: 14 } },
+  { label: 'Speed, m/s', stroke: SPEED },
+];
+
+/** Range as bars and speed as a line, rep by rep, with a gap between sets. */
+export function RepChart({ sets, style }) {
+  const [size, onLayout] = useSize();
+  return (
+    <Card style={[styles.card, style]}>
+      <Legend entries={LEGEND} />
+      <View
+        role="img"
+        aria-label="Range and speed of each rep"
+        onLayout={onLayout}
+        style={styles.plot}
+      >
+        {size && <Plot sets={sets} size={size} />}
+      </View>
+    </Card>
+  );
+}
+
+function Plot({ sets, size }) {
+  const area = plotArea(size);
+  const reps = sets.flatMap((set) => set.reps);
+  const cmAxis = axisFor(0, Math.max(...reps.map((rep) => rep.rangeCm)) * 1.05);
+  const speedAxis = axisFor(0, Math.max(...reps.map((rep) => rep.meanSpeedMps)) * 1.5);
+
+  const gapSlots = Math.max(0.6, reps.length / sets.length / 6);
+  const slots = reps.length + gapSlots * sets.length;
+  const slotDp = (area.right - area.left) / slots;
+  const barDp = Math.min(WIDEST_BAR_DP, slotDp > 4 ? slotDp * 0.75 : slotDp);
+
+  return (
+    <Svg {...size} style={StyleSheet.absoluteFill}>
+      <Grid area={area} leftAxis={cmAxis} rightAxis={speedAxis} />
+      {sets.map((set, position) => {
+        const firstSlot = reps.indexOf(set.reps[0]) + gapSlots * (position + 0.5);
+        const x = (repPosition) => area.x((firstSlot + repPosition + 0.5) / slots);
+        // One path for a whole set, so that 500 reps stay a few dozen shapes.
+        const bars = set.reps.map(
+          (rep, at) => `M${x(at)} ${area.bottom}V${area.y(rep.rangeCm, cmAxis)}`,
+        );
+        const speeds = set.reps.map((rep, at) => `${x(at)} ${area.y(rep.meanSpeedMps, speedAxis)}`);
+        const hasRoom = slotDp * set.reps.length >= NARROWEST_NAMED_SET_DP;
+        return (
+          <Fragment key={set.index}>
+            <Path d={bars.join('')} stroke={colors.blueSoft} strokeWidth={barDp} />
+            <Path d={`M${speeds.join('L')}`} fill="none" {...SPEED} />
+            <Path
+              d={speeds.map((point) => `M${point}h0`).join('')}
+              {...SPEED}
+              strokeWidth={Math.min(10, barDp * 0.8)}
+            />
+            <Figure x={x((set.reps.length - 1) / 2)} y={size.height - 4} textAnchor="middle">
+              {hasRoom ? `Set ${set.index}` : set.index}
+            </Figure>
+          </Fragment>
+        );
+      })}
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.md, gap: space.sm },
+  plot: { flexGrow: 1, minHeight: 180 },
+});

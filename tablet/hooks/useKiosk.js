@@ -1,0 +1,12 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
+import { BackHandler } from 'react-native';
+
+/** Keeps the screen on, and stops Android's Back from leaving the app in mid-set. */
+export function useKiosk() {
+  useKeepAwake();
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => subscription.remove();
+  }, []);
+}

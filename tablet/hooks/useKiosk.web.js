@@ -1,0 +1,2 @@
+/** The demo is one tab among others: it may sleep, and Back is the browser's. */
+export function useKiosk() {}

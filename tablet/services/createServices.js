@@ -1,0 +1,75 @@
+import { alerts } from './native/alerts.js';
+import { onForeground } from './native/appState.js';
+import { reportError } from './native/crashReports';
+import { onNetworkFound } from './native/network.js';
+import { newId, randomHex } from './native/random.js';
+import { secretStorage } from './native/secrets';
+import { storage } from './native/storage.js';
+import { createRecords } from './records.js';
+import { createLogin } from './login/createLogin.js';
+import { createSessions } from './sessions/createSessions.js';
+import { createStation } from './station/createStation.js';
+import { createTechnician } from './technician/createTechnician.js';
+import { toast } from './toast.js';
+import { createCoach } from './training/createCoach.js';
+import { createTraining } from './training/createTraining.js';
+import { createVisit } from './visit/createVisit.js';
+
+function onProblem(message, error) {
+  toast.error(message);
+  if (error) reportError(error);
+}
+
+/** Builds every service of the app around a sensor link, real or simulated. */
+export function createServices({ sensorLink }) {
+  const records = createRecords(storage);
+  const secrets = createRecords(secretStorage);
+
+  const station = createStation({ records, secrets, newId, randomHex });
+  const technician = createTechnician({ records, station });
+  const visit = createVisit({ station });
+  const sessions = createSessions({ records, secrets, station, visit, onProblem });
+  const login = createLogin({ records, station, visit, sessions });
+  const coach = createCoach({ records, alerts });
+  const training = createTraining({ sensorLink, station, visit, sessions, coach, newId });
+
+  let pairedSensorId = null;
+  station.subscribe(({ config }) => {
+    if ((config?.sensorDeviceId ?? null) === pairedSensorId) return;
+    pairedSensorId = config?.sensorDeviceId ?? null;
+    if (config) sensorLink.connect({ id: config.sensorDeviceId, name: config.sensorName });
+    else sensorLink.disconnect();
+  });
+
+  function tryServerAgain() {
+    sessions.upload();
+    login.renewCode();
+  }
+
+  async function load() {
+    await station.load();
+    await Promise.all([technician.load(), login.load(), sessions.load(), coach.load()]);
+    onNetworkFound(tryServerAgain);
+    onForeground(tryServerAgain);
+  }
+
+  /** After a screen throws. Ending the visit closes and saves a workout under way. */
+  function recover(error) {
+    technician.close();
+    visit.end();
+    onProblem('Something went wrong. Any reps so far are saved.', error);
+  }
+
+  return {
+    sensorLink,
+    station,
+    technician,
+    visit,
+    login,
+    sessions,
+    coach,
+    training,
+    load,
+    recover,
+  };
+}
