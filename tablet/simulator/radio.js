@@ -61,6 +61,7 @@ export function createSimulatedRadio(machine) {
     askPermission: async () => {},
     findObstacle: async () => obstacle(),
     scan,
+    canRedial: () => true,
     open,
   };
 }

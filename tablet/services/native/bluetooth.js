@@ -25,11 +25,27 @@ const SCAN_OBSTACLES = {
 // Android's default mode listens a tenth of the time; iOS reports a device once unless told.
 const SCAN_OPTIONS = { scanMode: ScanMode.LowLatency, allowDuplicates: true };
 
+// The next attempt waits for a hang-up, which iOS may never confirm.
+const HANG_UP_MS = 2_000;
+
 const ignore = () => {};
 
 /** The tablet's own radio, in the shape that `createSensorLink` describes. */
 export function createBluetoothRadio() {
   const manager = new BleManager();
+  let lastLinkedId = null;
+
+  // A radio that has been off has forgotten how to reach its devices.
+  manager.onStateChange((state) => {
+    if (state !== State.PoweredOn) lastLinkedId = null;
+  });
+
+  /** Never rejects, as the library does when the link is down already. */
+  const hangUp = (id) =>
+    new Promise((resolve) => {
+      setTimeout(resolve, HANG_UP_MS);
+      manager.cancelDeviceConnection(id).then(resolve, resolve);
+    });
 
   /** Waits through Unknown and Resetting, which are on the way to some other state. */
   const settledState = () =>
@@ -70,7 +86,12 @@ export function createBluetoothRadio() {
 
     async function subscribe() {
       await manager.connectToDevice(id, { timeout: timeoutMs });
-      if (isClosed) return;
+      // On Android the library dials a moment after it is asked, so a cancel can come too early.
+      if (isClosed) {
+        await hangUp(id);
+        return;
+      }
+      lastLinkedId = id;
       await manager.discoverAllServicesAndCharacteristicsForDevice(id);
       if (isClosed) return;
       monitors.push(monitor(SENSOR_UUIDS.load, onLoadFrame));
@@ -82,10 +103,11 @@ export function createBluetoothRadio() {
     return () => {
       isClosed = true;
       monitors.forEach((each) => each.remove());
-      // This rejects when the link is down already.
-      return manager.cancelDeviceConnection(id).catch(ignore);
+      return hangUp(id);
     };
   }
 
-  return { askPermission: askBluetoothPermission, findObstacle, scan, open };
+  const canRedial = (id) => id === lastLinkedId;
+
+  return { askPermission: askBluetoothPermission, findObstacle, scan, canRedial, open };
 }

@@ -3,7 +3,7 @@ import { createStreamDecoder } from '@gym-station/core/sensor';
 import { untilFinished, wait } from './wait.js';
 import { startWatchdog } from './watchdog.js';
 
-const QUICK_RETRIES = SENSOR_RETRY.giveUpMs / SENSOR_RETRY.everyMs;
+const REDIALS = SENSOR_RETRY.giveUpMs / SENSOR_RETRY.everyMs;
 // Long enough that one search after another stays within Android's limit on scans.
 const SEARCH_MS = 6_500;
 const PATIENT_CONNECT_MS = 5_000;
@@ -18,7 +18,7 @@ const SET_UP_MS = 5_000;
  */
 export async function keepConnected({ radio, scanner, sensor, onSample, onState, signal }) {
   let deviceId = sensor.id;
-  let quickRetriesLeft = 0;
+  let redialsLeft = 0;
   let status = 'scanning';
   let retryCount = 0;
   let watchdog;
@@ -32,17 +32,21 @@ export async function keepConnected({ radio, scanner, sensor, onSample, onState,
   const decoder = createStreamDecoder((sample) => {
     if (signal.aborted) return;
     watchdog.feed();
-    if (status !== 'connected') report('connected');
+    if (status !== 'connected') {
+      redialsLeft = REDIALS;
+      report('connected');
+    }
     onSample(sample);
   });
 
-  // The name counts too, since an iPad's id for a sensor can change.
+  /** Resolves when the sensor is seen or time is up, or with the obstacle that the scan met. */
   const search = () =>
     untilFinished(signal, (finish) => {
       const timer = setTimeout(finish, SEARCH_MS);
       const stop = scanner.listen({
         onObstacle: (obstacle) => obstacle && finish(obstacle),
         onDevice({ id, name }) {
+          // The name counts too, since an iPad's id for a sensor can change.
           if (id !== sensor.id && name !== sensor.name) return;
           deviceId = id;
           finish();
@@ -54,7 +58,8 @@ export async function keepConnected({ radio, scanner, sensor, onSample, onState,
       };
     });
 
-  const streamUntilLost = (timeoutMs) =>
+  /** Resolves when the link could not be made, or was made and has been lost. */
+  const stream = ({ timeoutMs, scanObstacle }) =>
     untilFinished(signal, (onLoss) => {
       watchdog = startWatchdog({ firstFeedMs: timeoutMs + SET_UP_MS, onSilence: onLoss });
       const close = radio.open(deviceId, {
@@ -66,30 +71,22 @@ export async function keepConnected({ radio, scanner, sensor, onSample, onState,
       return () => {
         watchdog.stop();
         decoder.markLinkLost();
-        if (status === 'connected') {
-          quickRetriesLeft = QUICK_RETRIES;
-          report('lost');
-        }
+        report(scanObstacle && status !== 'connected' ? scanObstacle : 'lost');
         return close();
       };
     });
 
   async function attempt() {
     const obstacle = await radio.findObstacle();
-    if (obstacle !== null) {
-      quickRetriesLeft = 0;
-      report(obstacle);
-      return;
-    }
+    if (obstacle !== null) return report(obstacle);
     if (status === 'denied' || status === 'bluetooth_off') report('scanning');
 
-    const isQuick = quickRetriesLeft > 0;
-    if (isQuick) quickRetriesLeft -= 1;
+    if (redialsLeft > 0 && radio.canRedial(deviceId)) {
+      redialsLeft -= 1;
+      return stream({ timeoutMs: SENSOR_RETRY.everyMs });
+    }
     // An unseen sensor is dialled all the same: that needs no Location switch.
-    const scanObstacle = isQuick ? null : await search();
-    await streamUntilLost(isQuick ? SENSOR_RETRY.everyMs : PATIENT_CONNECT_MS);
-    const wasStreaming = quickRetriesLeft === QUICK_RETRIES;
-    if (!wasStreaming) report(scanObstacle ?? 'lost');
+    return stream({ timeoutMs: PATIENT_CONNECT_MS, scanObstacle: await search() });
   }
 
   while (!signal.aborted) {

@@ -13,6 +13,7 @@ const RUNNING_AFTER_MS = 500;
  */
 export function createScanner(radio) {
   const listeners = new Set();
+  const devicesByName = new Map();
   let startsLeft = SCAN_STARTS.max;
   let scanning = null;
   let lastScanEnded = Promise.resolve();
@@ -21,6 +22,7 @@ export function createScanner(radio) {
 
   function tellDevice(device) {
     if (!device.name?.startsWith(SENSOR_NAME_PREFIX)) return;
+    devicesByName.set(device.name, device);
     listeners.forEach((each) => each.onDevice(device));
   }
 
@@ -74,5 +76,5 @@ export function createScanner(radio) {
     };
   }
 
-  return { listen };
+  return { listen, lastSeen: (name) => devicesByName.get(name) };
 }

@@ -10,6 +10,7 @@ const UNPAIRED = { status: 'idle', retryCount: 0 };
  *   askPermission()                 resolves once the person has answered
  *   findObstacle()                  resolves with 'denied', 'bluetooth_off' or null
  *   scan({ onDevice, onFailure })   returns stop; a failure passes its obstacle, if it has one
+ *   canRedial(id)                   whether it can reach that device without a scan
  *   open(id, { timeoutMs, onEncoderFrame, onLoadFrame, onLoss })   returns close
  */
 export function createSensorLink(radio) {
@@ -46,7 +47,11 @@ export function createSensorLink(radio) {
     };
     listener.onObstacle(null);
     radio.askPermission().then(() => {
-      if (scanStatuses.has(listener)) stopListening = scanner.listen(listener);
+      if (!scanStatuses.has(listener)) return;
+      stopListening = scanner.listen(listener);
+      // A connected sensor stops advertising, but still belongs in the list.
+      const linked = pairingState.status === 'connected' && scanner.lastSeen(pairing.sensor.name);
+      if (linked) onDevice(linked);
     });
 
     return () => {
