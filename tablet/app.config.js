@@ -1,6 +1,64 @@
+import { colors } from './constants/theme.js';
+import { FIREBASE_PACKAGES, firebaseFiles, usesFirebase } from './plugins/firebaseFiles.js';
+
+const appId = process.env.GYM_STATION_APP_ID ?? 'com.gymstation.tablet';
+
+const firebasePlugins = [
+  ...FIREBASE_PACKAGES,
+  // Firebase comes through Swift Package Manager, which cannot be linked statically.
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+];
+
 export default {
   name: 'Gym Station',
   slug: 'gym-station',
+  version: '1.0.0',
+  icon: './assets/icon.png',
+  // A station may be mounted either way up, and Android 16 ignores a lock anyway.
+  orientation: 'default',
+
+  android: {
+    package: appId,
+    // A backup restored on a second tablet would make it this station too.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: colors.night },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+    googleServicesFile: firebaseFiles.android,
+  },
+
+  ios: {
+    bundleIdentifier: appId,
+    isTabletOnly: true,
+    requireFullScreen: true,
+    googleServicesFile: firebaseFiles.ios,
+    infoPlist: {
+      NSLocalNetworkUsageDescription: "Gym Station saves workouts to your gym's server.",
+    },
+  },
+
+  web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
   experiments: { baseUrl: '/tablet' },
-  web: { bundler: 'metro', output: 'single' },
+
+  plugins: [
+    [
+      'react-native-ble-plx',
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission: 'Gym Station reads the sensor on this machine to count reps.',
+      },
+    ],
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 280, backgroundColor: colors.night },
+    ],
+    ['expo-status-bar', { hidden: true }],
+    ['expo-navigation-bar', { hidden: true }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    './plugins/withStorageCap.cjs',
+    ...(usesFirebase ? firebasePlugins : []),
+  ],
 };

@@ -1,0 +1,24 @@
+import { execFile } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after } from 'node:test';
+import { promisify } from 'node:util';
+
+export const ROOT = join(import.meta.dirname, '../..');
+export const PLATFORMS = ['android', 'ios'];
+
+const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
+
+/** Runs one of the expo package's commands, and resolves with what it printed. */
+export async function run(command, args, cwd) {
+  const script = join(ROOT, 'node_modules/expo/bin', command);
+  const { stdout } = await promisify(execFile)(process.execPath, [script, ...args], { cwd, env });
+  return stdout;
+}
+
+export function scratchFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'gym-station-native-'));
+  after(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
