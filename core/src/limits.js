@@ -36,3 +36,32 @@ export const SENSOR_SILENCE_MS = 1_500;
 
 export const UPLOAD_RETRY = { firstMs: 2_000, longestMs: 30_000 };
 export const SYNCED_SESSIONS_KEPT = 500;
+
+export const LOGIN_ID_LENGTH = { min: 2, max: 64 };
+export const PASSWORD_LENGTH = { min: 8, max: 256 };
+export const EMAIL_LENGTH = { min: 3, max: 254 };
+export const GYM_CODE_LENGTH = { min: 2, max: 32 };
+export const ID_LENGTH = { min: 1, max: 128 };
+
+export const REQUEST_BODY_BYTES = 1_048_576;
+export const SOCKET_MESSAGE_BYTES = 4_096;
+export const PAGE_SIZE = { min: 1, max: 200, initial: 50 };
+
+// Far beyond any real workout, so that a badly calibrated machine's upload is still kept.
+export const UPLOAD = {
+  sets: { min: 1, max: 50 },
+  repsPerSet: { min: 0, max: 200 },
+  rangeCm: { min: 0, max: 100_000 },
+  loadKg: { min: 0, max: 100_000 },
+  durationMs: { min: 0, max: 604_800_000 },
+  figure: { min: 0, max: 100_000_000 },
+  year: { min: 1900, max: 2999 },
+};
+
+export const ACCOUNT_TOKEN_IDLE_MS = 30 * 86_400_000;
+export const WORKOUT_TOKEN_LIFETIME_MS = 365 * 86_400_000;
+export const CONFIRMED_CHALLENGE_MS = 30_000;
+
+export const GUESSES_PER_LOGIN = { attempts: 10, windowMs: 300_000 };
+export const GUESSES_PER_SOURCE = { attempts: 100, windowMs: 300_000 };
+export const SIGN_UPS_PER_SOURCE = { attempts: 1_000, windowMs: 3_600_000 };

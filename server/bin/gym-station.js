@@ -1,0 +1,24 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import { backupCommand } from '../src/cli/backup.js';
+import { demoCommand } from '../src/cli/demo.js';
+import { gymCommand } from '../src/cli/gym.js';
+import { serveCommand } from '../src/cli/serve.js';
+import { userCommand } from '../src/cli/user.js';
+import { VERSION } from '../src/version.js';
+
+program
+  .name('gym-station')
+  .description('The API behind Gym Station tablets, and the tools to run it.')
+  .version(VERSION)
+  .addCommand(serveCommand)
+  .addCommand(demoCommand)
+  .addCommand(gymCommand)
+  .addCommand(userCommand)
+  .addCommand(backupCommand);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  program.error(`error: ${error.message || error.code}`);
+}

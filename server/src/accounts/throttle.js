@@ -1,0 +1,63 @@
+import ipaddr from 'ipaddr.js';
+import { ApiError } from '../http/errors.js';
+import { hashSecret } from '../secrets.js';
+
+/** One IPv6 subscriber holds a whole /64, so its addresses count as one source. */
+export function sourceOf({ ip }) {
+  if (!ipaddr.IPv6.isValid(ip)) return ip;
+  const address = ipaddr.process(ip);
+  return address.kind() === 'ipv4' ? address.toString() : address.parts.slice(0, 4).join(':');
+}
+
+/**
+ * Allows `attempts` in each window. Counts are in the database, so all processes agree, and keys
+ * are hashed, since people type their password into the ID field.
+ */
+export function throttle({ db, now }, key, { attempts, windowMs }) {
+  const keyHash = hashSecret(JSON.stringify(key));
+
+  function refuse({ expiresAt }) {
+    const retryAfterS = Math.max(1, Math.ceil((expiresAt - now()) / 1_000));
+    const message = `Too many attempts. Try again in ${retryAfterS} s.`;
+    throw new ApiError(429, 'too_many_attempts', message, { retryAfterS });
+  }
+
+  return {
+    async refuseIfSpent() {
+      const spent = await db
+        .selectFrom('attempts')
+        .select('expiresAt')
+        .where('keyHash', '=', keyHash)
+        .where('count', '>=', attempts)
+        .where('expiresAt', '>', now())
+        .executeTakeFirst();
+      if (spent) refuse(spent);
+    },
+
+    async spend() {
+      const fresh = { count: 1, expiresAt: now() + windowMs };
+      const unlessExpired = (eb, current, column) =>
+        eb
+          .case()
+          .when('attempts.expiresAt', '>', now())
+          .then(current)
+          .else(eb.ref(`excluded.${column}`))
+          .end();
+
+      const window = await db
+        .insertInto('attempts')
+        .values({ keyHash, ...fresh })
+        .onConflict((conflict) =>
+          conflict.column('keyHash').doUpdateSet((eb) => ({
+            count: unlessExpired(eb, eb('attempts.count', '+', 1), 'count'),
+            expiresAt: unlessExpired(eb, eb.ref('attempts.expiresAt'), 'expiresAt'),
+          })),
+        )
+        .returning(['count', 'expiresAt'])
+        .executeTakeFirst();
+      if (window.count > attempts) refuse(window);
+    },
+
+    reset: () => db.deleteFrom('attempts').where('keyHash', '=', keyHash).execute(),
+  };
+}

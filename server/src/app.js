@@ -1,0 +1,85 @@
+import cors from '@fastify/cors';
+import { ID_LENGTH, REQUEST_BODY_BYTES } from '@gym-station/core/limits';
+import Fastify, { LogController } from 'fastify';
+import { accountRoutes } from './accounts/routes.js';
+import { confirmPageRoutes } from './challenges/confirmPage.js';
+import { challengeRoutes } from './challenges/routes.js';
+import { gymRoutes } from './gyms/routes.js';
+import { keepHouse } from './housekeeping.js';
+import { requireCallers } from './http/callers.js';
+import { errorHandlerFor, notFound } from './http/errors.js';
+import { publishOpenApi } from './http/openApi.js';
+import { loadCursors } from './http/pages.js';
+import { serviceRoutes } from './http/serviceRoutes.js';
+import { validationError, validatorCompiler } from './http/validation.js';
+import { machineRoutes } from './machines/routes.js';
+import { reportRoutes } from './reports/routes.js';
+import { sessionRoutes } from './sessions/routes.js';
+import { tabletRoutes } from './tablets/routes.js';
+import { tabletSockets } from './tablets/sockets.js';
+import { trainerRoutes } from './trainers/routes.js';
+
+const ROUTES = [
+  accountRoutes,
+  gymRoutes,
+  trainerRoutes,
+  machineRoutes,
+  tabletRoutes,
+  challengeRoutes,
+  confirmPageRoutes,
+  sessionRoutes,
+  reportRoutes,
+  serviceRoutes,
+];
+
+// Any origin may call: credentials travel in headers, which a browser never adds by itself.
+const CORS = {
+  origin: '*',
+  methods: ['GET', 'POST', 'PUT', 'DELETE'],
+  exposedHeaders: ['retry-after'],
+  maxAge: 7_200,
+};
+
+/** The whole API, not yet listening. Its parts share a `context`: the database and the clock. */
+export function buildApp({ database: { db, engine }, now = Date.now, trustProxy, log = false }) {
+  const context = { db, engine, now };
+  const handleError = errorHandlerFor(engine);
+  const app = Fastify({
+    logger: log,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy,
+    bodyLimit: REQUEST_BODY_BYTES,
+    requestTimeout: 60_000,
+    routerOptions: { maxParamLength: ID_LENGTH.max },
+    schemaErrorFormatter: validationError,
+    frameworkErrors: handleError,
+  });
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(async () => {
+    throw notFound('route');
+  });
+  acceptOnlyJson(app);
+
+  app.register(cors, CORS);
+  publishOpenApi(app);
+  tabletSockets(app, context);
+  app.after(() => requireCallers(app, context));
+  for (const routes of ROUTES) app.register(routes, { context });
+
+  app.addHook('onReady', async () => {
+    context.cursors = await loadCursors(db);
+  });
+  keepHouse(app, context);
+  return app;
+}
+
+/** Many clients label every request as JSON, also a DELETE or a PUT that has no body. */
+function acceptOnlyJson(app) {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : parseJson(request, body, done),
+  );
+}

@@ -1,0 +1,120 @@
+:root {
+  --page: #f7f7f7;
+  --card: #fff;
+  --field: #f8f8f8;
+  --outline: #858c9b;
+  --ink: #263148;
+  --muted: #596275;
+  --coral: #ff5757;
+  --danger: #b3261e;
+  --success: #1b7a33;
+  --radius: 12px;
+}
+
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
+
+body {
+  max-width: 28rem;
+  margin: auto;
+  padding: 2rem 1rem;
+  background: var(--page);
+  color: var(--ink);
+  font:
+    1rem/1.45 system-ui,
+    sans-serif;
+  overflow-wrap: anywhere;
+}
+
+.wordmark {
+  font-size: 1.75rem;
+  font-weight: 800;
+  text-align: center;
+}
+
+.wordmark span {
+  color: var(--coral);
+}
+
+.wordmark::after {
+  display: block;
+  width: 3rem;
+  height: 4px;
+  margin: 0.25rem auto 1.75rem;
+  border-radius: 2px;
+  background: var(--coral);
+  content: '';
+}
+
+main {
+  padding: 1.5rem;
+  border-radius: var(--radius);
+  background: var(--card);
+  box-shadow: 0 2px 12px #26314814;
+}
+
+h1 {
+  margin-bottom: 0.25rem;
+  font-size: 1.5rem;
+  line-height: 1.2;
+}
+
+h1.done {
+  color: var(--success);
+}
+
+#gym,
+#detail {
+  color: var(--muted);
+}
+
+#gym,
+label {
+  font-weight: 600;
+}
+
+label {
+  display: block;
+  margin: 1.25rem 0 0.375rem;
+}
+
+input,
+button {
+  width: 100%;
+  min-height: 3.25rem;
+  padding: 0 1rem;
+  border-radius: var(--radius);
+  font: inherit;
+}
+
+input {
+  border: 1px solid var(--outline);
+  background: var(--field);
+  color: inherit;
+}
+
+#problem {
+  margin: 0.5rem 0 1.25rem;
+  color: var(--danger);
+}
+
+/* White on coral has enough contrast only as large bold text. */
+button {
+  border: 0;
+  background: var(--coral);
+  color: var(--card);
+  font-size: 1.2rem;
+  font-weight: 700;
+}
+
+button:active,
+button:disabled {
+  opacity: 0.7;
+}
+
+:focus-visible {
+  outline: 2px solid var(--ink);
+  outline-offset: 2px;
+}

@@ -1,0 +1,27 @@
+import { Command } from 'commander';
+import { askPassword, withDatabase } from './operator.js';
+import { dataOption } from './options.js';
+
+export const userCommand = new Command('user').description('manage accounts');
+
+userCommand
+  .command('reset-password')
+  .description('set a new password and sign the account out everywhere')
+  .argument('<id>', 'login ID, email or user id')
+  .addOption(dataOption)
+  .action(async (id, options) => {
+    const { NewPassword } = await import('../accounts/schemas.js');
+    const { findAccount, findUser, setPassword } = await import('../accounts/users.js');
+    const { object } = await import('../http/schemas.js');
+    const { checked } = await import('../http/validation.js');
+
+    await withDatabase(options, async (context) => {
+      const user = (await findAccount(context, id)) ?? (await findUser(context, id));
+      if (!user) throw new Error(`No account is called ${id}.`);
+
+      const password = await askPassword(`New password for ${user.loginId}:`);
+      checked(object({ password: NewPassword }), { password });
+      await setPassword(context, user.id, password);
+      console.log(`${user.loginId} has a new password and is signed out everywhere.`);
+    });
+  });

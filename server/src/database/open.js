@@ -1,0 +1,20 @@
+import { Migrator } from 'kysely';
+import { migrationsFor } from './migrations/index.js';
+
+/**
+ * Opens PostgreSQL at `url`, or else SQLite in `folder`, and brings its schema up to date.
+ * Queries go through `db` and are the same for both. All that differs is on `engine`.
+ */
+export async function openDatabase({ url, folder }) {
+  const { db, engine, description } = url
+    ? (await import('./postgres.js')).openPostgres(url)
+    : (await import('./sqlite.js')).openSqlite(folder);
+
+  const provider = { getMigrations: async () => migrationsFor(engine) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) {
+    await db.destroy();
+    throw new Error(`Cannot open ${description}: ${error.message || error.code}`, { cause: error });
+  }
+  return { db, engine, description, close: () => db.destroy() };
+}

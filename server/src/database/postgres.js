@@ -1,0 +1,72 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import { CHANNEL, listenForEvents } from './postgresEvents.js';
+
+// Times are milliseconds in bigint columns. They, counts and sums all fit a Number.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+// Lost or refused connections, deadlocks, a full disk, and a row deleted under a foreign key.
+const TRANSIENT_CODES = /^(08|40|53|57|23503$|E[A-Z_]{4,}$)/;
+const TRANSIENT_MESSAGES = /connection terminated|not queryable|timeout/i;
+
+const FEED_LOCK = 470_113;
+
+/*
+ * Positions are drawn in order but may commit out of order, and a reader that passed over an
+ * uncommitted one would miss it for ever. So writers share a lock from drawing to commit, and a
+ * reader takes it alone for an instant: whatever was drawn by then has committed or never will.
+ */
+const FEED_DEFINITIONS = [
+  `create sequence feed_position`,
+  `create function next_feed_position() returns bigint language plpgsql as $$ begin
+     perform pg_advisory_xact_lock_shared(${FEED_LOCK});
+     return nextval('feed_position');
+   end $$`,
+  `create function settled_feed_position() returns bigint language plpgsql as $$ begin
+     perform pg_advisory_xact_lock(${FEED_LOCK});
+     return (select case when is_called then last_value else 0 end from feed_position);
+   end $$`,
+];
+
+export function openPostgres(connectionString) {
+  const settings = { connectionString, connectionTimeoutMillis: 5_000, keepAlive: true };
+  const pool = new pg.Pool(settings);
+  // A broken connection fails its query and leaves the pool. Unheard, it would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  return { db, engine: createEngine(db, pool, settings), description: 'PostgreSQL' };
+}
+
+function createEngine(db, pool, settings) {
+  return {
+    serialType: 'bigserial',
+    isTransient: (error) =>
+      TRANSIENT_CODES.test(error.code) || TRANSIENT_MESSAGES.test(error.message),
+
+    prepare({ sql: text, queryId: { queryId: name } }) {
+      return async (values) => (await pool.query({ name, text, values })).rows;
+    },
+
+    lockRows: (query) => query.forUpdate(),
+
+    firstRowsOfEach: (scopes, table, narrow) =>
+      db
+        .selectFrom(scopes)
+        .crossJoinLateral(narrow(db.selectFrom(table)).as('firstRows'))
+        .selectAll('firstRows'),
+
+    feed: {
+      definitions: FEED_DEFINITIONS,
+      nextPosition: sql`next_feed_position()`,
+      settledPosition: sql`settled_feed_position()`,
+    },
+
+    async publish(event) {
+      await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(event)})`.execute(db);
+    },
+    subscribe: (handlers) => listenForEvents(settings, handlers),
+  };
+}

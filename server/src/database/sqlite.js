@@ -1,0 +1,79 @@
+import { EventEmitter } from 'node:events';
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import { Kysely, sql, SqliteAdapter, SqliteDialect } from 'kysely';
+
+export const sqliteFileIn = (folder) => path.resolve(folder, 'gym-station.sqlite');
+
+export function openSqlite(folder) {
+  mkdirSync(folder, { recursive: true, mode: 0o700 });
+  const file = sqliteFileIn(folder);
+  const connection = new Database(file);
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL'); // An upload is on disk before it is acknowledged.
+  connection.pragma('foreign_keys = ON');
+  connection.pragma('secure_delete = ON');
+
+  const db = new Kysely({ dialect: new Dialect({ database: reusingStatements(connection) }) });
+  return { db, engine: createEngine(db), description: `SQLite at ${file}` };
+}
+
+function createEngine(db) {
+  const events = new EventEmitter();
+  const lastPosition = sql`(select coalesce(max(position), 0) from sessions)`;
+
+  return {
+    serialType: 'integer',
+    isTransient: (error) => /^SQLITE_(BUSY|FULL|IOERR|CONSTRAINT_FOREIGNKEY)/.test(error.code),
+
+    prepare: (query) => async (parameters) =>
+      (await db.executeQuery({ ...query, parameters })).rows,
+
+    // A transaction here already excludes every other writer.
+    lockRows: (query) => query,
+
+    // SQLite itself stops reading a scope's index once the limit is out of its reach.
+    firstRowsOfEach: (scopes, table, narrow) => narrow(db.selectFrom(scopes).crossJoin(table)),
+
+    // With one writer at a time, positions commit in order.
+    feed: {
+      definitions: [],
+      nextPosition: sql`(${lastPosition} + 1)`,
+      settledPosition: lastPosition,
+    },
+
+    publish: async (event) => void events.emit('event', event),
+    async subscribe({ onEvent }) {
+      events.on('event', onEvent);
+      return async () => void events.off('event', onEvent);
+    },
+  };
+}
+
+function reusingStatements(connection) {
+  const statements = new Map();
+  return {
+    prepare(text) {
+      if (!statements.has(text)) {
+        // A plain BEGIN fails, rather than waits, if an operator's command writes meanwhile.
+        statements.set(text, connection.prepare(text === 'begin' ? 'begin immediate' : text));
+      }
+      return statements.get(text);
+    },
+    close: () => connection.close(),
+  };
+}
+
+/** Migrates inside a transaction, so that a crash or a second process never sees half a schema. */
+class Adapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+class Dialect extends SqliteDialect {
+  createAdapter() {
+    return new Adapter();
+  }
+}

@@ -1,0 +1,59 @@
+import { AjvCompiler } from '@fastify/ajv-compiler';
+import { UPLOAD } from '@gym-station/core/limits';
+import { invalidField } from './errors.js';
+
+const trimKeyword = {
+  keyword: 'x-trim',
+  type: 'string',
+  modifying: true,
+  before: 'maxLength',
+  validate(_, text, __, { parentData, parentDataProperty }) {
+    parentData[parentDataProperty] = text.trim();
+    return true;
+  },
+};
+
+const calendarKeyword = {
+  keyword: 'x-calendar',
+  type: 'string',
+  error: { message: `must be a time from ${UPLOAD.year.min} to ${UPLOAD.year.max}` },
+  errors: false,
+  validate(_, text) {
+    const year = new Date(text).getUTCFullYear();
+    return year >= UPLOAD.year.min && year <= UPLOAD.year.max;
+  },
+};
+
+function compilerWith(options) {
+  const keywords = [trimKeyword, calendarKeyword, 'x-rule'];
+  return AjvCompiler()({}, { customOptions: { keywords, verbose: true, ...options } });
+}
+
+// JSON has types of its own, so a null or a "3" in a body is a mistake and not a number.
+const compileForJson = compilerWith({ coerceTypes: false });
+const compileForText = compilerWith({ coerceTypes: true });
+
+export const validatorCompiler = (route) =>
+  route.httpPart === 'body' ? compileForJson(route) : compileForText(route);
+
+function problemOf({ keyword, params, message, parentSchema }) {
+  if (keyword === 'required') return 'is required';
+  if (keyword === 'enum') return `must be one of ${params.allowedValues.join(', ')}`;
+  if (keyword === 'minLength' && params.limit === 1) return 'must not be empty';
+  if (['pattern', 'not', 'format'].includes(keyword)) return parentSchema['x-rule'] ?? message;
+  return message.replace('NOT', 'not');
+}
+
+/** Turns a schema's complaint into an error that names the field, as in `sets[0].loadKg`. */
+export function validationError([complaint], part) {
+  const steps = [...complaint.instancePath.split('/'), complaint.params.missingProperty];
+  const path = steps.filter(Boolean).join('.');
+  return invalidField(path.replace(/\.(\d+)/g, '[$1]') || part, problemOf(complaint));
+}
+
+/** Holds input that arrives outside a request, such as a command's options, to the same rules. */
+export function checked(schema, input) {
+  const validate = compileForJson({ schema });
+  if (!validate(input)) throw validationError(validate.errors, 'input');
+  return input;
+}

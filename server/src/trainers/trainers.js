@@ -1,0 +1,74 @@
+import { coaching, trainersAndStudents } from '../access.js';
+import { notFound } from '../http/errors.js';
+import { readPage } from '../http/pages.js';
+import { toIso } from '../time.js';
+
+/** The grants in which `side` (studentId or trainerId) is the other person, with their names. */
+export const grantsNaming = (db, side) =>
+  db
+    .selectFrom('grants')
+    .innerJoin('users', 'users.id', `grants.${side}`)
+    .select(['users.id', 'loginId', 'name', 'grantedAt', 'studentId', 'trainerId']);
+
+/** Adds the gyms at which each grant is in force. `ownSide` is what all the rows share. */
+export async function withGyms({ db }, grants, ownSide) {
+  const gyms = await coaching(db)
+    .innerJoin('gyms', 'gyms.id', 'trainer.gymId')
+    .select(['gyms.id', 'gyms.name', 'studentId', 'trainerId'])
+    .where(ownSide, '=', grants[0][ownSide])
+    .orderBy('gyms.name')
+    .execute();
+
+  return grants.map(({ studentId, trainerId, grantedAt, ...person }) => ({
+    ...person,
+    grantedAt: toIso(grantedAt),
+    gyms: gyms.filter((gym) => gym.studentId === studentId && gym.trainerId === trainerId),
+  }));
+}
+
+const trainersOf = (db, studentId) =>
+  grantsNaming(db, 'trainerId').where('studentId', '=', studentId);
+
+/** Dormant grants are listed too, with no gyms, since a renewed membership would wake them. */
+export const listTrainers = (context, studentId, paging) =>
+  readPage(context, {
+    query: trainersOf(context.db, studentId),
+    keys: ['grants.grantedAt', 'grants.trainerId'],
+    paging,
+    present: (rows) => withGyms(context, rows, 'studentId'),
+  });
+
+async function requireTrainerAtSharedGym({ db }, studentId, trainerId) {
+  const shared = await trainersAndStudents(db)
+    .select('trainer.gymId')
+    .where('trainer.userId', '=', trainerId)
+    .where('student.userId', '=', studentId)
+    .executeTakeFirst();
+  if (!shared || studentId === trainerId) throw notFound('trainer');
+}
+
+export async function grantAccess(context, studentId, trainerId) {
+  const { db, now } = context;
+  await requireTrainerAtSharedGym(context, studentId, trainerId);
+  await db
+    .insertInto('grants')
+    .values({ studentId, trainerId, grantedAt: now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+  const grant = await trainersOf(db, studentId)
+    .where('trainerId', '=', trainerId)
+    .executeTakeFirst();
+  if (!grant) throw notFound('trainer');
+  return (await withGyms(context, [grant], 'studentId'))[0];
+}
+
+/** A grant can always be withdrawn, also from someone who is no longer a trainer. */
+export async function withdrawAccess(context, studentId, trainerId) {
+  const withdrawn = await context.db
+    .deleteFrom('grants')
+    .where((eb) => eb.and({ studentId, trainerId }))
+    .returning('trainerId')
+    .executeTakeFirst();
+  if (!withdrawn) await requireTrainerAtSharedGym(context, studentId, trainerId);
+}
