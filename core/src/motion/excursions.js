@@ -4,28 +4,29 @@ const BAND_CM = 3;
 // Lifters who keep the tension turn well short of rest; a dip or a false start gives up less.
 const MOST_OF_THE_WAY = 0.6;
 const MIN_RETURN_CM = 5;
+// The baseline and the latest three pauses: more than any one lift has.
 const MAX_ORIGINS = 4;
 
 /**
- * Finds each trip away from rest and back, in a smoothed path on which "away" is up.
+ * Finds each excursion, a trip away from rest and back, in a path on which "away" is up.
  *
  * An origin is a place that the load has set off from since it was last at rest. The first is the
- * baseline. The others are pauses and dips on the way, any of which may prove to be the position
- * that the lifter works from. `onReturn(origin, cm)` names the one that a trip came back to.
+ * baseline. The others are pauses on the way, any of which may prove to be the position that the
+ * lifter works from. `onReturn(excursion)` names the one that the load came back to.
  */
-export function createExcursions({ minReachCm, slackCm, beganMidway, onReturn }) {
+export function createExcursions({ minReachCm, slackCm, onSetOff, onReturn }) {
   const stroke = createStrokes(changeDirection);
   let origins = [];
   let hasReached = false;
   let nowMs = 0;
 
-  function push(tMs, cm, restingCm, mayBeRebound) {
+  function push(tMs, cm, mayBeRebound) {
     nowMs = tMs;
-    stroke.push(tMs, cm, restingCm);
+    stroke.push(tMs, cm);
     if (origins.length === 0) return;
-    const baseline = origins[0];
-    if (!hasReached) hasReached = cm - baseline.cm >= minReachCm && !mayBeRebound;
-    else if (cm - baseline.cm <= BAND_CM && !baseline.isGuess) finish(baseline, cm);
+    const awayCm = cm - origins[0].cm;
+    if (!hasReached) hasReached = awayCm >= minReachCm && !mayBeRebound;
+    else if (awayCm <= BAND_CM) finish(origins[0], { hasLanded: false });
   }
 
   function changeDirection(direction) {
@@ -33,60 +34,55 @@ export function createExcursions({ minReachCm, slackCm, beganMidway, onReturn })
     if (stroke.direction === RISING) {
       for (const origin of origins) origin.peakCm = Math.max(origin.peakCm, cm);
     }
-    if (direction === FALLING) return;
-    if (origins.length > 0) arriveAt(cm, direction === RISING);
-    if (direction === RISING) setOffFrom(cm);
+    if (direction !== FALLING && origins.length > 0) arriveAt(cm, direction === RISING);
+    const isDip = hasReached && stroke.direction !== STILL;
+    if (direction === RISING && !isDip) setOffFrom(cm);
   }
 
-  /** The load stops here, or turns to go out again. */
+  /** The load stops here, or turns here to go out again. */
   function arriveAt(cm, isTurning) {
-    const baseline = origins[0];
+    const [baseline] = origins;
     if (!hasReached) {
-      // It was only slack being taken up, or a fidget: this is rest again.
+      // Slack taken up, or a fidget: the load is at rest again, and the baseline will be here.
       if (cm - baseline.cm <= slackCm) origins = [];
-    } else if (baseline.isGuess && cm < baseline.cm - BAND_CM) {
-      // Rest lies below the first sample, so the start of this trip was never seen.
-      finish(null, cm);
-    } else {
-      const nearest = nearestOrigin(cm);
-      // Stopping where it paused before is only another pause. Turning there is working from it.
-      if (isMostlyBack(baseline, cm) || (isTurning && isBackAt(nearest, cm))) finish(nearest, cm);
+      return;
+    }
+    const held = heldPositionNear(cm);
+    // To stop where it paused on the way out is one more pause. To turn there is to work from it.
+    if (isMostlyBack(baseline, cm) || (held && isTurning)) {
+      finish(held ?? baseline, { hasLanded: true });
     }
   }
 
+  /** The latest pause that the load has gone a whole rep beyond, and has now come back to. */
+  function heldPositionNear(cm) {
+    const [baseline, ...pauses] = origins;
+    return pauses.reverse().find((pause) => {
+      const reachCm = pause.peakCm - pause.cm;
+      const overshootCm = pause.cm - cm;
+      const isNear = overshootCm <= (1 - MOST_OF_THE_WAY) * reachCm;
+      // A pause less than a rep from the baseline, as after unracking, has taken its place.
+      const beatsBaseline = overshootCm <= cm - baseline.cm || pause.cm - baseline.cm < minReachCm;
+      return reachCm >= minReachCm && isMostlyBack(pause, cm) && isNear && beatsBaseline;
+    });
+  }
+
   function setOffFrom(cm) {
-    const isSmallDip = stroke.direction === FALLING && stroke.fromCm - cm < MIN_RETURN_CM;
-    if (hasReached && isSmallDip) return;
     if (origins.length === MAX_ORIGINS) origins.splice(1, 1);
-    const isGuess = stroke.direction === STILL && beganMidway();
-    origins.push({ cm, leftAtMs: nowMs, peakCm: cm, isGuess });
+    origins.push({ cm, leftAtMs: nowMs, peakCm: cm });
+    onSetOff();
   }
 
-  /** Of two places that are as good as the same, the later one is where this trip began. */
-  function nearestOrigin(cm) {
-    const distanceCm = (origin) => Math.abs(origin.cm - cm);
-    return origins.reduce((best, origin) =>
-      origin.peakCm - origin.cm >= minReachCm && distanceCm(origin) < distanceCm(best)
-        ? origin
-        : best,
-    );
-  }
-
-  function finish(origin, cm) {
+  function finish(origin, { hasLanded }) {
     origins = [];
     hasReached = false;
-    if (origin) onReturn(origin, cm);
+    onReturn({ origin, returnCm: stroke.toCm, returnedAtMs: stroke.toMs, hasLanded });
   }
 
-  return { push, stroke, lastOrigin: () => origins[origins.length - 1] };
+  return { push, stroke, lastSetOffMs: () => origins[origins.length - 1]?.leftAtMs ?? -Infinity };
 }
 
 function isMostlyBack(origin, cm) {
   const returnedCm = origin.peakCm - cm;
   return returnedCm >= Math.max(MIN_RETURN_CM, MOST_OF_THE_WAY * (origin.peakCm - origin.cm));
-}
-
-function isBackAt(origin, cm) {
-  const leewayCm = Math.max(BAND_CM, (1 - MOST_OF_THE_WAY) * (origin.peakCm - origin.cm));
-  return isMostlyBack(origin, cm) && cm >= origin.cm - leewayCm;
 }

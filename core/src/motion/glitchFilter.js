@@ -1,9 +1,9 @@
-/** Closer samples are repeats, or come from a sensor faster than lifting can make use of. */
-export const MIN_INTERVAL_MS = 4;
+// Closer samples are repeats, or come from a sensor faster than lifting can make use of.
+const MIN_INTERVAL_MS = 4;
 
 const NOISE_CM = 0.4;
-// About 3 g and 5 m/s: beyond any lifter, and beyond a falling stack.
-const MAX_ACCELERATION_CM_PER_MS2 = 0.003;
+// About 2 g and 5 m/s: beyond any lifter, and beyond a falling stack.
+const MAX_ACCELERATION_CM_PER_MS2 = 0.002;
 const MAX_SPEED_CM_PER_MS = 0.5;
 
 const middleOf = (a, b, c) => Math.max(Math.min(a, b), Math.min(Math.max(a, b), c));

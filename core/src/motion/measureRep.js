@@ -1,72 +1,65 @@
 import { round } from '../numbers.js';
-import { EARLIER, findStrokeEnd, LATER, predictStrokeEnd } from './strokeEnds.js';
-import { FALLING, RISING, TURN_CM } from './strokes.js';
+import { AVERAGE_LAG } from './movingAverage.js';
+import { findStrokeEnd, predictStrokeEnd } from './strokeEnds.js';
+import { RISING } from './strokes.js';
+import { findIndex, indexOfMax } from './trace.js';
 
-// A lifter who holds the load may creep a little further. The lift ended when it first got there.
+// A pause this near to either end of the range is part of resting or holding, not of the stroke.
+const NEAR_REST_SHARE = 0.1;
 const NEAR_PEAK_SHARE = 0.05;
 
-/**
- * Measures a trip in the unsmoothed trace, on which "away from rest" is up. While the load is
- * still coming back (`hasLanded` is false), its return to the origin is predicted.
- */
-export function measureRep(trace, { origin, returnCm, countedAtMs }, { outward, hasLanded }) {
-  let leftAt = trace.last;
-  while (leftAt > trace.first() && trace.msAt(leftAt) > origin.leftAtMs) leftAt -= 1;
-  const start = findStrokeEnd(trace, leftAt, EARLIER, FALLING);
-  const peakAt = indexOfMax(trace.cmAt, start.index, trace.last);
-  const peakCm = trace.cmAt(peakAt);
-  const rangeCm = peakCm - start.cm;
-
-  const backAt = findIndex(peakAt, trace.last, (at) => trace.cmAt(at) <= returnCm + TURN_CM);
-  const end = hasLanded
-    ? findStrokeEnd(trace, backAt, LATER, FALLING)
-    : predictStrokeEnd(trace, origin.cm);
-
-  // A hold at the far end belongs to the eccentric phase, so the concentric one is the lift alone.
-  const isNearPeak = (at) => trace.cmAt(at) >= peakCm - NEAR_PEAK_SHARE * rangeCm;
-  const liftsFirst = outward === RISING;
-  const [liftFrom, liftTo] = liftsFirst
-    ? [start, findStrokeEnd(trace, findIndex(start.index, peakAt, isNearPeak), LATER, RISING)]
-    : [findStrokeEnd(trace, findIndex(backAt, peakAt, isNearPeak), EARLIER, RISING), end];
-
+/** The figures of an excursion, from the unsmoothed trace, on which "away from rest" is up. */
+export function measureRep(trace, excursion, machine) {
+  const { start, lift, peakCm, end } = findLandmarks(trace, excursion, machine);
+  const [restCm, farCm] = [start.cm, peakCm].map((cm) => cm * machine.outward);
   const startedAtMs = Math.round(start.tMs);
   const endedAtMs = Math.round(end.tMs);
-  const concentricMs = Math.max(1, Math.round(liftTo.tMs - liftFrom.tMs));
-  const liftedCm = liftsFirst ? rangeCm : peakCm - end.cm;
+  const concentricMs = Math.max(1, Math.round(lift.to.tMs - lift.from.tMs));
+  const liftedM = Math.abs(lift.to.cm - lift.from.cm) / 100;
   const workJ = Math.max(0, trace.workJAt(end.index) - trace.workJAt(start.index));
+
   return {
-    rangeCm: round(rangeCm, 1),
+    rangeCm: round(peakCm - start.cm, 1),
     concentricMs,
+    // A hold at the far end falls in this phase, which leaves the concentric one as the lift alone.
     eccentricMs: Math.max(1, endedAtMs - startedAtMs - concentricMs),
-    peakKg: round(trace.kgAt(indexOfMax(trace.kgAt, start.index, end.index)), 1),
+    peakKg: round(trace.kgAt(indexOfMax(start.index, end.index, trace.kgAt)), 1),
     workJ: round(workJ, 1),
-    meanSpeedMps: round(liftedCm / 100 / (concentricMs / 1000), 2),
+    meanSpeedMps: round(liftedM / (concentricMs / 1000), 2),
     meanPowerW: round(workJ / (concentricMs / 1000), 1),
-    lowCm: round(liftsFirst ? start.cm : -peakCm, 1),
-    highCm: round(liftsFirst ? peakCm : -start.cm, 1),
+    lowCm: round(Math.min(restCm, farCm), 1),
+    highCm: round(Math.max(restCm, farCm), 1),
     startedAtMs,
-    countedAtMs,
+    countedAtMs: excursion.countedAtMs,
     endedAtMs,
   };
 }
 
-/** The first index that passes, going from `from` towards `to`; `to` when none does. */
-function findIndex(from, to, passes) {
-  const step = Math.sign(to - from);
-  let index = from;
-  while (index !== to && !passes(index)) index += step;
-  return index;
-}
+/** Finds each stroke roughly, as the samples between near rest and near the peak, then its true ends. */
+function findLandmarks(trace, excursion, { outward, slackCm }) {
+  const { origin, returnCm, returnedAtMs, hasLanded } = excursion;
+  const { cmAt, msAt, last } = trace;
+  const first = trace.first();
+  const returned = findIndex(last, first, (index) => msAt(index) <= returnedAtMs);
+  const setOff = findIndex(returned, first, (index) => msAt(index) <= origin.leftAtMs);
+  const peak = indexOfMax(setOff, returned - AVERAGE_LAG, cmAt);
+  const peakCm = cmAt(peak);
 
-function indexOfMax(valueAt, from, to) {
-  let best = from;
-  let max = -Infinity;
-  for (let index = from; index <= to; index += 1) {
-    const value = valueAt(index);
-    if (value > max) {
-      best = index;
-      max = value;
-    }
-  }
-  return best;
+  const reachCm = peakCm - origin.cm;
+  const nearRestCm = Math.min(slackCm, NEAR_REST_SHARE * reachCm);
+  const isNearPeak = (index) => cmAt(index) >= peakCm - NEAR_PEAK_SHARE * reachCm;
+  const leaves = findIndex(peak, first, (index) => cmAt(index) <= origin.cm + nearRestCm);
+  const returns = findIndex(peak, last, (index) => cmAt(index) <= returnCm + nearRestCm);
+  const arrives = findIndex(leaves, peak, isNearPeak);
+  const turnsBack = findIndex(returns, peak, isNearPeak);
+
+  const start = findStrokeEnd(trace, arrives, leaves);
+  const end = hasLanded
+    ? findStrokeEnd(trace, turnsBack, returns)
+    : predictStrokeEnd(trace, turnsBack, origin.cm);
+  const lift =
+    outward === RISING
+      ? { from: start, to: findStrokeEnd(trace, leaves, arrives) }
+      : { from: findStrokeEnd(trace, returns, turnsBack), to: end };
+  return { start, lift, peakCm, end };
 }

@@ -1,5 +1,8 @@
 const SAMPLES = 5;
 
+/** The average describes the middle of its window, this many samples ago. */
+export const AVERAGE_LAG = (SAMPLES - 1) / 2;
+
 /** Returns a function that takes each value in turn and gives the mean of the last five. */
 export function createMovingAverage() {
   const recent = new Float64Array(SAMPLES);

@@ -2,92 +2,87 @@ import { createExcursions } from './excursions.js';
 import { createGlitchFilter } from './glitchFilter.js';
 import { measureRep } from './measureRep.js';
 import { createMovingAverage } from './movingAverage.js';
-import { createStillness } from './stillness.js';
 import { FALLING, RISING } from './strokes.js';
 import { createTrace } from './trace.js';
 import { createWorkMeter } from './workMeter.js';
 
+// By where a machine starts: the way that a rep sets off, the least that it travels, and how far
+// the resting position may give before the load has left it.
 const MACHINES = {
   bottom: { outward: RISING, minReachCm: 5, slackCm: 3 },
-  // Unracking and racking dip the load by up to 12 cm, and locked-out joints give more than a cable.
+  // Unracking and racking dip the load by up to 12 cm, and a lifter's joints give more than a cable.
   top: { outward: FALLING, minReachCm: 12, slackCm: 6 },
 };
-const MAX_REP_MS = 15_000;
+// The shortest is a free fall of 5 cm and back: anything quicker is a jolt to the sensor.
+const REP_MS = { min: 200, max: 15_000 };
+// Enough for the last 3 cm of a 6-second lowering.
 const MAX_SETTLING_MS = 1_500;
 
+/**
+ * Turns samples into reps and work, live and in constant memory:
+ *
+ *   glitch filter ─┬─ moving average ── excursions ── when a rep counts
+ *                  ├─ trace ─────────── measureRep ── its range, times and speed
+ *                  └─ work meter ──────────────────── joules
+ *
+ * `onCount(rep)` comes as the load returns, with the end of the rep predicted. `onSettle(rep)`
+ * follows once the load has landed, before the next count, with the final figures.
+ */
 export function createRepDetector({ startsAt = 'bottom', onCount, onSettle }) {
-  const { outward, minReachCm, slackCm } = MACHINES[startsAt];
+  const machine = MACHINES[startsAt];
+  const { outward } = machine;
   const average = createMovingAverage();
-  const restingCmAt = createStillness();
   const trace = createTrace();
   const meter = createWorkMeter();
-  const excursions = createExcursions({ minReachCm, slackCm, beganMidway, onReturn: count });
+  const excursions = createExcursions({
+    ...machine,
+    onSetOff: () => (meter.isPaused = false),
+    onReturn: count,
+  });
   let nowMs = -Infinity;
+  let startedOver = { atMs: -Infinity, workJ: 0 };
   let settling = null;
-  let earliestStartMs = -Infinity;
-  let earlierWorkJ = 0;
 
-  function step(tMs, cm, kg) {
+  function takeSample(tMs, cm, kg) {
     nowMs = tMs;
-    const smoothCm = average(cm);
-    const restingCm = restingCmAt(tMs, smoothCm);
-    meter.push(tMs, cm, kg, restingCm);
+    meter.push(tMs, cm, kg);
     trace.add(tMs, cm * outward, kg, meter.workJ + meter.doubtfulJ);
-    excursions.push(
-      tMs,
-      smoothCm * outward,
-      restingCm === null ? null : restingCm * outward,
-      outward === RISING && meter.rebound.isInDoubt,
-    );
+    excursions.push(tMs, average(cm * outward), outward === RISING && meter.rebound.isInDoubt);
     if (settling && (hasLanded() || tMs - settling.countedAtMs >= MAX_SETTLING_MS)) settle();
   }
 
-  const hasLanded = () => excursions.stroke.direction !== FALLING;
-
-  function beganMidway() {
-    if (trace.first() > 0 || nowMs - trace.msAt(0) > 500) return false;
-    let index = 0;
-    while (index < trace.last && trace.msAt(index) - trace.msAt(0) < 40) index += 1;
-    return trace.cmAt(index) - trace.cmAt(0) > 0.005 * (trace.msAt(index) - trace.msAt(0));
-  }
-
-  function count(origin, returnCm) {
-    if (nowMs - origin.leftAtMs > 2 * MAX_REP_MS) return;
-    const trip = { origin, returnCm, countedAtMs: nowMs };
-    const rep = measureRep(trace, trip, {
-      outward,
-      hasLanded: returnCm === excursions.stroke.toCm && excursions.stroke.toMs < nowMs,
-    });
-    if (rep.endedAtMs - rep.startedAtMs > MAX_REP_MS || rep.startedAtMs < earliestStartMs) return;
-    settling = trip;
+  function count(excursion) {
+    const { leftAtMs } = excursion.origin;
+    if (leftAtMs <= startedOver.atMs || leftAtMs < trace.msAt(trace.first())) return;
+    const counted = { ...excursion, countedAtMs: nowMs };
+    const rep = measureRep(trace, counted, machine);
+    const durationMs = rep.endedAtMs - rep.startedAtMs;
+    if (durationMs < REP_MS.min || durationMs > REP_MS.max) return;
+    settling = counted;
     onCount(rep);
   }
 
   function settle() {
     if (!settling) return;
-    const trip = settling;
+    const excursion = { ...settling, hasLanded: settling.hasLanded || hasLanded() };
     settling = null;
-    onSettle(measureRep(trace, trip, { outward, hasLanded: hasLanded() }));
-  }
-
-  function isLifting() {
-    const origin = excursions.lastOrigin();
-    return origin !== undefined && nowMs - origin.leftAtMs <= MAX_REP_MS;
+    onSettle(measureRep(trace, excursion, machine));
   }
 
   function startOver() {
-    const isUnderWay = isLifting() || meter.stroke.direction === outward;
-    if (isUnderWay) earliestStartMs = nowMs;
-    if (meter.stroke.direction === RISING || (isUnderWay && outward === FALLING)) meter.skipRise();
-    earlierWorkJ = meter.workJ;
+    if (isLifting() || meter.stroke.direction === RISING) meter.pause();
+    startedOver = { atMs: nowMs, workJ: meter.workJ };
   }
 
+  const hasLanded = () => excursions.stroke.direction !== FALLING;
+  const isLifting = () => nowMs - excursions.lastSetOffMs() <= REP_MS.max;
+
   return {
-    push: createGlitchFilter(step),
+    push: createGlitchFilter(takeSample),
     settle,
     startOver,
     get workJ() {
-      return meter.workJ - earlierWorkJ;
+      return meter.workJ - startedOver.workJ;
     },
     get isLifting() {
       return isLifting();

@@ -1,23 +1,17 @@
-// Someone holding a load sways by a few millimetres. Under 1 cm a second, nobody is lifting it.
+// Someone holding a load sways by a few millimetres, and a lifter's turn is over in half a second.
 const SWAY_CM = 0.5;
 const STILL_AFTER_MS = 500;
 
-/** Returns a function that takes each sample and gives where the load rests, or null if it moves. */
+/** Returns a function that takes each sample in turn and says whether the load has stopped. */
 export function createStillness() {
   let anchorCm = Infinity;
-  let anchorMs = 0;
-  let sumCm = 0;
-  let count = 0;
+  let stillFromMs = 0;
 
-  return function restingCm(tMs, cm) {
-    if (Math.abs(cm - anchorCm) > SWAY_CM) {
+  return function isStill(tMs, cm) {
+    if (cm - anchorCm > SWAY_CM || anchorCm - cm > SWAY_CM) {
       anchorCm = cm;
-      anchorMs = tMs;
-      sumCm = 0;
-      count = 0;
+      stillFromMs = tMs + STILL_AFTER_MS;
     }
-    sumCm += cm;
-    count += 1;
-    return tMs - anchorMs >= STILL_AFTER_MS ? sumCm / count : null;
+    return tMs >= stillFromMs;
   };
 }

@@ -1,71 +1,88 @@
 import { clamp } from '../numbers.js';
 import { TURN_CM } from './strokes.js';
+import { findIndex, indexOfMax } from './trace.js';
 
-export const EARLIER = -1;
-export const LATER = 1;
-
-// A stroke that gains no more than this in this long has come to rest.
-const STALL = { cm: 0.15, ms: 400 };
-// The least travel that stands clear of the encoder's noise.
-const CLEAR_CM = 0.25;
+// A stroke has stalled once it gains under 1% of its length in 15% of its time. Judged against the
+// stroke itself, the crawl that ends a slow lift belongs to it, and the sag of a held load does not.
+const STALL = { shareOfLength: 0.01, shareOfTime: 0.15, minMs: 100, maxMs: 1000 };
+// Readings this close to the furthest one are the same position, scattered by noise.
+const SCATTER_CM = 0.08;
+// The least travel that stands clear of that scatter.
+const CLEAR_CM = 0.2;
 
 /**
- * Follows a stroke from `index`, earlier or later in time (`step`), up or down (`heading`), to where
- * it turns or stalls. Returns that end's `index`, its position and the time at which it is at rest.
+ * A stroke is known roughly, as the samples from `inner` to `outer`, in either order of time. This
+ * follows it on past `outer` to where it turns or stalls, and returns `{ index, cm, tMs }` of that end.
  */
-export function findStrokeEnd(trace, index, step, heading) {
-  const lastIndex = step === LATER ? trace.last : trace.first();
-  let end = index;
-  let gain = index;
-  let at = index;
-  while (at !== lastIndex) {
-    at += step;
-    const cm = trace.cmAt(at);
-    const beyondCm = (cm - trace.cmAt(end)) * heading;
-    if (beyondCm < -TURN_CM) break;
-    if (beyondCm > 0) end = at;
-    if ((cm - trace.cmAt(gain)) * heading > STALL.cm) gain = at;
-    else if ((trace.msAt(at) - trace.msAt(gain)) * step > STALL.ms) break;
-  }
-  const cm = trace.cmAt(end);
-  const restMs = extrapolateRest(trace, { index: end, cm, step, heading }, CLEAR_CM);
-  const limitMs = trace.msAt(at);
+export function findStrokeEnd(trace, inner, outer) {
+  const { step, heading, lengthCm, durationMs } = courseOf(trace, inner, outer);
+  const stallCm = Math.max(SCATTER_CM, STALL.shareOfLength * lengthCm);
+  const stallMs = clamp(STALL.shareOfTime * durationMs, STALL.minMs, STALL.maxMs);
+  const lastIndex = step > 0 ? trace.last : trace.first();
+  const beyondCm = (index, mark) => (trace.cmAt(index) - trace.cmAt(mark)) * heading;
+
+  let furthest = outer;
+  let lastGain = outer;
+  const stop = findIndex(outer, lastIndex, (index) => {
+    if (beyondCm(index, furthest) > 0) furthest = index;
+    if (beyondCm(index, lastGain) > stallCm) lastGain = index;
+    const hasStalled = Math.abs(trace.msAt(index) - trace.msAt(lastGain)) > stallMs;
+    return hasStalled || beyondCm(index, furthest) < -TURN_CM;
+  });
+
+  const cm = meanNear(trace, trace.cmAt(furthest), outer, stop);
+  const restMs = extrapolateRest(trace, { inner, outer: furthest, cm, heading }, CLEAR_CM);
+  const tMs = step > 0 ? Math.min(restMs, trace.msAt(stop)) : Math.max(restMs, trace.msAt(stop));
+  return { index: furthest, cm: trace.cmAt(furthest), tMs };
+}
+
+/** Predicts the end of a stroke that is still on its way down from `inner` to `restCm`. */
+export function predictStrokeEnd(trace, inner, restCm) {
+  const outer = indexOfMax(inner, trace.last, (index) => -trace.cmAt(index));
+  const cm = Math.min(restCm, trace.cmAt(outer));
+  const leftCm = Math.max(CLEAR_CM, trace.cmAt(outer) - cm);
   return {
-    index: end,
+    index: outer,
     cm,
-    tMs: step === LATER ? Math.min(restMs, limitMs) : Math.max(restMs, limitMs),
+    tMs: extrapolateRest(trace, { inner, outer, cm, heading: -1 }, leftCm),
   };
 }
 
-/** Predicts the end of a falling stroke that is still on its way down to `restCm`. */
-export function predictStrokeEnd(trace, restCm) {
-  const index = trace.last;
-  const cm = Math.min(restCm, trace.cmAt(index));
-  const leftCm = Math.max(CLEAR_CM, trace.cmAt(index) - cm);
-  const restMs = extrapolateRest(trace, { index, cm, step: LATER, heading: -1 }, leftCm);
-  return { index, cm, tMs: clamp(restMs, trace.msAt(index), trace.msAt(index) + 1500) };
+function courseOf(trace, inner, outer) {
+  const travelCm = trace.cmAt(outer) - trace.cmAt(inner);
+  return {
+    step: Math.sign(outer - inner),
+    heading: Math.sign(travelCm),
+    lengthCm: Math.abs(travelCm),
+    durationMs: Math.abs(trace.msAt(outer) - trace.msAt(inner)),
+  };
+}
+
+function meanNear(trace, cm, from, to) {
+  let sumCm = 0;
+  let count = 0;
+  for (let index = Math.min(from, to); index <= Math.max(from, to); index += 1) {
+    if (Math.abs(trace.cmAt(index) - cm) > SCATTER_CM) continue;
+    sumCm += trace.cmAt(index);
+    count += 1;
+  }
+  return sumCm / count;
 }
 
 /**
  * The first and last millimetres of a stroke are lost in noise. But under a steady force, travel
  * grows with the square of time: four times as far from rest is twice as long from it.
  */
-function extrapolateRest(trace, end, nearCm) {
-  const { step } = end;
-  const distanceAt = (index) => (end.cm - trace.cmAt(index)) * end.heading;
-  const crossingMs = (outer, distanceCm) => {
-    const inner = outer + step;
-    const share = (distanceAt(outer) - distanceCm) / (distanceAt(outer) - distanceAt(inner));
-    return trace.msAt(outer) + share * (trace.msAt(inner) - trace.msAt(outer));
-  };
+function extrapolateRest(trace, { inner, outer, cm, heading }, nearCm) {
+  const distanceAt = (index) => (cm - trace.cmAt(index)) * heading;
 
-  const limit = step === LATER ? trace.first() : trace.last;
-  let index = end.index;
-  while (distanceAt(index) <= 4 * nearCm) {
-    if (index === limit) return trace.msAt(end.index);
-    index -= step;
+  function crossingMs(distanceCm) {
+    const far = findIndex(outer, inner, (index) => distanceAt(index) > distanceCm);
+    if (far === outer || distanceAt(far) <= distanceCm) return trace.msAt(far);
+    const near = far + Math.sign(outer - inner);
+    const share = (distanceAt(far) - distanceCm) / (distanceAt(far) - distanceAt(near));
+    return trace.msAt(far) + share * (trace.msAt(near) - trace.msAt(far));
   }
-  const farMs = crossingMs(index, 4 * nearCm);
-  while (index + step !== end.index && distanceAt(index + step) > nearCm) index += step;
-  return 2 * crossingMs(index, nearCm) - farMs;
+
+  return 2 * crossingMs(nearCm) - crossingMs(4 * nearCm);
 }

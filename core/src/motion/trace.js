@@ -1,4 +1,4 @@
-// A power of two, and over half a minute at the fastest rate that the glitch filter passes.
+// A power of two. At the fastest rate that the glitch filter passes, it holds over half a minute.
 const CAPACITY = 8192;
 const SLOT_MASK = CAPACITY - 1;
 
@@ -26,4 +26,25 @@ export function createTrace() {
     },
   };
   return trace;
+}
+
+/** The first index that passes, going from `from` to `to` in either direction; else `to`. */
+export function findIndex(from, to, passes) {
+  const step = Math.sign(to - from);
+  let index = from;
+  while (!passes(index) && index !== to) index += step;
+  return index;
+}
+
+export function indexOfMax(from, to, valueAt) {
+  let best = from;
+  let max = -Infinity;
+  for (let index = from; index <= to; index += 1) {
+    const value = valueAt(index);
+    if (value > max) {
+      best = index;
+      max = value;
+    }
+  }
+  return best;
 }

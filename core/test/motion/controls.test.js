@@ -1,0 +1,94 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import {
+  assertNear,
+  assertRanges,
+  detect,
+  hold,
+  joules,
+  lift,
+  move,
+  record,
+  rep,
+  repeat,
+} from './lifting.js';
+
+describe('startOver', () => {
+  const startingOverAt = (atMs, path, startsAt) =>
+    lift(path, {
+      startsAt,
+      afterEach: (detector, { tMs }) => tMs === atMs && detector.startOver(),
+    });
+
+  for (const [startsAt, way] of Object.entries({ bottom: 1, top: -1 })) {
+    test(`gives a lift under way from the ${startsAt} no rep and no work`, () => {
+      for (let atMs = 1200; atMs <= 2700; atMs += 50) {
+        const { reps, workJ } = startingOverAt(atMs, [rep(40 * way), rep(30 * way)], startsAt);
+        assertRanges(reps, [30]);
+        assertNear(workJ, joules(20, 30), 0.2, `work since ${atMs} ms`);
+      }
+    });
+
+    test(`keeps the reps of a lifter who waits in position from the ${startsAt}`, () => {
+      const path = [move(15 * way, 1000), hold(3000), repeat(2, rep(35 * way, 15 * way))];
+      const { reps, workJ } = startingOverAt(4000, path, startsAt);
+      assertRanges(reps, [20, 20]);
+      assertNear(workJ, joules(20, 40), 0.2);
+    });
+  }
+
+  test('keeps the rep after one that it cuts short, with no pause between them', () => {
+    const { reps, workJ } = startingOverAt(2500, [rep(40, 10), rep(40, 0)]);
+    assertRanges(reps, [30]);
+    assertNear(workJ, joules(20, 30), 0.2);
+  });
+});
+
+describe('settling', () => {
+  test('follows the last rep of a set by itself, within 1.5 s', () => {
+    const samples = record([hold(1000), move(60, 1000), move(0, 13_000)]);
+    const { counted } = detect(samples);
+    const { reps } = detect(samples.filter(({ tMs }) => tMs <= counted[0].countedAtMs + 1520));
+    assert.equal(counted.length, 1);
+    assert.equal(reps.length, 1);
+  });
+
+  test('can be asked for, once, while the load is still coming down', () => {
+    const samples = record([hold(1000), rep(30)]).filter(({ tMs }) => tMs < 2870);
+    const { detector, reps, counted } = detect(samples);
+    assert.deepEqual([counted.length, reps.length], [1, 0]);
+    detector.settle();
+    detector.settle();
+    assert.equal(reps.length, 1);
+    assertNear(reps[0].eccentricMs, 1000, 30);
+  });
+});
+
+test('isLifting holds from setting off until the count, and not for a load left up', () => {
+  const isLiftingAt = {};
+  lift([rep(30), hold(1000), move(30, 1000), hold(20_000)], {
+    afterEach: (detector, { tMs }) => (isLiftingAt[tMs] = detector.isLifting),
+  });
+  assert.deepEqual(
+    [900, 1300, 2500, 3500, 10_000, 24_000].map((tMs) => isLiftingAt[tMs]),
+    [false, true, true, false, true, false],
+  );
+});
+
+describe('the first sample', () => {
+  const samples = record([hold(1000), rep(40), rep(30), hold(1000)]);
+
+  test('may come on the way down', () => {
+    assertRanges(detect(samples.filter(({ tMs }) => tMs >= 2300)).reps, [30]);
+  });
+
+  test('may come on the way up, and that rep is measured from there', () => {
+    assertRanges(detect(samples.filter(({ tMs }) => tMs >= 1500)).reps, [20, 30]);
+  });
+
+  test('may be wild', () => {
+    const { reps, workJ } = detect(samples.with(0, { tMs: 0, cm: -80, kg: 20 }));
+    assertRanges(reps, [40, 30]);
+    assertNear(workJ, joules(20, 70), 0.2);
+  });
+});

@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { kcalFor } from '@gym-station/core/motion';
+import {
+  assertNear,
+  assertRanges,
+  bounce,
+  detect,
+  drop,
+  hold,
+  joules,
+  lift,
+  move,
+  record,
+  rep,
+  repeat,
+} from './lifting.js';
+
+describe('a rep', () => {
+  test('of 30 cm in 1 s at 20 kg has its true figures', () => {
+    const [figures] = lift(rep(30)).reps;
+    assert.equal(figures.rangeCm, 30);
+    assert.equal(figures.peakKg, 20);
+    assertNear(figures.workJ, 58.86, 0.1);
+    assert.equal(figures.meanSpeedMps, 0.3);
+    assertNear(figures.meanPowerW, 58.9, 1);
+    assertNear(figures.startedAtMs, 1000, 10);
+    assertNear(figures.endedAtMs, 3000, 10);
+    assertNear(figures.concentricMs, figures.eccentricMs, 10);
+  });
+
+  test('ends its concentric phase on first reaching the peak, though the hold creeps higher', () => {
+    const [figures] = lift([move(40, 1000), hold(1000), move(41, 2000), move(0, 1000)]).reps;
+    assertNear(figures.concentricMs, 1000, 30);
+    assertNear(figures.eccentricMs, 4000, 30);
+    assert.equal(figures.rangeCm, 41);
+  });
+
+  test('has its times predicted when it counts, so a push is not first called too fast', () => {
+    const [figures] = lift([move(-30, 1500), move(0, 600)], { startsAt: 'top' }).counted;
+    assertNear(figures.concentricMs, 600, 50);
+  });
+
+  test('is measured within a count of a coarse encoder', () => {
+    const { reps } = lift(repeat(3, [rep(30.2), hold(300)]), { stepCm: 0.5, noiseCm: 0.1 });
+    assertRanges(reps, [30.2, 30.2, 30.2]);
+    reps.forEach(({ concentricMs }) => assertNear(concentricMs, 1000, 100));
+  });
+
+  test('has the highest load as its peak, but not a single wild reading', () => {
+    const loadAt = (tMs) => (tMs === 1700 ? 900 : tMs > 1200 && tMs < 1400 ? 26 : 20);
+    const samples = record([hold(1000), rep(30), hold(1000)]);
+    const { reps } = detect(samples.map((sample) => ({ ...sample, kg: loadAt(sample.tMs) })));
+    assert.equal(reps[0].peakKg, 26);
+  });
+});
+
+describe('work', () => {
+  test('of six 30 cm reps at 20 kg is 0.35 kJ and 0.34 kcal', () => {
+    const { workJ } = lift(repeat(6, [rep(30), hold(300)]), { noiseCm: 0.03 });
+    assert.deepEqual([(workJ / 1000).toFixed(2), kcalFor(workJ).toFixed(2)], ['0.35', '0.34']);
+  });
+
+  test('follows a load that changes along the lift, like a band', () => {
+    const samples = record([hold(1000), rep(40), hold(1000)]);
+    const { workJ } = detect(samples.map((sample) => ({ ...sample, kg: 10 + sample.cm })));
+    assertNear(workJ, joules(30, 40), 2);
+  });
+
+  test('includes lifts that become no rep', () => {
+    const { reps, workJ } = lift([rep(4), move(30, 1000), hold(20_000), move(0, 1000)]);
+    assert.equal(reps.length, 0);
+    assertNear(workJ, joules(20, 34), 0.2);
+  });
+
+  test('comes from the push on a machine that starts at the top', () => {
+    const push = lift([move(-40, 1000), move(-10, 1000)], { startsAt: 'top' });
+    assertNear(push.workJ, joules(20, 30), 0.2);
+    assertNear(push.reps[0].workJ, joules(20, 30), 0.2);
+  });
+
+  test('gains nothing from the bounces of a dropped stack', () => {
+    const { workJ, reps } = lift([move(40, 1000), drop(40), bounce(12), bounce(6), bounce(2)]);
+    assertNear(workJ, joules(20, 40), 0.2);
+    assertNear(reps[0].workJ, joules(20, 40), 0.2);
+  });
+
+  test('gains nothing from a minute of noise, or from drift', () => {
+    assert.equal(lift(hold(60_000), { noiseCm: 0.3 }).workJ, 0);
+    assert.equal(lift(move(10, 100_000, 'constantSpeed')).workJ, 0);
+  });
+
+  for (const kg of [null, -3, NaN]) {
+    test(`is 0 with a load of ${kg}, and the rep still counts`, () => {
+      const { reps, workJ } = lift(rep(30), { kg });
+      assert.deepEqual([workJ, reps[0].workJ, reps[0].peakKg, reps[0].rangeCm], [0, 0, 0, 30]);
+    });
+  }
+});
