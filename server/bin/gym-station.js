@@ -3,6 +3,7 @@ import { program } from 'commander';
 import { backupCommand } from '../src/cli/backup.js';
 import { demoCommand } from '../src/cli/demo.js';
 import { gymCommand } from '../src/cli/gym.js';
+import { replayCommand } from '../src/cli/replay.js';
 import { serveCommand } from '../src/cli/serve.js';
 import { userCommand } from '../src/cli/user.js';
 import { VERSION } from '../src/version.js';
@@ -15,7 +16,8 @@ program
   .addCommand(demoCommand)
   .addCommand(gymCommand)
   .addCommand(userCommand)
-  .addCommand(backupCommand);
+  .addCommand(backupCommand)
+  .addCommand(replayCommand);
 
 try {
   await program.parseAsync();

@@ -1,0 +1,3 @@
+export { formatReplay } from './formatReplay.js';
+export { loadRecording } from './loadRecording.js';
+export { noticeAboutLoad, replay } from './replay.js';
