@@ -1,14 +1,13 @@
-import { round } from '@gym-station/core/numbers';
-import { LinearGradient } from 'expo-linear-gradient';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, gradients, radius, shadow, space, target } from '../../../constants/theme.js';
+import { colors, radius, shadow, space, target } from '../../../constants/theme.js';
+import { capitalise, formatKg, plural } from '../../../utils/format.js';
 import { AppText } from '../AppText.jsx';
+import { GradientPanel } from '../GradientPanel.jsx';
 import { Icon } from '../Icon.jsx';
 import { MuscleFigure } from './MuscleFigure.jsx';
 
 const describeLast = ({ totalReps, loadKg }) =>
-  `Last time: ${totalReps} ${totalReps === 1 ? 'rep' : 'reps'}` +
-  (loadKg > 0 ? ` at ${round(loadKg, 1)} kg` : '');
+  `Last time: ${plural(totalReps, 'rep')}${loadKg > 0 ? ` at ${formatKg(loadKg)}` : ''}`;
 
 export function FunctionCard({ machineFunction: { name, muscleGroup }, lastSession, onPress }) {
   return (
@@ -17,16 +16,16 @@ export function FunctionCard({ machineFunction: { name, muscleGroup }, lastSessi
       onPress={onPress}
       style={({ pressed }) => [styles.card, pressed && styles.pressed]}
     >
-      <LinearGradient colors={gradients.workout} style={styles.picture}>
+      <GradientPanel style={styles.picture}>
         <MuscleFigure muscleGroup={muscleGroup} />
-      </LinearGradient>
+      </GradientPanel>
       <View style={styles.caption}>
         <View style={styles.words}>
           <AppText variant="figure" numberOfLines={2}>
             {name}
           </AppText>
-          <AppText variant="heading" color={colors.coralDeep} style={styles.muscleGroup}>
-            {muscleGroup}
+          <AppText variant="heading" color={colors.coralDeep}>
+            {capitalise(muscleGroup)}
           </AppText>
           {lastSession && <AppText color={colors.muted}>{describeLast(lastSession)}</AppText>}
         </View>
@@ -44,8 +43,9 @@ const styles = StyleSheet.create({
   picture: {
     flexGrow: 1,
     minHeight: 240,
-    borderTopLeftRadius: radius.dialog,
-    borderTopRightRadius: radius.dialog,
+    borderRadius: radius.dialog,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
   },
   caption: {
     flexDirection: 'row',
@@ -56,7 +56,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.lg,
   },
   words: { flex: 1, gap: space.xs },
-  muscleGroup: { textTransform: 'capitalize' },
   go: {
     width: target.large,
     height: target.large,

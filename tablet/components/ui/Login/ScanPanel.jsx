@@ -1,10 +1,10 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
-import { colors, gradients, radius, space } from '../../../constants/theme.js';
+import { colors, radius, space } from '../../../constants/theme.js';
 import { useServices } from '../../../context/ServicesContext.jsx';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useStore } from '../../../hooks/useStore.js';
 import { AppText } from '../AppText.jsx';
+import { GradientPanel } from '../GradientPanel.jsx';
 import { Icon } from '../Icon.jsx';
 import { PlateRings } from './PlateRings.jsx';
 import { QrTile } from './QrTile.jsx';
@@ -27,7 +27,7 @@ export function ScanPanel({ style }) {
   const align = isPortrait ? 'left' : 'center';
 
   return (
-    <LinearGradient colors={gradients.workout} style={[styles.panel, style]}>
+    <GradientPanel style={[styles.panel, style]}>
       <View style={styles.station}>
         <View style={styles.gym}>
           <Icon name="location" size={20} color={colors.onDark} />
@@ -65,7 +65,7 @@ export function ScanPanel({ style }) {
           </AppText>
         </View>
       </View>
-    </LinearGradient>
+    </GradientPanel>
   );
 }
 

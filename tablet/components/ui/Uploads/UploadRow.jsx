@@ -1,6 +1,7 @@
-import { format } from 'date-fns/format';
+import { format } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../../constants/theme.js';
+import { plural } from '../../../utils/format.js';
 import { AppText } from '../AppText.jsx';
 import { Icon } from '../Icon.jsx';
 
@@ -18,7 +19,7 @@ export function UploadRow({ entry }) {
   const color = isProblem ? colors.coralDeep : colors.muted;
   const facts = [
     format(startedAt, 'd MMM, HH:mm'),
-    totalReps === 1 ? '1 rep' : `${totalReps} reps`,
+    plural(totalReps, 'rep'),
     anonymous ? 'anonymous' : 'a member’s',
   ];
   return (

@@ -1,0 +1,62 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { openTablet } from './support/browser.js';
+import { idField, logIn, qrCode, storedSessions, trainBriefly } from './support/login.js';
+import { button, chooseFunction, press, see, startWorkout } from './support/workout.js';
+
+test('the next person inherits neither the login, the plan nor the figures', async (t) => {
+  const { page, server } = await openTablet(t);
+  const { user } = await server.signIn('ana');
+  await logIn(page, 'ana');
+  await trainBriefly(page);
+  await see(page, 'Saved to your history');
+  await press(page, 'Done');
+  assert.equal(await idField(page).inputValue(), '');
+
+  await press(page, 'Anonymous');
+  await chooseFunction(page);
+  await button(page, 'Start').waitFor();
+  assert.doesNotMatch(await page.locator('body').innerText(), new RegExp(`${user.name}|Last time`));
+  // This steps from the defaults, and so fails on a plan that was left behind.
+  await startWorkout(page, { targetSets: 2 });
+  await press(page, 'End');
+  await press(page, 'Done');
+
+  await press(page, 'Anonymous');
+  await trainBriefly(page);
+  await see(page, 'Saved anonymously');
+  const owners = (await storedSessions(page)).map(({ userId }) => userId);
+  assert.deepEqual(owners.sort(), [user.id, null].sort());
+});
+
+test('someone who walks away is logged out after 60 s', async (t) => {
+  const { page } = await openTablet(t);
+  const places = {
+    'Choose your exercise': async () => {},
+    Start: () => chooseFunction(page),
+    'Saved to your history': () => trainBriefly(page),
+  };
+  for (const [landmark, goThere] of Object.entries(places)) {
+    await logIn(page, 'ana');
+    await goThere();
+    await see(page, landmark);
+    await page.clock.fastForward(60_000);
+    await qrCode(page).waitFor();
+    assert.equal(await idField(page).inputValue(), '');
+  }
+});
+
+test('a member’s next visit offers their last workout in one tap', async (t) => {
+  const { page } = await openTablet(t);
+  await logIn(page, 'diego');
+  await trainBriefly(page);
+  await see(page, 'Saved to your history');
+  await press(page, 'Done');
+
+  await logIn(page, 'diego');
+  await see(page, 'Last time: 2 reps at 20 kg');
+  await chooseFunction(page);
+  await press(page, 'Same again');
+  await press(page, 'Start');
+  await see(page, 'Set 1 of 1');
+});
