@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   beside: { flex: 1 },
   chart: { flexGrow: 1 },
   footer: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  status: { flex: 1 },
+  status: { flex: 1, alignItems: 'flex-start' },
   done: { width: '30%' },
   empty: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -55,7 +55,6 @@ export const fonts = {
 const face = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
 
 export const type = {
-  counter: face(fonts.bold, 280, 290),
   hero: face(fonts.bold, 96, 112),
   display: face(fonts.bold, 64, 72),
   figure: face(fonts.bold, 44, 52),

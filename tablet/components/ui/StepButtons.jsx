@@ -6,7 +6,7 @@ import { Button } from './Button.jsx';
 const REPEAT_MS = 110;
 
 /** Minus and plus, which call `onStep(-1 or 1)`, again and again while held. */
-export function StepButtons({ name, canLower, canRaise, onStep }) {
+export function StepButtons({ name, large, canLower, canRaise, onStep }) {
   const [heldDirection, setHeldDirection] = useState(0);
   const canStep = (direction) => (direction > 0 ? canRaise : canLower);
   const repeat = useEffectEvent(() =>
@@ -22,7 +22,7 @@ export function StepButtons({ name, canLower, canRaise, onStep }) {
   const button = (direction, verb, icon) => (
     <Button
       kind="secondary"
-      large
+      large={large}
       iconOnly
       icon={icon}
       label={`${verb} ${name}`}

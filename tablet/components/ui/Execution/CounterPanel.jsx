@@ -1,7 +1,8 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useEffect } from 'react';
 import { colors, space } from '../../../constants/theme.js';
+import { useLayout } from '../../../hooks/useLayout.js';
 import { useWorkout } from '../../../hooks/useWorkout.js';
 import { plural } from '../../../utils/format.js';
 import { AppText } from '../AppText.jsx';
@@ -9,12 +10,16 @@ import { FeedbackChips } from './FeedbackChips.jsx';
 import { PanelLayout } from './PanelLayout.jsx';
 import { SetProgress } from './SetProgress.jsx';
 
+const LARGEST_COUNT_DP = 270;
 const PULSE = { scale: 1.12, durationMs: 220 };
 
 export function CounterPanel() {
   const { index, reps } = useWorkout(({ sets }) => sets.at(-1));
   const { targetSets, targetReps } = useWorkout(({ plan }) => plan);
   const count = reps.length;
+  const { width, isPortrait } = useLayout();
+  // As large as lets the widest two digits fit the panel.
+  const fontSize = Math.min(LARGEST_COUNT_DP, width * (isPortrait ? 0.32 : 0.21));
 
   // The pulse stands in for the buzz on tablets that have no motor.
   const scale = useSharedValue(1);
@@ -38,7 +43,8 @@ export function CounterPanel() {
         <View role="status" aria-label="Rep count" style={styles.counter}>
           <Animated.View style={pulse}>
             <AppText
-              variant="counter"
+              variant="hero"
+              style={{ fontSize, lineHeight: fontSize * 1.04 }}
               color={colors.onDark}
               allowFontScaling={false}
               testID="rep-count"
@@ -51,12 +57,23 @@ export function CounterPanel() {
           </AppText>
         </View>
       }
-      bottom={<FeedbackChips feedback={reps.at(-1)?.feedback} />}
+      bottom={
+        <View style={styles.feedback}>
+          {count > 0 ? (
+            <FeedbackChips large feedback={reps.at(-1).feedback} />
+          ) : (
+            <AppText variant="strong" color={colors.onDark} align="center">
+              Begin when you are ready.{'\n'}The machine does the counting.
+            </AppText>
+          )}
+        </View>
+      }
     />
   );
 }
 
 const styles = StyleSheet.create({
   counter: { alignItems: 'center' },
-  target: { marginTop: -space.xl },
+  feedback: { height: 120, justifyContent: 'center' },
+  target: { marginTop: -space.md },
 });

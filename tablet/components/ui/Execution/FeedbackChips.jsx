@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../../constants/theme.js';
-import { AppText } from '../AppText.jsx';
+import { space } from '../../../constants/theme.js';
 import { Chip } from '../Chip.jsx';
 
 const CHIPS = {
@@ -16,27 +15,19 @@ const PAIRS = [
   ['too_fast', 'steady'],
 ];
 
-export function FeedbackChips({ feedback }) {
-  if (!feedback) {
-    return (
-      <View style={styles.chips}>
-        <AppText variant="strong" color={colors.onDark} align="center">
-          Begin when you are ready.{'\n'}The machine does the counting.
-        </AppText>
-      </View>
-    );
-  }
-  const codes = PAIRS.map((pair) => pair.find((code) => feedback.includes(code)));
+export function FeedbackChips({ feedback, large = false }) {
+  const codes = PAIRS.map((pair) => pair.find((code) => feedback.includes(code))).filter(Boolean);
   return (
-    <View role="status" aria-label="Last rep" style={styles.chips}>
-      {codes.map(
-        (code, pair) => code && <Chip key={pair} large {...CHIPS[code]} style={styles.chip} />,
-      )}
+    <View role="status" aria-label="Last rep" style={[styles.chips, !large && styles.row]}>
+      {codes.map((code, position) => (
+        <Chip key={position} large={large} {...CHIPS[code]} style={large && styles.large} />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { height: 120, justifyContent: 'flex-start', gap: space.sm },
-  chip: { height: 56, justifyContent: 'center' },
+  chips: { gap: space.sm },
+  row: { flexDirection: 'row' },
+  large: { height: 56, justifyContent: 'center' },
 });

@@ -90,7 +90,7 @@ const Backdrop = memo(function Backdrop({ size, rangeMark, minCm, maxCm, maxKg }
         <Line key={y} x1={area.left} x2={area.right} y1={y} y2={y} {...STROKES.mark} />
       ))}
       {[0, 0.5, 1].map((share) => (
-        <Figure key={share} x={area.x(share)} y={size.height - 2} textAnchor="middle">
+        <Figure key={share} x={area.x(share)} y={size.height - 5} textAnchor="middle">
           {share === 1 ? 'now' : `${((1 - share) * TRACE_MS) / 1000} s ago`}
         </Figure>
       ))}

@@ -9,7 +9,7 @@ import { Button } from '../Button.jsx';
 import { PanelLayout } from './PanelLayout.jsx';
 import { SetProgress } from './SetProgress.jsx';
 
-const RING_DP = 264;
+const RING_DP = 248;
 
 export function RestPanel() {
   const { training } = useServices();

@@ -8,6 +8,8 @@ const SLACK_CM = 1;
 // Keeps a steady load clear of the chart's top edge.
 const LOAD_HEADROOM = 1.25;
 
+const tenths = (dp) => Math.round(dp * 10) / 10;
+
 function axesFor(samples, rangeMark) {
   let lowCm = rangeMark?.lowCm ?? samples[0]?.cm ?? 0;
   let highCm = rangeMark?.highCm ?? lowCm;
@@ -32,10 +34,10 @@ export function drawTrace(samples, rangeMark, area) {
   let head = null;
   let hadLoad = false;
   for (const { tMs, cm, kg } of samples) {
-    const x = Math.round(area.x(1 - (newestMs - tMs) / TRACE_MS));
-    head = { x, y: Math.round(area.y(cm, cmAxis)) };
+    const x = tenths(area.x(1 - (newestMs - tMs) / TRACE_MS));
+    head = { x, y: tenths(area.y(cm, cmAxis)) };
     movement += `${movement ? 'L' : 'M'}${x} ${head.y}`;
-    if (kg !== null) load += `${hadLoad ? 'L' : 'M'}${x} ${Math.round(area.y(kg, kgAxis))}`;
+    if (kg !== null) load += `${hadLoad ? 'L' : 'M'}${x} ${tenths(area.y(kg, kgAxis))}`;
     hadLoad = kg !== null;
   }
   return { cmAxis, kgAxis, movement, load, head };

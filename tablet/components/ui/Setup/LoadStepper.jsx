@@ -9,7 +9,7 @@ import { StepperCard } from './StepperCard.jsx';
 export const loadText = (loadKg) => (loadKg === null ? '' : String(loadKg));
 
 /** The load as typed or stepped. While it is blank, stepping starts from `measuredKg`. */
-export function LoadStepper({ title = 'Load', text, measuredKg = 0, onChangeText, style }) {
+export function LoadStepper({ title = 'Load', text, measuredKg = 0, onChangeText, small }) {
   const touches = useContext(TouchContext);
   const { loadKg, error } = readLoad(text);
   const fromKg = loadKg ?? measuredKg;
@@ -18,12 +18,12 @@ export function LoadStepper({ title = 'Load', text, measuredKg = 0, onChangeText
     <StepperCard
       title={title}
       icon="barbell"
-      caption={loadKg ? 'kg' : 'Measured by the machine, or tap to type it in kg'}
+      caption={loadKg ? 'kg' : 'Measured, or type kg'}
       error={error}
       canLower={fromKg > 0}
       canRaise={fromKg < ENTERED_LOAD_KG.max}
       onStep={(direction) => onChangeText(loadText(stepLoad(fromKg, direction)))}
-      style={style}
+      small={small}
     >
       <TextInput
         aria-label="Load in kg"
@@ -38,7 +38,11 @@ export function LoadStepper({ title = 'Load', text, measuredKg = 0, onChangeText
           touches.report();
           onChangeText(typed);
         }}
-        style={[styles.input, (text === '' || text.length > 3) && styles.smaller]}
+        style={[
+          styles.input,
+          (text === '' || text.length > 3) && styles.smaller,
+          small && styles.short,
+        ]}
       />
     </StepperCard>
   );
@@ -56,5 +60,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.field,
     borderRadius: radius.card,
   },
+  short: { height: type.display.lineHeight, fontSize: type.figure.fontSize },
   smaller: { fontSize: type.display.fontSize },
 });

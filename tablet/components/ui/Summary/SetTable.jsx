@@ -4,6 +4,10 @@ import { colors, radius, space } from '../../../constants/theme.js';
 import { formatCm, formatKg, formatMinutes } from '../../../utils/format.js';
 import { AppText } from '../AppText.jsx';
 import { Card } from '../Card.jsx';
+import { PhaseBar } from './PhaseBar.jsx';
+
+// Past this the rows need the whole card.
+const MOST_SETS_WITH_ROOM = 6;
 
 function formatShares(reps) {
   const { concentricPercent, eccentricPercent } = phaseShares(reps);
@@ -21,23 +25,28 @@ const COLUMNS = [
 
 export function SetTable({ sets, style }) {
   return (
-    <Card role="table" aria-label="Sets" style={[styles.table, style]}>
-      <Row
-        role="columnheader"
-        variant="caption"
-        color={colors.muted}
-        cellOf={({ title }) => title}
-        style={styles.head}
-      />
-      {sets.map((set, position) => (
+    <Card style={[styles.card, style]}>
+      <View role="table" aria-label="Sets" style={styles.table}>
         <Row
-          key={set.index}
-          role="cell"
-          variant="strong"
-          cellOf={({ read }) => read(set)}
-          style={[styles.set, position % 2 === 0 && styles.shaded]}
+          role="columnheader"
+          variant="caption"
+          color={colors.muted}
+          cellOf={({ title }) => title}
+          style={styles.head}
         />
-      ))}
+        {sets.map((set, position) => (
+          <Row
+            key={set.index}
+            role="cell"
+            variant="strong"
+            cellOf={({ read }) => read(set)}
+            style={[styles.set, position % 2 === 0 && styles.shaded]}
+          />
+        ))}
+      </View>
+      {sets.length <= MOST_SETS_WITH_ROOM && (
+        <PhaseBar {...phaseShares(sets.flatMap((set) => set.reps))} />
+      )}
     </Card>
   );
 }
@@ -60,9 +69,10 @@ function Row({ cellOf, style, ...text }) {
 }
 
 const styles = StyleSheet.create({
-  table: { gap: 0, padding: space.md },
+  card: { padding: space.md },
+  table: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.md - space.xs },
   head: { alignItems: 'flex-end', paddingBottom: space.xs },
-  set: { flexGrow: 1, maxHeight: 64, borderRadius: radius.small },
+  set: { flexGrow: 1, maxHeight: 80, borderRadius: radius.small },
   shaded: { backgroundColor: colors.page },
 });
