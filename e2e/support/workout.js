@@ -53,3 +53,13 @@ export async function readFigure(page, label) {
   const text = await page.getByRole('group', { name: label, exact: true }).innerText();
   return Number.parseFloat(text.replace(label, ''));
 }
+
+export async function readSetTable(page) {
+  const [, ...rows] = await page.getByRole('row').all();
+  return Promise.all(rows.map((row) => row.getByRole('cell').allInnerTexts()));
+}
+
+/** From here on only `page.clock.runFor` moves time, for tests that count seconds. */
+export async function stopClock(page) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1_000);
+}
