@@ -44,20 +44,20 @@ export function CalibrationScreen() {
       title={title}
       subtitle={`Calibration · step ${number} of ${CALIBRATION_STEPS.length}`}
       aside={<Button kind="quiet" label="Cancel" onPress={cancel} />}
-      top={<RawValues sensorName={sensorName} />}
       initialValues={{ amount: '' }}
       schema={field?.schema}
       submitLabel={submitLabel}
       onSubmit={takeStep}
       onBack={isFirst ? cancel : calibrator.back}
     >
+      <RawValues sensorName={sensorName} />
       {isStartLost && step === 'start' && (
         <Notice
           tone="warning"
           title="The sensor dropped out and lost count. Mark the start again."
         />
       )}
-      <AppText>{instruction(calibrator.liftingFunction)}</AppText>
+      <AppText variant="strong">{instruction(calibrator.liftingFunction)}</AppText>
       {field && (
         <FormField name="amount" label={field.label} unit={field.unit} inputMode="decimal" />
       )}

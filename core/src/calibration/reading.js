@@ -18,6 +18,9 @@ function meansOfParts(values, parts) {
   return Array.from({ length: parts }, (_, part) => mean(values.slice(edge(part), edge(part + 1))));
 }
 
+const usualStepOf = (values) =>
+  median(values.slice(1).map((value, index) => Math.abs(value - values[index])));
+
 export const hasEnoughValues = (values) => values.length >= BLOCKS / 3;
 
 /** `wobble` is how far the signal wandered during the reading, and `noise` its jitter. */
@@ -27,7 +30,7 @@ export function readingOf(values) {
   return {
     value: mean(values),
     wobble: Math.max(...thirds) - Math.min(...thirds),
-    noise: median(blocks.slice(1).map((block, index) => Math.abs(block - blocks[index]))),
+    noise: Math.max(usualStepOf(values), usualStepOf(blocks)),
   };
 }
 

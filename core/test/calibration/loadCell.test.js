@@ -32,6 +32,11 @@ test('a tare is refused while the weight is still coming off', () => {
   assert.throws(() => measureTare(load((s) => (s < 0.4 ? 200_000 : 80_000))), { code: 'unsteady' });
 });
 
+test('a slow wander that is smaller than the noise does not spoil a tare', () => {
+  const humming = load((s) => 80_000 + 200 * Math.sin(2 * Math.PI * 40 * s + 1) + 100 * s);
+  assert.ok(Math.abs(measureTare(humming).value - 80_075) < 50);
+});
+
 test('a silent load cell is named', () => {
   assert.throws(() => measureTare(load(() => null)), { code: 'no_load_cell' });
   assert.throws(() => measureTare([]), { code: 'no_load_cell' });

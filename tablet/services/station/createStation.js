@@ -82,11 +82,7 @@ export function createStation({ records, secrets, newId, randomHex }) {
     /** Gives a revoked tablet a new token. Its machine, sensor, calibration and PIN stay. */
     async enrolAgain(admin) {
       const tabletId = await registerTablet(admin, record.getState().config.machineId);
-      await record.change(({ config, calibration, isCalibrationUnsent }) => ({
-        config: { ...config, tabletId },
-        calibration: isCalibrationUnsent ? { ...calibration, byTabletId: tabletId } : calibration,
-        revoked: false,
-      }));
+      await record.change(({ config }) => ({ config: { ...config, tabletId }, revoked: false }));
       sync.refresh();
     },
 

@@ -86,6 +86,26 @@ describe('credentials', () => {
   });
 });
 
+test('a retry finishes the same machine, unless another tablet has taken it over', async () => {
+  const { station } = await launch(createDisk());
+  const sentIds = [];
+  api['POST /machines'] = ({ id }) => {
+    sentIds.push(id);
+    unreachable();
+  };
+  const attempt = async (tablets) => {
+    api.machine = { id: sentIds[0], tablets };
+    const enrolment = { admin: await signIn(), machine: { name: 'Row' }, sensor: SENSOR };
+    await expect(station.enrol(enrolment)).rejects.toMatchObject({ isOffline: true });
+  };
+
+  await attempt([]);
+  await attempt([{ lastSeenAt: null }]);
+  await attempt([{ lastSeenAt: '2027-01-06T09:00:00.000Z' }]);
+  expect(sentIds[1]).toBe(sentIds[0]);
+  expect(sentIds[2]).not.toBe(sentIds[0]);
+});
+
 describe('calibration', () => {
   test('one that waits for the network is not replaced, and uploads by itself', async () => {
     const { station } = await launchEnrolled();

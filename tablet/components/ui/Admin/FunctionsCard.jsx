@@ -3,18 +3,19 @@ import { useState } from 'react';
 import { colors } from '../../../constants/theme.js';
 import { useServices } from '../../../context/ServicesContext.jsx';
 import { toast } from '../../../services/toast.js';
+import { capitalise } from '../../../utils/format.js';
 import { AppText } from '../AppText.jsx';
 import { Button } from '../Button.jsx';
 import { Card } from '../Card.jsx';
 import { Dialog } from '../Dialog.jsx';
 import { Failure } from '../Technician/Failure.jsx';
-import { MUSCLE_OPTIONS } from '../Technician/FunctionFields.jsx';
 import { Row } from './Row.jsx';
 
 function summaryOf({ muscleGroup, startsAt, reversed }) {
-  const { label } = MUSCLE_OPTIONS.find(({ value }) => value === muscleGroup);
   const start = startsAt === 'top' ? 'starts with the load up' : 'starts with the load down';
-  return [label, start, reversed && 'encoder reversed'].filter(Boolean).join(' · ');
+  return [capitalise(muscleGroup), start, reversed && 'encoder reversed']
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function FunctionsCard({ functions, onEdit, onAdd }) {

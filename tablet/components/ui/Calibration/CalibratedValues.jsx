@@ -3,21 +3,21 @@ import { colors } from '../../../constants/theme.js';
 import { useLiveSample } from '../../../hooks/useLiveSample.js';
 import { useStore } from '../../../hooks/useStore.js';
 import { AppText } from '../AppText.jsx';
+import { Stat } from '../Stat.jsx';
 import { FieldRow } from '../Technician/FieldRow.jsx';
-import { Readout } from './Readout.jsx';
 
-const inUnit = (value, unit) => (value == null ? null : `${round(value, 1).toFixed(1)} ${unit}`);
+const figureOf = (value) => (value === null ? '–' : round(value, 1).toFixed(1));
 
 /** The live position and load by the calibration that is about to be saved. */
 export function CalibratedValues({ calibrator }) {
   const { scale, travel } = useStore(calibrator);
   const sample = useLiveSample();
-  const live = sample && calibrator.preview(sample);
+  const { cm, kg } = sample ? calibrator.preview(sample) : { cm: null, kg: null };
   return (
     <>
       <FieldRow>
-        <Readout label="Above the start" value={inUnit(live?.cm, 'cm')} />
-        <Readout label="Load" value={inUnit(live?.kg, 'kg')} />
+        <Stat label="Above the start" value={figureOf(cm)} unit="cm" />
+        <Stat label="Load" value={figureOf(kg)} unit="kg" />
       </FieldRow>
       <AppText variant="caption" color={colors.muted}>
         {[

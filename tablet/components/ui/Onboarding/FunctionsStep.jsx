@@ -1,10 +1,11 @@
 import { FUNCTIONS_PER_MACHINE } from '@gym-station/core/limits';
-import { useField } from 'formik';
+import { useField, useFormikContext } from 'formik';
 import { StyleSheet, View } from 'react-native';
 import { array, object } from 'yup';
 import { space } from '../../../constants/theme.js';
 import { AppText } from '../AppText.jsx';
 import { Button } from '../Button.jsx';
+import { Notice } from '../Notice.jsx';
 import { FormScreen } from '../Technician/FormScreen.jsx';
 import { FunctionFields, NEW_FUNCTION } from '../Technician/FunctionFields.jsx';
 import { functionSchema } from '../Technician/schemas.js';
@@ -20,6 +21,7 @@ export function FunctionsStep({ onboarding, answers, subtitle }) {
       subtitle={subtitle}
       initialValues={{ functions }}
       schema={schema}
+      pinned={<Incomplete />}
       submitLabel="Next"
       onSubmit={onboarding.next}
       onBack={onboarding.back}
@@ -27,6 +29,14 @@ export function FunctionsStep({ onboarding, answers, subtitle }) {
       <Functions />
     </FormScreen>
   );
+}
+
+/** Two functions do not fit on the screen, so a field's own error may be out of sight. */
+function Incomplete() {
+  const { errors, submitCount } = useFormikContext();
+  const index = TITLES.findIndex((_, each) => errors.functions?.[each]);
+  if (submitCount === 0 || index < 0) return null;
+  return <Notice tone="warning" title={`${TITLES[index]}: something is missing`} />;
 }
 
 function Functions() {

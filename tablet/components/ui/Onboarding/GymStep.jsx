@@ -30,19 +30,17 @@ export function GymStep({ onboarding, answers, hasTimedOut, subtitle }) {
       title="Sign in to your gym"
       subtitle={subtitle}
       aside={<Wordmark size={32} />}
-      top={
-        hasTimedOut && (
-          <Notice
-            title="You were signed out while the tablet was left alone"
-            detail="Sign in again. Your other answers are kept."
-          />
-        )
-      }
       initialValues={{ serverUrl, gymCode, email, password: '' }}
       schema={schema}
       submitLabel="Next"
       onSubmit={signIn}
     >
+      {hasTimedOut && (
+        <Notice
+          title="You were signed out while the tablet was left alone"
+          detail="Sign in again. Your other answers are kept."
+        />
+      )}
       <FieldRow>
         <FormField
           name="serverUrl"

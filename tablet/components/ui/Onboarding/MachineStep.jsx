@@ -6,11 +6,15 @@ import { FormScreen } from '../Technician/FormScreen.jsx';
 import { PickList } from '../Technician/PickList.jsx';
 import { nameSchema } from '../Technician/schemas.js';
 
-const schema = object({
-  machineName: string().when('machineId', ([machineId], anything) =>
-    machineId ? anything : nameSchema('Name the machine, such as Leg press 02.'),
-  ),
-});
+/** A tablet that was reset belongs on its old machine, and not on a twin with the same name. */
+function schemaFor(machines) {
+  const names = machines.map(({ name }) => name.toLowerCase());
+  const newName = nameSchema('Name the machine, such as Leg press 02.').test({
+    message: 'The gym already has this machine. Choose it below, or use another name.',
+    test: (name = '') => !names.includes(name.toLowerCase()),
+  });
+  return object({ machineName: string().when('machineId', ([id], any) => (id ? any : newName)) });
+}
 
 export function MachineStep({ onboarding, answers, admin, subtitle }) {
   const { machineId, machineName = '' } = answers;
@@ -19,7 +23,7 @@ export function MachineStep({ onboarding, answers, admin, subtitle }) {
       title="Which machine is this?"
       subtitle={subtitle}
       initialValues={{ machineId, machineName }}
-      schema={schema}
+      schema={schemaFor(admin.machines)}
       submitLabel="Next"
       onSubmit={onboarding.next}
       onBack={onboarding.back}

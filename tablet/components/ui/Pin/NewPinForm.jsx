@@ -2,7 +2,7 @@ import { useServices } from '../../../context/ServicesContext.jsx';
 import { toast } from '../../../services/toast.js';
 import { AdminFields, NO_ADMIN } from '../Technician/AdminFields.jsx';
 import { FormScreen } from '../Technician/FormScreen.jsx';
-import { NewPinFields, NO_PIN } from '../Technician/NewPinFields.jsx';
+import { NewPinFields } from '../Technician/NewPinFields.jsx';
 import { adminSchema, newPinSchema } from '../Technician/schemas.js';
 
 const schema = adminSchema.concat(newPinSchema);
@@ -19,7 +19,7 @@ export function NewPinForm({ onBack }) {
     <FormScreen
       title="Set a new PIN"
       subtitle="This needs the gym’s admin, and the network"
-      initialValues={{ ...NO_ADMIN, ...NO_PIN }}
+      initialValues={{ ...NO_ADMIN, pin: '', pinAgain: '' }}
       schema={schema}
       submitLabel="Set the PIN"
       onSubmit={replacePin}

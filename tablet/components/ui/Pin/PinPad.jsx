@@ -3,17 +3,13 @@ import { useField, useFormikContext } from 'formik';
 import { colors } from '../../../constants/theme.js';
 import { useServices } from '../../../context/ServicesContext.jsx';
 import { useStore } from '../../../hooks/useStore.js';
+import { formatMinutes } from '../../../utils/format.js';
 import { AppText } from '../AppText.jsx';
 import { Button } from '../Button.jsx';
 import { Notice } from '../Notice.jsx';
 import { FormScreen } from '../Technician/FormScreen.jsx';
 import { pinSchema } from '../Technician/schemas.js';
 import { PinCells } from './PinCells.jsx';
-
-function clockOf(ms) {
-  const seconds = Math.ceil(ms / 1000);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
 
 export function PinPad({ onForgotten }) {
   const { technician } = useServices();
@@ -38,7 +34,7 @@ export function PinPad({ onForgotten }) {
         <Notice
           tone="warning"
           icon="lock-closed"
-          title={`Locked. Try again in ${clockOf(remainingMs)}`}
+          title={`Locked. Try again in ${formatMinutes(remainingMs)}`}
           detail="Too many wrong entries. The gym’s admin can set a new PIN now."
         />
       ) : (

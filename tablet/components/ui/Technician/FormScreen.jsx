@@ -1,5 +1,5 @@
 import { Formik } from 'formik';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../../constants/theme.js';
 import { Button } from '../Button.jsx';
 import { Card } from '../Card.jsx';
@@ -10,13 +10,12 @@ import { Failure } from './Failure.jsx';
 /**
  * A screen that is one form. `onSubmit` gets the values as `schema` casts them; if it rejects, the
  * reason shows above the button and the values stay. `onBack` gets them as typed.
- * `top` goes above the form's card. `pinned` and `otherAction` stay in sight with the button.
+ * `pinned` and `otherAction` stay in sight with the button.
  */
 export function FormScreen({
   title,
   subtitle,
   aside,
-  top,
   pinned,
   initialValues = {},
   schema,
@@ -39,20 +38,23 @@ export function FormScreen({
   return (
     <Formik initialValues={initialValues} validationSchema={schema} onSubmit={submit}>
       {({ values, status, isSubmitting, handleSubmit }) => (
-        <Screen
-          header={
-            <View style={styles.column}>
-              <Header
-                title={title}
-                subtitle={subtitle}
-                onBack={onBack && (() => isSubmitting || onBack(values))}
+        <Screen style={styles.page}>
+          <View style={styles.column}>
+            <Header
+              title={title}
+              subtitle={subtitle}
+              onBack={onBack && (() => isSubmitting || onBack(values))}
+            >
+              {aside}
+            </Header>
+            <Card style={styles.card}>
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.fields}
               >
-                {aside}
-              </Header>
-            </View>
-          }
-          footer={
-            <View style={styles.column}>
+                {children}
+              </ScrollView>
               {pinned}
               {status && <Failure error={status} />}
               <View style={styles.actions}>
@@ -65,12 +67,7 @@ export function FormScreen({
                   style={styles.submit}
                 />
               </View>
-            </View>
-          }
-        >
-          <View style={styles.column}>
-            {top}
-            <Card>{children}</Card>
+            </Card>
           </View>
         </Screen>
       )}
@@ -78,8 +75,12 @@ export function FormScreen({
   );
 }
 
+// The card shrinks to the space that the keyboard leaves, and only its fields scroll.
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: 800, alignSelf: 'center', gap: space.md },
+  page: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  column: { flexShrink: 1, width: '100%', maxWidth: 840, gap: space.md },
+  card: { flexShrink: 1 },
+  fields: { gap: space.md },
   actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.md },
   submit: { minWidth: 220 },
 });

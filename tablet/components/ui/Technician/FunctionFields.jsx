@@ -1,14 +1,12 @@
 import { MUSCLE_GROUPS } from '@gym-station/core/limits';
 import { useField } from 'formik';
+import { capitalise } from '../../../utils/format.js';
 import { ChoiceGroup } from '../ChoiceGroup.jsx';
 import { FormField } from '../FormField.jsx';
 
 export const NEW_FUNCTION = { name: '', muscleGroup: '', startsAt: 'bottom', reversed: false };
 
-export const MUSCLE_OPTIONS = MUSCLE_GROUPS.map((value) => ({
-  value,
-  label: value[0].toUpperCase() + value.slice(1),
-}));
+const MUSCLE_OPTIONS = MUSCLE_GROUPS.map((value) => ({ value, label: capitalise(value) }));
 
 const START_OPTIONS = [
   { value: 'bottom', label: 'Load down: lift first' },

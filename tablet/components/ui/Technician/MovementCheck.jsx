@@ -8,8 +8,17 @@ const MOVED_COUNTS = 5;
 
 /** Live movement from the form's `sensor`: the only sure way to tell it from the next machine's. */
 export function MovementCheck() {
-  const [{ value: sensor }] = useField('sensor');
-  return sensor && <Movement key={sensor.id} name={sensor.name} />;
+  const [{ value: sensor }, { touched }] = useField('sensor');
+  if (!sensor) {
+    return (
+      <Notice
+        tone={touched ? 'error' : 'info'}
+        title="Choose the sensor that is on this machine"
+        detail="The strongest signal is listed first."
+      />
+    );
+  }
+  return <Movement key={sensor.id} name={sensor.name} />;
 }
 
 function Movement({ name }) {

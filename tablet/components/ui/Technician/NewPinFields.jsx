@@ -2,8 +2,6 @@ import { PIN_DIGITS } from '@gym-station/core/limits';
 import { FormField } from '../FormField.jsx';
 import { FieldRow } from './FieldRow.jsx';
 
-export const NO_PIN = { pin: '', pinAgain: '' };
-
 const PIN_INPUT = { icon: 'keypad-outline', inputMode: 'numeric', secret: true };
 
 export function NewPinFields() {

@@ -1,7 +1,9 @@
+import { object } from 'yup';
 import { FormScreen } from './FormScreen.jsx';
 import { MovementCheck } from './MovementCheck.jsx';
-import { sensorSchema } from './schemas.js';
 import { SensorPicker } from './SensorPicker.jsx';
+
+const schema = object({ sensor: object().required() });
 
 /** The screen that pairs a sensor. `onSubmit` gets `{ sensor: { id, name } }`. */
 export function SensorForm(props) {
@@ -9,7 +11,7 @@ export function SensorForm(props) {
     <FormScreen
       title="Pair the sensor"
       initialValues={{ sensor: null }}
-      schema={sensorSchema}
+      schema={schema}
       pinned={<MovementCheck />}
       {...props}
     >

@@ -30,7 +30,3 @@ export const functionSchema = object({
   name: nameSchema('Name the exercise, such as Chest press.'),
   muscleGroup: string().required('Choose a muscle group.'),
 });
-
-export const sensorSchema = object({
-  sensor: object().nullable().required('Choose the sensor that is on this machine.'),
-});

@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { checkAccessibility, openTablet } from './support/browser.js';
+import {
+  choose,
+  findMachine,
+  listMachines,
+  onboard,
+  openAdmin,
+  type,
+  typeAdmin,
+} from './support/technician.js';
+import {
+  beginAnonymously,
+  button,
+  chooseFunction,
+  lift,
+  press,
+  see,
+  simulate,
+  startWorkout,
+} from './support/workout.js';
+
+/** Ana logs in, the network fails, and she leaves a workout of 2 reps on the tablet. */
+async function leaveUnsentWorkout(page, server) {
+  const ana = await server.signIn('ana');
+  const newest = async () => (await ana.api('GET', '/sessions')).items[0];
+  const { id: earlierId } = await newest();
+
+  await type(page, 'ID or email', 'ana');
+  await type(page, 'Password', server.demo.people[0].password);
+  await press(page, 'Log in');
+  await chooseFunction(page);
+  await simulate(page, 'setNetwork', false);
+  await startWorkout(page, { targetSets: 1, targetReps: 2 });
+  await lift(page, { reps: 2 });
+  await press(page, 'Done');
+  return { hasArrived: async () => (await newest()).id !== earlierId };
+}
+
+test('the admin edits, deletes and adds functions, but never deletes the last', async (t) => {
+  const { page, server } = await openTablet(t);
+  const functionsOnServer = async () => (await findMachine(server)).functions;
+  const [, row] = await functionsOnServer();
+  await openAdmin(page, server.demo);
+  await checkAccessibility(page);
+  assert.equal(await button(page, 'Add a function').count(), 0);
+
+  await press(page, 'Edit Seated row');
+  await type(page, 'Function name', 'Low row');
+  await choose(page, 'The other way');
+  await checkAccessibility(page);
+  await simulate(page, 'setNetwork', false);
+  await press(page, 'Save');
+  await see(page, 'The server cannot be reached.');
+  await simulate(page, 'setNetwork', true);
+  await press(page, 'Save');
+
+  await press(page, 'Delete Chest press');
+  await checkAccessibility(page);
+  await press(page, 'Cancel');
+  assert.equal((await functionsOnServer()).length, 2);
+  await press(page, 'Delete Chest press');
+  await press(page, 'Delete');
+  await see(page, 'A machine’s last function cannot be deleted.');
+  assert.ok(await button(page, 'Delete Low row').isDisabled());
+  assert.deepEqual(await functionsOnServer(), [{ ...row, name: 'Low row', reversed: true }]);
+
+  await press(page, 'Add a function');
+  await type(page, 'Function name', 'Curl');
+  await choose(page, 'Arms');
+  await choose(page, 'The other way');
+  await press(page, 'Save');
+  await press(page, 'Close');
+  await beginAnonymously(page, 'Curl');
+  const [, curl] = await functionsOnServer();
+  assert.deepEqual([curl.muscleGroup, curl.reversed], ['arms', false]);
+});
+
+test('pairing another sensor asks first, and calls for a new calibration', async (t) => {
+  const { page, server } = await openTablet(t);
+  await openAdmin(page, server.demo);
+  await press(page, 'Re-pair');
+  await choose(page, 'DFS-3C09');
+  await press(page, 'Pair');
+  await press(page, 'Cancel');
+  await press(page, 'Back');
+  await see(page, 'Connected');
+  await see(page, 'Calibrated');
+
+  await press(page, 'Re-pair');
+  await choose(page, 'DFS-3C09');
+  await press(page, 'Pair');
+  await press(page, 'Change sensor');
+  await see(page, 'Needs calibration');
+  await page.reload();
+  await see(page, 'Sensor DFS-3C09');
+});
+
+test('a revoked tablet is enrolled again, and its waiting workout uploads', async (t) => {
+  const { page, server } = await openTablet(t);
+  const workout = await leaveUnsentWorkout(page, server);
+  const admin = await server.signIn('admin');
+  const { tablets } = (await listMachines(server)).find(({ id }) => id === server.demo.machineId);
+  for (const { id } of tablets) await admin.api('DELETE', `/tablets/${id}`);
+  await simulate(page, 'setNetwork', true);
+
+  await openAdmin(page, server.demo);
+  await see(page, 'This tablet was revoked');
+  await see(page, '1 waiting');
+  await checkAccessibility(page);
+  assert.equal(await workout.hasArrived(), false);
+
+  await press(page, 'Enrol again');
+  await typeAdmin(page, server.demo.admin);
+  await press(page, 'Enrol');
+  await see(page, 'All uploaded');
+  await see(page, 'Calibrated');
+  assert.equal(await workout.hasArrived(), true);
+});
+
+test('an unsent workout survives a reset, and reaches its owner after onboarding', async (t) => {
+  const { page, server } = await openTablet(t);
+  const workout = await leaveUnsentWorkout(page, server);
+  await openAdmin(page, server.demo);
+  await press(page, 'Reset the tablet');
+  await press(page, 'Reset');
+  await see(page, 'Sign in to your gym');
+  await simulate(page, 'setNetwork', true);
+  await page.reload();
+  await see(page, 'Sign in to your gym');
+  assert.equal(await workout.hasArrived(), false);
+
+  await onboard(page, server.demo, { machine: 'Chest press / Row 01' });
+  await press(page, 'Done');
+  await openAdmin(page, server.demo);
+  await see(page, 'All uploaded');
+  assert.equal(await workout.hasArrived(), true);
+});

@@ -1,0 +1,100 @@
+// What an installer does at the machine: onboarding, the PIN and calibration.
+import { press, see, simulate } from './workout.js';
+
+const HOLD_LOGO_MS = 1_200;
+const HANDLE_ARRIVES_MS = 1_000;
+
+export const type = (scope, label, text) => scope.getByLabel(label, { exact: true }).fill(text);
+
+export const choose = (scope, name) => scope.getByRole('radio', { name }).click();
+
+export async function typeAdmin(page, { email, password }) {
+  await type(page, 'Admin email', email);
+  await type(page, 'Admin password', password);
+}
+
+export async function typeNewPin(page, pin) {
+  await type(page, 'New PIN', pin);
+  await type(page, 'Repeat the PIN', pin);
+}
+
+export async function signInToGym(page, { gymCode, admin }) {
+  await type(page, 'Gym code', gymCode);
+  await typeAdmin(page, admin);
+  await press(page, 'Next');
+}
+
+/** Onboards as far as the Finish button: a `machine` with one `exercise`, or an existing one. */
+export async function fillInOnboarding(page, demo, { machine, exercise }) {
+  await signInToGym(page, demo);
+  if (exercise) {
+    await type(page, 'Name of a new machine', machine);
+    await press(page, 'Next');
+    await type(page, 'Function name', exercise.name);
+    await choose(page, exercise.muscleGroup);
+  } else {
+    await choose(page, machine);
+  }
+  await press(page, 'Next');
+  await typeNewPin(page, demo.pin);
+  await press(page, 'Next');
+  await choose(page, 'DFS-7A21');
+}
+
+export async function onboard(page, demo, plan) {
+  await fillInOnboarding(page, demo, plan);
+  await press(page, 'Finish');
+  await see(page, 'The tablet is enrolled');
+}
+
+export async function holdLogo(page) {
+  await page.getByRole('button', { name: 'hold for the technician PIN' }).hover();
+  await page.mouse.down();
+  await page.clock.runFor(HOLD_LOGO_MS);
+  await page.mouse.up();
+  await see(page, 'Technician PIN');
+}
+
+export async function enterPin(page, pin) {
+  await type(page, 'PIN', pin);
+  await press(page, 'Unlock');
+}
+
+export async function openAdmin(page, { pin }) {
+  // Splash gives way to Login by itself, which would end a hold that had begun on it.
+  await see(page, 'Anonymous');
+  await holdLogo(page);
+  await enterPin(page, pin);
+  await see(page, 'Admin menu');
+}
+
+/** Sets the machine's weight or position, and lets it come to rest. */
+export async function setMachine(page, control, value) {
+  await simulate(page, control, value);
+  await page.clock.runFor(HANDLE_ARRIVES_MS);
+}
+
+/** Takes calibration's readings with 22.5 kg and 40.5 cm, and stops at the check. */
+export async function takeReadings(page) {
+  await see(page, 'Connected');
+  await setMachine(page, 'setWeightKg', 0);
+  await press(page, 'Read the tare');
+  await type(page, 'Known weight', '22,5');
+  await setMachine(page, 'setWeightKg', 22.5);
+  await press(page, 'Read the weight');
+  await press(page, 'Mark the start');
+  await type(page, 'Distance lifted', ' 40.5 ');
+  await setMachine(page, 'moveTo', 40.5);
+  await press(page, 'Read the distance');
+  await see(page, 'Check and save');
+}
+
+/** The gym's machines, as its admin's own app lists them. */
+export async function listMachines(server) {
+  const admin = await server.signIn('admin');
+  const gym = await server.api('POST', '/gyms/lookup', { body: { code: server.demo.gymCode } });
+  return (await admin.api('GET', `/gyms/${gym.id}/machines`)).items;
+}
+
+export const findMachine = async (server, id = server.demo.machineId) =>
+  (await server.signIn('admin')).api('GET', `/machines/${id}`);

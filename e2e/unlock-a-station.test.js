@@ -1,0 +1,63 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { checkAccessibility, openTablet } from './support/browser.js';
+import { enterPin, holdLogo, openAdmin, typeAdmin, typeNewPin } from './support/technician.js';
+import { button, press, see, simulate } from './support/workout.js';
+
+test('the lock outlasts a restart and a new date, and yields to the admin’s password', async (t) => {
+  const { page, server } = await openTablet(t);
+  const { admin, pin } = server.demo;
+  await see(page, 'Anonymous');
+  await holdLogo(page);
+  for (const outcome of [/2 tries left/, /1 try left/, /Locked/]) {
+    await enterPin(page, '0000');
+    await see(page, outcome);
+  }
+
+  await page.clock.setSystemTime(Date.now() + 7 * 86_400_000);
+  await page.reload();
+  await see(page, 'Anonymous');
+  await holdLogo(page);
+  await see(page, /Locked. Try again in 4:/);
+
+  await press(page, 'Forgot the PIN?');
+  await typeNewPin(page, '902110');
+  await typeAdmin(page, { ...admin, password: 'not-the-password' });
+  await press(page, 'Set the PIN');
+  await see(page, 'Wrong email or password.');
+  await checkAccessibility(page);
+  await typeAdmin(page, admin);
+  await press(page, 'Set the PIN');
+  await press(page, 'Close');
+
+  await see(page, 'Anonymous');
+  await holdLogo(page);
+  await enterPin(page, pin);
+  await see(page, 'Wrong PIN. 2 tries left.');
+  await enterPin(page, '902110');
+  await see(page, 'Admin menu');
+});
+
+test('Splash names a dead sensor and a radio that is off, and still opens the PIN pad', async (t) => {
+  const { page, server } = await openTablet(t);
+  await see(page, 'Anonymous');
+  await simulate(page, 'setPower', false);
+  await page.clock.runFor(7_000);
+  await see(page, /Connection lost · retry [3-9]/);
+  await checkAccessibility(page);
+
+  await simulate(page, 'setBluetooth', 'off');
+  await see(page, 'Bluetooth is switched off');
+  await holdLogo(page);
+  await enterPin(page, server.demo.pin);
+  await see(page, 'Admin menu');
+});
+
+test('an Admin menu that is left open closes by itself', async (t) => {
+  const { page, server } = await openTablet(t);
+  await openAdmin(page, server.demo);
+  await page.clock.fastForward('04:30');
+  assert.ok(await button(page, 'Reset the tablet').isVisible());
+  await page.clock.fastForward('00:30');
+  await see(page, 'Anonymous');
+});
