@@ -18,6 +18,7 @@ export function createExcursions({ minReachCm, slackCm, onSetOff, onReturn }) {
   const stroke = createStrokes(changeDirection);
   let origins = [];
   let hasReached = false;
+  let pausedCm = Infinity;
   let nowMs = 0;
 
   function push(tMs, cm, mayBeRebound) {
@@ -34,8 +35,10 @@ export function createExcursions({ minReachCm, slackCm, onSetOff, onReturn }) {
     if (stroke.direction === RISING) {
       for (const origin of origins) origin.peakCm = Math.max(origin.peakCm, cm);
     }
+    if (stroke.direction === STILL) pausedCm = cm;
     if (direction !== FALLING && origins.length > 0) arriveAt(cm, direction === RISING);
-    const isDip = hasReached && stroke.direction !== STILL;
+    // Lifters often bob before they move off from a pause. Any other turn on the way is a dip.
+    const isDip = hasReached && Math.abs(cm - pausedCm) > BAND_CM;
     if (direction === RISING && !isDip) setOffFrom(cm);
   }
 
@@ -76,6 +79,7 @@ export function createExcursions({ minReachCm, slackCm, onSetOff, onReturn }) {
   function finish(origin, { hasLanded }) {
     origins = [];
     hasReached = false;
+    pausedCm = Infinity;
     onReturn({ origin, returnCm: stroke.toCm, returnedAtMs: stroke.toMs, hasLanded });
   }
 

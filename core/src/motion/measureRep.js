@@ -35,7 +35,7 @@ export function measureRep(trace, excursion, machine) {
   };
 }
 
-/** Finds each stroke roughly, as the samples between near rest and near the peak, then its true ends. */
+/** Finds each stroke roughly, between near rest and near the peak, and then its true ends. */
 function findLandmarks(trace, excursion, { outward, slackCm }) {
   const { origin, returnCm, returnedAtMs, hasLanded } = excursion;
   const { cmAt, msAt, last } = trace;

@@ -10,7 +10,7 @@ import { createWorkMeter } from './workMeter.js';
 // the resting position may give before the load has left it.
 const MACHINES = {
   bottom: { outward: RISING, minReachCm: 5, slackCm: 3 },
-  // Unracking and racking dip the load by up to 12 cm, and a lifter's joints give more than a cable.
+  // Unracking and racking dip the load by up to 12 cm, and joints give more than a cable does.
   top: { outward: FALLING, minReachCm: 12, slackCm: 6 },
 };
 // The shortest is a free fall of 5 cm and back: anything quicker is a jolt to the sensor.
@@ -36,7 +36,7 @@ export function createRepDetector({ startsAt = 'bottom', onCount, onSettle }) {
   const meter = createWorkMeter();
   const excursions = createExcursions({
     ...machine,
-    onSetOff: () => (meter.isPaused = false),
+    onSetOff: meter.resume,
     onReturn: count,
   });
   let nowMs = -Infinity;
@@ -53,7 +53,8 @@ export function createRepDetector({ startsAt = 'bottom', onCount, onSettle }) {
 
   function count(excursion) {
     const { leftAtMs } = excursion.origin;
-    if (leftAtMs <= startedOver.atMs || leftAtMs < trace.msAt(trace.first())) return;
+    const isOlderThanTrace = leftAtMs < trace.msAt(trace.first());
+    if (leftAtMs <= startedOver.atMs || isOlderThanTrace) return;
     const counted = { ...excursion, countedAtMs: nowMs };
     const rep = measureRep(trace, counted, machine);
     const durationMs = rep.endedAtMs - rep.startedAtMs;
@@ -69,6 +70,7 @@ export function createRepDetector({ startsAt = 'bottom', onCount, onSettle }) {
     onSettle(measureRep(trace, excursion, machine));
   }
 
+  /** The movement under way earns nothing: work resumes when the load next sets off. */
   function startOver() {
     if (isLifting() || meter.stroke.direction === RISING) meter.pause();
     startedOver = { atMs: nowMs, workJ: meter.workJ };

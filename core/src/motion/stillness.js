@@ -2,7 +2,7 @@
 const SWAY_CM = 0.5;
 const STILL_AFTER_MS = 500;
 
-/** Returns a function that takes each sample in turn and says whether the load has stopped. */
+/** Returns a function that takes each sample in turn and says if the load has stopped. */
 export function createStillness() {
   let anchorCm = Infinity;
   let stillFromMs = 0;

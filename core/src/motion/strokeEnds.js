@@ -2,8 +2,8 @@ import { clamp } from '../numbers.js';
 import { TURN_CM } from './strokes.js';
 import { findIndex, indexOfMax } from './trace.js';
 
-// A stroke has stalled once it gains under 1% of its length in 15% of its time. Judged against the
-// stroke itself, the crawl that ends a slow lift belongs to it, and the sag of a held load does not.
+// A stroke has stalled once it gains under 1% of its length in 15% of its time. Judged by its own
+// pace, the crawl that ends a slow lift belongs to the stroke, and the sag of a held load does not.
 const STALL = { shareOfLength: 0.01, shareOfTime: 0.15, minMs: 100, maxMs: 1000 };
 // Readings this close to the furthest one are the same position, scattered by noise.
 const SCATTER_CM = 0.08;
@@ -12,7 +12,7 @@ const CLEAR_CM = 0.2;
 
 /**
  * A stroke is known roughly, as the samples from `inner` to `outer`, in either order of time. This
- * follows it on past `outer` to where it turns or stalls, and returns `{ index, cm, tMs }` of that end.
+ * follows it past `outer` to where it turns or stalls, and returns that end: `{ index, cm, tMs }`.
  */
 export function findStrokeEnd(trace, inner, outer) {
   const { step, heading, lengthCm, durationMs } = courseOf(trace, inner, outer);

@@ -114,6 +114,11 @@ describe('a machine that starts at the top', () => {
     assertRanges(reps, [40, 45]);
   });
 
+  test('works from a deep hold, though the lifter bobs before lowering', () => {
+    const { reps } = press([move(-15, 800), hold(5000), move(-13, 400), rep(-53, -14)]);
+    assertRanges(reps, [40]);
+  });
+
   test('counts pushes that stop short of lockout', () => {
     assertRanges(press([rep(-45, -10), rep(-45, -10), rep(-45, 0)]).reps, [45, 35, 35]);
   });
