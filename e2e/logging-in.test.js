@@ -11,7 +11,10 @@ test('a member logs in with an ID as people type it, and "Not me" leaves', async
   await see(page, 'Enter your ID or email.');
   await see(page, 'Enter your password.');
 
-  await logIn(page, ' Ana ');
+  await idField(page).fill(' Ana ');
+  await page.keyboard.press('Enter');
+  await page.keyboard.type('lift-heavy');
+  await page.keyboard.press('Enter');
   await see(page, user.name);
   await press(page, 'Not me');
   assert.equal(await idField(page).inputValue(), '');

@@ -6,6 +6,8 @@ import { GradientPanel } from '../GradientPanel.jsx';
 import { Icon } from '../Icon.jsx';
 import { MuscleFigure } from './MuscleFigure.jsx';
 
+const LONG_NAME = 24;
+
 const describeLast = ({ totalReps, loadKg }) =>
   `Last time: ${plural(totalReps, 'rep')}${loadKg > 0 ? ` at ${formatKg(loadKg)}` : ''}`;
 
@@ -21,9 +23,7 @@ export function FunctionCard({ machineFunction: { name, muscleGroup }, lastSessi
       </GradientPanel>
       <View style={styles.caption}>
         <View style={styles.words}>
-          <AppText variant="figure" numberOfLines={2}>
-            {name}
-          </AppText>
+          <AppText variant={name.length > LONG_NAME ? 'heading' : 'figure'}>{name}</AppText>
           <AppText variant="heading" color={colors.coralDeep}>
             {capitalise(muscleGroup)}
           </AppText>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Ellipse, G, Path } from 'react-native-svg';
-import { colors, space } from '../../../constants/theme.js';
+import { colors } from '../../../constants/theme.js';
 
 // The right half of a body as `[muscle group, outline]`, with x = 0 at the spine.
 const LIMBS = [
@@ -13,6 +13,7 @@ const LIMBS = [
     'M30 163C39 184 41 222 32 256C27 263 19 263 14 256C7 236 3 212 3 192C14 186 24 176 30 163Z',
   ],
   ['legs', 'M15 263C20 267 27 267 32 263C39 286 33 314 29 342L20 342C17 314 9 288 15 263Z'],
+  [null, 'M20 346L29 346C31 353 38 358 38 363C31 365 23 365 18 363C17 357 19 352 20 346Z'],
 ];
 
 const FRONT = [
@@ -38,7 +39,7 @@ const BACK = [
   ...LIMBS,
 ];
 
-const VIEW_BOXES = { legs: '-100 140 200 210', upperBody: '-100 0 200 200' };
+const VIEW_BOXES = { legs: '-100 140 200 240', upperBody: '-100 -22 200 222' };
 
 /** A body with one muscle group lit, framed on that part and filling its parent. */
 export function MuscleFigure({ muscleGroup }) {
@@ -50,7 +51,7 @@ export function MuscleFigure({ muscleGroup }) {
     />
   ));
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%" viewBox={VIEW_BOXES[muscleGroup] ?? VIEW_BOXES.upperBody}>
         <Ellipse cx={0} cy={20} rx={15} ry={19} fill={colors.onDarkLine} />
         <G>{half}</G>
@@ -59,7 +60,3 @@ export function MuscleFigure({ muscleGroup }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { position: 'absolute', top: space.xl, right: 0, bottom: 0, left: 0 },
-});

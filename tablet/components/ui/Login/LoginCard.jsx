@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../../constants/theme.js';
 import { useServices } from '../../../context/ServicesContext.jsx';
+import { useKeyboardOpen } from '../../../hooks/useKeyboardOpen.js';
 import { useStore } from '../../../hooks/useStore.js';
 import { useUntouched } from '../../../hooks/useUntouched.js';
 import { AppText } from '../AppText.jsx';
@@ -17,6 +18,7 @@ import { describeOutage } from './wording.js';
 export function LoginCard({ style }) {
   const { login } = useServices();
   const outage = useStore(login, (state) => state.outage);
+  const isKeyboardOpen = useKeyboardOpen();
   const closedNotice = outage && describeOutage(outage).notice;
 
   // A new key is a new form: nothing typed, and the password's eye shut.
@@ -29,8 +31,9 @@ export function LoginCard({ style }) {
   return (
     <Card style={[styles.card, style]}>
       <View style={styles.column}>
-        <TechnicianLogo />
-        {closedNotice && <Notice {...closedNotice} />}
+        {/* The keyboard takes half of a landscape screen, and the fields need the rest. */}
+        {!isKeyboardOpen && <TechnicianLogo />}
+        {closedNotice && <Notice {...closedNotice} style={styles.closed} />}
         {/* Hidden, not removed, so that a short outage costs nobody what they typed. */}
         <View style={[styles.form, closedNotice && styles.hidden]}>
           <PasswordForm key={formKey} />
@@ -57,6 +60,7 @@ export function LoginCard({ style }) {
 const styles = StyleSheet.create({
   card: { borderRadius: radius.dialog, alignItems: 'center', justifyContent: 'center' },
   column: { width: '100%', maxWidth: 480, gap: space.md },
+  closed: { marginTop: space.lg },
   form: { gap: space.md },
   hidden: { display: 'none' },
   divider: { flexDirection: 'row', alignItems: 'center', gap: space.md },

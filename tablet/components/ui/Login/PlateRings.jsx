@@ -2,12 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../../constants/theme.js';
 
 const RINGS = [
-  { diameter: 520, borderWidth: 2, opacity: 0.6 },
-  { diameter: 700, borderWidth: 56, opacity: 0.18 },
-  { diameter: 860, borderWidth: 2, opacity: 0.4 },
+  { diameter: 540, borderWidth: 270, opacity: 0.16 },
+  { diameter: 780, borderWidth: 72, opacity: 0.16 },
 ];
 
-/** The rim and grooves of a weight plate, centred on the parent. */
+/** The hub and rim of a weight plate, centred on the parent. */
 export const PlateRings = () =>
   RINGS.map(({ diameter, ...ring }) => (
     <View

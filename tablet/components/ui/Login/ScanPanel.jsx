@@ -20,7 +20,8 @@ const INVITATION = {
 /** The station's face: which machine this is, and the quickest way in. */
 export function ScanPanel({ style }) {
   const { login, station } = useServices();
-  const { qrText, outage } = useStore(login);
+  const qrText = useStore(login, (state) => state.qrText);
+  const outage = useStore(login, (state) => state.outage);
   const { config, machine } = useStore(station);
   const { isPortrait } = useLayout();
   const { title, detail, icon } = outage ? describeOutage(outage) : INVITATION;

@@ -6,7 +6,7 @@ const OUTAGES = {
     notice: {
       tone: 'warning',
       title: 'Offline – anonymous only',
-      detail: 'You can still train. The workout is kept here and uploads later.',
+      detail: 'You can still train. The workout uploads later.',
     },
   },
   tablet_revoked: {

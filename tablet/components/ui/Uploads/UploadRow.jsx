@@ -12,7 +12,7 @@ function standingOf({ refusal, isStored }) {
   return { isProblem: false, text: 'Waiting for the server.' };
 }
 
-/** One workout in the queue. It names nobody, as the PIN is no leave to read a person's history. */
+/** One workout in the queue. It names nobody: the PIN gives no right to people's history. */
 export function UploadRow({ entry }) {
   const { startedAt, totalReps, anonymous } = entry.session;
   const { isProblem, text } = standingOf(entry);
@@ -20,7 +20,7 @@ export function UploadRow({ entry }) {
   const facts = [
     format(startedAt, 'd MMM, HH:mm'),
     plural(totalReps, 'rep'),
-    anonymous ? 'anonymous' : 'a member’s',
+    anonymous ? 'anonymous' : 'logged in',
   ];
   return (
     <View style={styles.row}>
