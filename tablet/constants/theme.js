@@ -10,6 +10,7 @@ export const colors = {
 
   // White on coral is 3:1, so it carries only large bold text.
   coral: '#FF5757',
+  coralLettering: '#F54B4B',
   coralDeep: '#C22E2E',
   coralTint: '#FFECEC',
   blue: '#007BFF',

@@ -22,6 +22,7 @@ export function TextField({
   const touches = useContext(TouchContext);
   const [isShown, setShown] = useState(false);
   const [isFocused, setFocused] = useState(false);
+  const isMasked = secret && !isShown;
 
   return (
     <View style={[styles.field, style]}>
@@ -37,9 +38,10 @@ export function TextField({
           autoCapitalize="none"
           importantForAutofill="no"
           disableFullscreenUI
-          secureTextEntry={secret && !isShown}
+          secureTextEntry={isMasked}
           placeholderTextColor={colors.muted}
-          style={styles.input}
+          // Urbanist's mask is a row of specks; the system font's dots can be counted.
+          style={[styles.input, !isMasked && styles.lettering]}
           onFocus={() => setFocused(true)}
           onBlur={(event) => {
             setFocused(false);
@@ -98,11 +100,11 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: target.regular,
-    fontFamily: type.body.fontFamily,
     fontSize: type.body.fontSize,
     color: colors.ink,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  lettering: { fontFamily: type.body.fontFamily },
   unit: { paddingRight: space.md },
 });

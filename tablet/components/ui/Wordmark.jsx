@@ -15,6 +15,6 @@ export function Wordmark({ size = 44 }) {
 
 const styles = StyleSheet.create({
   mark: { alignItems: 'center', gap: space.xs },
-  brand: { color: colors.coral },
+  brand: { color: colors.coralLettering },
   bar: { backgroundColor: colors.coral, borderRadius: radius.pill },
 });
