@@ -12,7 +12,7 @@ const MAX_ORIGINS = 4;
  *
  * An origin is a place that the load has set off from since it was last at rest. The first is the
  * baseline. The others are pauses on the way, any of which may prove to be the position that the
- * lifter works from. `onReturn(excursion)` names the one that the load came back to.
+ * lifter works from. `onReturn(origins, arrival)` names those it came back to, the likeliest first.
  */
 export function createExcursions({ minReachCm, slackCm, onSetOff, onReturn }) {
   const stroke = createStrokes(changeDirection);
@@ -27,7 +27,7 @@ export function createExcursions({ minReachCm, slackCm, onSetOff, onReturn }) {
     if (origins.length === 0) return;
     const awayCm = cm - origins[0].cm;
     if (!hasReached) hasReached = awayCm >= minReachCm && !mayBeRebound;
-    else if (awayCm <= BAND_CM) finish(origins[0], { hasLanded: false });
+    else if (awayCm <= BAND_CM) finish([origins[0], heldPositionNear(cm)], { hasLanded: false });
   }
 
   function changeDirection(direction) {
@@ -53,7 +53,7 @@ export function createExcursions({ minReachCm, slackCm, onSetOff, onReturn }) {
     const held = heldPositionNear(cm);
     // To stop where it paused on the way out is one more pause. To turn there is to work from it.
     if (isMostlyBack(baseline, cm) || (held && isTurning)) {
-      finish(held ?? baseline, { hasLanded: true });
+      finish([held ?? baseline], { hasLanded: true });
     }
   }
 
@@ -76,11 +76,12 @@ export function createExcursions({ minReachCm, slackCm, onSetOff, onReturn }) {
     onSetOff();
   }
 
-  function finish(origin, { hasLanded }) {
+  function finish(candidates, { hasLanded }) {
     origins = [];
     hasReached = false;
     pausedCm = Infinity;
-    onReturn({ origin, returnCm: stroke.toCm, returnedAtMs: stroke.toMs, hasLanded });
+    const arrival = { returnCm: stroke.toCm, returnedAtMs: stroke.toMs, hasLanded };
+    onReturn(candidates.filter(Boolean), arrival);
   }
 
   return { push, stroke, lastSetOffMs: () => origins[origins.length - 1]?.leftAtMs ?? -Infinity };

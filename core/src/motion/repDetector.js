@@ -51,16 +51,22 @@ export function createRepDetector({ startsAt = 'bottom', onCount, onSettle }) {
     if (settling && (hasLanded() || tMs - settling.countedAtMs >= MAX_SETTLING_MS)) settle();
   }
 
-  function count(excursion) {
-    const { leftAtMs } = excursion.origin;
-    const isOlderThanTrace = leftAtMs < trace.msAt(trace.first());
-    if (leftAtMs <= startedOver.atMs || isOlderThanTrace) return;
-    const counted = { ...excursion, countedAtMs: nowMs };
-    const rep = measureRep(trace, counted, machine);
-    const durationMs = rep.endedAtMs - rep.startedAtMs;
-    if (durationMs < REP_MS.min || durationMs > REP_MS.max) return;
-    settling = counted;
-    onCount(rep);
+  /** Counts one rep, from the first of these origins that gives one. */
+  function count(origins, arrival) {
+    for (const origin of origins.filter(isOnRecord)) {
+      const excursion = { ...arrival, origin, countedAtMs: nowMs };
+      const rep = measureRep(trace, excursion, machine);
+      const durationMs = rep.endedAtMs - rep.startedAtMs;
+      if (durationMs >= REP_MS.min && durationMs <= REP_MS.max) {
+        settling = excursion;
+        onCount(rep);
+        return;
+      }
+    }
+  }
+
+  function isOnRecord({ leftAtMs }) {
+    return leftAtMs > startedOver.atMs && leftAtMs >= trace.msAt(trace.first());
   }
 
   function settle() {

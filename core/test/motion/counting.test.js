@@ -114,6 +114,10 @@ describe('a machine that starts at the top', () => {
     assertRanges(reps, [40, 45]);
   });
 
+  test('keeps the rep after a long hold, though the push overshoots to the rack', () => {
+    assertRanges(press([move(-9, 800), hold(20_000), rep(-49, 0)]).reps, [40]);
+  });
+
   test('works from a deep hold, though the lifter bobs before lowering', () => {
     const { reps } = press([move(-15, 800), hold(5000), move(-13, 400), rep(-53, -14)]);
     assertRanges(reps, [40]);

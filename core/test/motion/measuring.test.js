@@ -29,7 +29,7 @@ describe('a rep', () => {
     assertNear(figures.concentricMs, figures.eccentricMs, 10);
   });
 
-  test('ends its concentric phase on first reaching the peak, though the hold creeps higher', () => {
+  test('is concentric until it first reaches the peak, though the hold creeps higher', () => {
     const [figures] = lift([move(40, 1000), hold(1000), move(41, 2000), move(0, 1000)]).reps;
     assertNear(figures.concentricMs, 1000, 30);
     assertNear(figures.eccentricMs, 4000, 30);
