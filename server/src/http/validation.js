@@ -31,7 +31,8 @@ function compilerWith(options) {
 
 // JSON has types of its own, so a null or a "3" in a body is a mistake and not a number.
 const compileForJson = compilerWith({ coerceTypes: false });
-const compileForText = compilerWith({ coerceTypes: true });
+// With strictNumbers, "1e999" would be coerced to Infinity and then skip its maximum.
+const compileForText = compilerWith({ coerceTypes: true, strictNumbers: false });
 
 export const validatorCompiler = (route) =>
   route.httpPart === 'body' ? compileForJson(route) : compileForText(route);

@@ -1,4 +1,3 @@
-/* global document, location, window */
 const byId = (id) => document.getElementById(id);
 const form = document.querySelector('form');
 const button = form.querySelector('button');

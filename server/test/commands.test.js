@@ -1,0 +1,130 @@
+import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
+import { copyFile } from 'node:fs/promises';
+import path from 'node:path';
+import { test } from 'node:test';
+import { assertRefused, clientFor, idsOf } from './support/client.js';
+import { runCommand, startServer } from './support/command.js';
+import { POSTGRES_URL } from './support/database.js';
+import { deploy } from './support/deployment.js';
+import { PASSWORD, worldAt } from './support/world.js';
+
+const withPassword = (password) => ({ GYM_STATION_PASSWORD: password });
+
+function createGym(location, { password = PASSWORD, ...options }) {
+  const all = { name: 'North', code: 'north', 'admin-email': 'Boss@Example.com', ...options };
+  const args = Object.entries(all).flatMap(([name, value]) => [`--${name}`, value]);
+  return runCommand(location, ['gym', 'create', ...args], withPassword(password));
+}
+
+function assertFails({ status, stderr }, cause) {
+  assert.equal(status, 1);
+  assert.match(stderr, cause);
+  assert.equal(stderr.trim().split('\n').length, 1, stderr);
+}
+
+test('gym create makes a gym and its admin while the server runs', async (t) => {
+  const { location, serve } = await deploy(t);
+  const server = await serve();
+  await assertRefused(server.anyone.send('GET', '/tablet/demo.json'), 404, 'not_found');
+
+  assert.equal(createGym(location, { 'time-zone': 'europe/lisbon' }).status, 0);
+  assertFails(
+    createGym(location, { code: 'B', password: 'somebody else' }),
+    /code must not have fewer/,
+  );
+  assertFails(
+    createGym(location, { code: 'south', password: 'somebody else' }),
+    /not its password/,
+  );
+  assertFails(createGym(location, { code: ' NORTH', 'admin-email': 'new@example.com' }), /taken/);
+  assertFails(createGym(location, { code: 'south', 'time-zone': 'Lisbon' }), /timeZone/);
+  assertFails(createGym(location, { code: 'south', password: '' }), /GYM_STATION_PASSWORD/);
+  assert.equal(createGym(location, { code: 'south', 'time-zone': 'UTC' }).status, 0);
+
+  const { loginId, memberships } = await (await server.signIn('boss@example.com')).get('/me');
+  assert.equal(loginId, 'boss');
+  assert.deepEqual(
+    memberships.map(({ gymCode, timeZone, role }) => [gymCode, timeZone, role]),
+    [
+      ['SOUTH', 'UTC', 'admin'],
+      ['NORTH', 'Europe/Lisbon', 'admin'],
+    ],
+  );
+  await assert.rejects(server.signIn('new@example.com'), /invalid_credentials/);
+});
+
+test('user reset-password signs the account out everywhere', async (t) => {
+  const { location, serve } = await deploy(t);
+  const server = await serve();
+  const ana = await server.newPerson();
+  const reset = (id, password) =>
+    runCommand(location, ['user', 'reset-password', id], withPassword(password));
+
+  assertFails(reset('nobody', 'a new password'), /nobody/);
+  assertFails(reset(ana.loginId, 'short'), /password/);
+  await ana.get('/me');
+
+  assert.equal(reset(ana.email, 'a new password').status, 0);
+  await assertRefused(ana.send('GET', '/me'), 401, 'invalid_token');
+  await server.signIn(ana.loginId, 'a new password');
+});
+
+test('serve explains a port that is in use', async (t) => {
+  const { location, serve } = await deploy(t);
+  const { port } = new URL((await serve()).origin);
+  assertFails(runCommand(location, ['serve', '--port', port]), /in use/);
+});
+
+test(
+  'a backup of a live database restores',
+  { skip: POSTGRES_URL && 'is for SQLite' },
+  async (t) => {
+    const [live, spare] = [await deploy(t), await deploy(t)];
+    const file = path.join(live.location.folder, "tonight's copy.sqlite");
+    assertFails(runCommand(live.location, ['backup', file]), /no database/);
+    const { ana, tablet } = await (await live.serve()).newStation();
+    const saved = await tablet.train(ana);
+
+    assert.equal(runCommand(live.location, ['backup', file]).status, 0);
+    assertFails(runCommand(live.location, ['backup', file]), /already exists/);
+    await tablet.train(ana);
+    const { nextCursor } = await ana.get('/sessions/changes');
+
+    await copyFile(file, path.join(spare.location.folder, 'gym-station.sqlite'));
+    const restored = clientFor((await spare.serve()).origin, ana.headers);
+    assert.deepEqual(idsOf(await restored.get('/sessions')), [saved.id]);
+    await assertRefused(
+      restored.send('GET', `/sessions/changes?cursor=${nextCursor}`),
+      410,
+      'resync',
+    );
+  },
+);
+
+test('the demo seeds its own database once, with history', async (t) => {
+  const { location } = await deploy(t);
+  const first = await startServer(location, ['demo']);
+  t.after(() => first.stop());
+  const { anyone, signIn } = worldAt(first.origin);
+  const demo = await anyone.get('/tablet/demo.json');
+
+  assert.match(first.output(), /lift-heavy[^]*\/docs[^]*\/tablet\//);
+  const tomas = await signIn('tomas', 'lift-heavy');
+  const { items: students } = await tomas.get('/me/students');
+  assert.deepEqual(students.map(({ loginId }) => loginId).sort(), ['ana', 'diego']);
+
+  // Twice a week for four weeks, 3 sets of 10, ending at 20 kg. The squat starts at the top.
+  const { totals } = await tomas.get('/users/ana/progress?muscleGroup=chest');
+  assert.deepEqual([totals.sessions, totals.reps, totals.maxLoadKg], [8, 240, 20]);
+  assert.equal((await tomas.get('/users/diego/progress?muscleGroup=legs')).totals.reps, 120);
+  await first.stop();
+
+  const second = await startServer(location, ['demo', '--unboxed']);
+  t.after(() => second.stop());
+  assert.deepEqual(await clientFor(second.origin).get('/tablet/demo.json'), {
+    ...demo,
+    unboxed: true,
+  });
+  assert.ok(!existsSync(path.join(location.folder, 'gym-station.sqlite')));
+});

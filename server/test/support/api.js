@@ -1,0 +1,28 @@
+import { after } from 'node:test';
+import { buildApp } from '../../src/app.js';
+import { openDatabase } from '../../src/database/open.js';
+import { emptyDatabase } from './database.js';
+import { worldAt } from './world.js';
+
+/** The real app on a free port and a database of its own, until the file's tests have run. */
+export async function startApi({ beforeListen, ...appOptions } = {}) {
+  const location = await emptyDatabase();
+  const database = await openDatabase(location);
+  let skippedMs = 0;
+  const now = () => Date.now() + skippedMs;
+
+  const app = buildApp({ database, now, ...appOptions });
+  beforeListen?.(app);
+  const origin = await app.listen({ port: 0, host: '127.0.0.1' });
+  after(async () => {
+    await app.close();
+    await database.close();
+    await location.remove();
+  });
+
+  return {
+    ...worldAt(origin, database),
+    context: { ...database, now },
+    skipTime: (ms) => void (skippedMs += ms),
+  };
+}

@@ -1,0 +1,159 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { startApi } from './support/api.js';
+import { assertRefused, bearer, countStatuses, idsOf, times } from './support/client.js';
+import { sessionOn, TABLET_REP_FIELDS } from './support/sessions.js';
+import { PASSWORD } from './support/world.js';
+
+const DAY_MS = 86_400_000;
+const api = await startApi();
+
+/** A member who has logged in on a tablet and trained, but whose workout is not yet uploaded. */
+async function afterWorkout(fields) {
+  const station = await api.newStation();
+  const { token } = await station.tablet.logIn(station.ana);
+  return { ...station, token, session: sessionOn(station.tablet.machine, fields) };
+}
+
+test('a session reads back as it was sent, with its owner and names', async () => {
+  const fields = { repFields: TABLET_REP_FIELDS, endReason: 'completed', totalWorkJ: 400 };
+  const { ana, tablet, token, session } = await afterWorkout(fields);
+  const before = Date.now();
+
+  const { status, body } = await tablet.upload(session, token);
+
+  assert.deepEqual([status, body], [201, { id: session.id }]);
+  const { receivedAt, ...stored } = await ana.get(`/sessions/${session.id}`);
+  assert.ok(Date.parse(receivedAt) >= before);
+  assert.deepEqual(stored, {
+    ...session,
+    userId: ana.id,
+    userName: ana.name,
+    anonymous: false,
+    syncState: 'synced',
+    gymName: 'Northside Strength',
+    machineName: 'Press 01',
+    functionName: 'Chest press',
+    day: '2025-03-04',
+  });
+});
+
+test('any honest session is taken: short id, indexes from 0, no load, an empty last set', async () => {
+  const { tablet, session } = await afterWorkout({ id: 's1', loadKg: 0, state: 'aborted' });
+  session.sets[0].index = 0;
+  session.sets[0].reps[0] = { ...session.sets[0].reps[0], index: 0, concentricMs: 0 };
+  session.sets.push({ index: 2, reps: [], durationMs: 0, loadKg: 0, avgRangeCm: 0 });
+  assert.equal((await tablet.upload(session)).status, 201);
+
+  const longest = { setCount: 10, repCount: 50, repFields: TABLET_REP_FIELDS };
+  const indented = JSON.stringify(sessionOn(tablet.machine, longest), null, 4);
+  assert.equal((await tablet.upload(indented)).status, 201);
+});
+
+test('50 simultaneous copies store one session', async () => {
+  const { ana, tablet, token, session } = await afterWorkout();
+  const answers = await times(50, () => tablet.upload(session, token));
+  assert.deepEqual(countStatuses(answers), { 200: 49, 201: 1 });
+  assert.deepEqual(idsOf(await ana.get('/sessions')), [session.id]);
+});
+
+test('a repeat may differ in syncState and key order, but not in content or owner', async () => {
+  const { gym, tablet, token, session } = await afterWorkout();
+  await tablet.upload(session, token);
+  const reordered = Object.fromEntries(Object.entries(session).reverse());
+  assert.equal((await tablet.upload({ ...reordered, syncState: 'synced' }, token)).status, 200);
+
+  const { token: othersToken } = await tablet.logIn(await gym.newMember());
+  await assertRefused(tablet.upload({ ...session, kcal: 9 }, token), 409, 'conflict', 'id');
+  await assertRefused(tablet.upload(session, othersToken), 409, 'conflict');
+  await assertRefused(tablet.upload(session), 409, 'conflict');
+  assert.equal((await tablet.upload(sessionOn(tablet.machine), othersToken)).status, 201);
+});
+
+test('a workout token uploads one session, also when several race for it', async () => {
+  const { tablet, token } = await afterWorkout();
+  const answers = await times(20, () => tablet.upload(sessionOn(tablet.machine), token));
+  assert.deepEqual(countStatuses(answers), { 201: 1, 401: 19 });
+});
+
+test('the owner comes from the token, never from the body', async () => {
+  const { gym, ana, tablet, token, session } = await afterWorkout();
+  const claim = { userId: gym.admin.id, anonymous: false };
+  const tokenless = await tablet.train(null, claim);
+  await tablet.upload({ ...session, ...claim }, token);
+
+  assert.equal((await gym.admin.get(`/sessions/${session.id}`)).userId, ana.id);
+  const { userId, anonymous } = await gym.admin.get(`/sessions/${tokenless.id}`);
+  assert.deepEqual([userId, anonymous], [null, true]);
+});
+
+test('a bad token is refused, and the workout is not saved as anonymous', async () => {
+  const { gym, ana, tablet, session } = await afterWorkout();
+  const elsewhere = await afterWorkout();
+  const wrongHeaders = [
+    ...['made-up', '', ana.token, elsewhere.token].map(bearer),
+    { authorization: 'Basic abc' },
+  ];
+  for (const headers of wrongHeaders) {
+    await assertRefused(tablet.send('POST', '/sessions', session, headers), 401, 'invalid_token');
+  }
+  assert.deepEqual((await gym.admin.get('/sessions')).items, []);
+});
+
+test('the machine must be in the tablet’s gym, and the function on the machine', async () => {
+  const { gym, tablet, token, session } = await afterWorkout();
+  const { session: foreign } = await afterWorkout();
+  const upload = (fields) => tablet.upload({ ...session, ...fields }, token);
+
+  await assertRefused(upload(foreign), 403, 'wrong_gym', 'gymId');
+  await assertRefused(upload({ ...foreign, gymId: gym.id }), 403, 'wrong_gym', 'machineId');
+  const { functionId } = foreign;
+  await assertRefused(upload({ functionId }), 400, 'invalid_request', 'functionId');
+  assert.equal((await upload({})).status, 201);
+});
+
+test('a wrong tablet clock never costs a workout', async () => {
+  const { ana, tablet } = await api.newStation({ timeZone: 'America/Sao_Paulo' });
+  const clocks = [
+    { startedAt: '1970-01-01T00:00:00Z', endedAt: '1970-01-01T00:05:00Z' },
+    { startedAt: '2099-12-31T23:59:00+14:00', endedAt: '2100-01-01T00:04:00+14:00' },
+    { startedAt: '2025-03-04T18:00:00Z', endedAt: '2001-01-01T00:00:00Z' },
+  ];
+  for (const clock of clocks) {
+    const { id } = await tablet.train(ana, clock);
+    const { startedAt, endedAt } = await ana.get(`/sessions/${id}`);
+    assert.deepEqual({ startedAt, endedAt }, clock);
+  }
+});
+
+test('a deleted session stays deleted when the tablet sends it again', async () => {
+  const { ana, tablet, token, session } = await afterWorkout();
+  await tablet.upload(session, token);
+  await ana.delete(`/sessions/${session.id}`);
+
+  assert.equal((await tablet.upload(session, token)).status, 200);
+  await assertRefused(ana.send('GET', `/sessions/${session.id}`), 404, 'not_found');
+  await assertRefused(tablet.upload(sessionOn(tablet.machine), token), 401, 'invalid_token');
+});
+
+test('an offline workout reaches its owner whatever changed meanwhile, for a year', async () => {
+  const { gym, ana, tablet, token, session } = await afterWorkout();
+  const { token: forgotten } = await tablet.logIn(ana);
+  const { machine } = tablet;
+
+  await tablet.put(`/machines/${machine.id}`, { name: 'Row', functions: [machine.functions[1]] });
+  await gym.setMember(ana, { active: false });
+  await ana.put('/me/password', { currentPassword: PASSWORD, newPassword: 'a new password' });
+  await ana.post('/auth/logout');
+  await gym.admin.delete(`/tablets/${tablet.id}`);
+  await assertRefused(tablet.upload(session, token), 401, 'tablet_revoked');
+  const reEnrolled = await gym.newTablet();
+  api.skipTime(364 * DAY_MS);
+
+  assert.equal((await reEnrolled.upload(session, token)).status, 201);
+  const anaNow = await api.signIn(ana.loginId, 'a new password');
+  assert.equal((await anaNow.get(`/sessions/${session.id}`)).functionName, 'Chest press');
+
+  api.skipTime(DAY_MS);
+  await assertRefused(reEnrolled.upload(sessionOn(machine), forgotten), 401, 'invalid_token');
+});
