@@ -8,21 +8,33 @@ import { fileURLToPath } from 'node:url';
 
 const COMMAND = fileURLToPath(new URL('../../server/bin/gym-station.js', import.meta.url));
 
-/** Runs the real `gym-station demo` on a free port, with a database of its own. */
-export async function startDemo({ unboxed = false, command = COMMAND } = {}) {
+/** Runs `gym-station serve` or `demo` on a free port, with a database of its own. */
+export async function startCommand(args, command = COMMAND) {
   const dataDir = await mkdtemp(join(tmpdir(), 'gym-station-'));
-  const args = ['demo', '--port', '0', '--data', dataDir, ...(unboxed ? ['--unboxed'] : [])];
-  const server = spawn(process.execPath, [command, ...args], {
+  const server = spawn(process.execPath, [command, ...args, '--port', '0', '--data', dataDir], {
     stdio: ['ignore', 'pipe', 'inherit'],
+    env: { ...process.env, DATABASE_URL: undefined },
   });
   const exited = once(server, 'exit');
   const origin = await new Promise((resolve, reject) => {
     createInterface(server.stdout).on('line', (line) => {
-      const address = line.match(/(http:\S+)\/tablet\//);
-      if (address) resolve(address[1]);
+      const address = line.match(/http:\/\/127\.0\.0\.1:\d+/);
+      if (address) resolve(address[0]);
     });
-    exited.then(() => reject(new Error('The demo stopped before it gave its address.')));
+    exited.then(() => reject(new Error('The server stopped before it gave its address.')));
   });
+
+  async function stop() {
+    server.kill();
+    await exited;
+    await rm(dataDir, { recursive: true, force: true });
+  }
+
+  return { origin, dataDir, stop };
+}
+
+export async function startDemo({ unboxed = false, command } = {}) {
+  const server = await startCommand(unboxed ? ['demo', '--unboxed'] : ['demo'], command);
 
   /** Calls the API as another app would. A refusal throws. */
   async function api(method, path, { token, body } = {}) {
@@ -30,7 +42,11 @@ export async function startDemo({ unboxed = false, command = COMMAND } = {}) {
       ...(token && { authorization: `Bearer ${token}` }),
       ...(body && { 'content-type': 'application/json' }),
     };
-    const response = await fetch(origin + path, { method, headers, body: JSON.stringify(body) });
+    const response = await fetch(server.origin + path, {
+      method,
+      headers,
+      body: JSON.stringify(body),
+    });
     const text = await response.text();
     if (response.ok) return text ? JSON.parse(text) : null;
     const failure = new Error(`${method} ${path} gave ${response.status}: ${text}`);
@@ -46,11 +62,5 @@ export async function startDemo({ unboxed = false, command = COMMAND } = {}) {
     return { user, token, api: (method, path, body) => api(method, path, { token, body }) };
   }
 
-  async function stop() {
-    server.kill();
-    await exited;
-    await rm(dataDir, { recursive: true, force: true });
-  }
-
-  return { origin, dataDir, demo, api, signIn, stop };
+  return { ...server, demo, api, signIn };
 }
