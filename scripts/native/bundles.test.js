@@ -5,8 +5,6 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { PLATFORMS, ROOT, run, scratchFolder } from './expo.js';
 
-// Hermes ships no compiler for Linux on Arm.
-const hasCompiler = process.platform !== 'linux' || process.arch === 'x64';
 const output = scratchFolder();
 const readJson = (file) => JSON.parse(readFileSync(join(output, file), 'utf8'));
 
@@ -15,7 +13,8 @@ await run(
   [
     ...['export', '--source-maps', '--output-dir', output],
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
-    ...(hasCompiler ? [] : ['--no-bytecode']),
+    // These two steps take most of the time, and change nothing about what a bundle holds.
+    ...['--no-bytecode', '--no-minify'],
   ],
   join(ROOT, 'tablet'),
 );
