@@ -7,6 +7,7 @@ import {
   findMachine,
   listMachines,
   onboard,
+  openAdmin,
   setMachine,
   signInToGym,
   takeReadings,
@@ -15,6 +16,7 @@ import {
 } from './support/technician.js';
 import {
   beginAnonymously,
+  button,
   lift,
   press,
   readFigure,
@@ -157,19 +159,28 @@ test('an attempt cut short by a lost answer and a restart makes no second machin
 });
 
 test('a replacement tablet takes over a machine with its functions and calibration', async (t) => {
-  const { page: oldTablet, server } = await openTablet(t);
-  await see(oldTablet, 'Anonymous');
+  const { page, server } = await openTablet(t);
+  await openAdmin(page, server.demo);
+  await see(page, /on the server/);
   const countBefore = (await listMachines(server)).length;
-  const arriveUnboxed = (page) =>
-    page.route('**/demo.json', (route) =>
-      route.fulfill({ json: { ...server.demo, unboxed: true } }),
-    );
-  const { page } = await openTablet(t, { server, beforeLoad: arriveUnboxed });
 
+  // From here on the browser is a new tablet, with nothing stored.
+  const unboxed = { ...server.demo, unboxed: true };
+  await page.route('**/demo.json', (route) => route.fulfill({ json: unboxed }));
+  await page.reload();
   await onboard(page, server.demo, { machine: 'Chest press / Row 01' });
   await press(page, 'Done');
   await beginAnonymously(page, 'Seated row');
   await liftOneRep(page);
   assertNear(await readFigure(page, 'Average range'), 30, 1);
   assert.equal((await listMachines(server)).length, countBefore);
+});
+
+test('a station that puts calibration off lets nobody train', async (t) => {
+  const { page, server } = await openTablet(t, { unboxed: true });
+  await onboard(page, server.demo, LEG_PRESS);
+  await press(page, 'Later');
+  await press(page, 'Anonymous');
+  await see(page, 'Machine needs calibration');
+  assert.ok(await button(page, 'Start').isDisabled());
 });

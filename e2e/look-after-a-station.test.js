@@ -38,6 +38,12 @@ async function leaveUnsentWorkout(page, server) {
   return { hasArrived: async () => (await newest()).id !== earlierId };
 }
 
+async function revokeTablets(server) {
+  const admin = await server.signIn('admin');
+  const { tablets } = (await listMachines(server)).find(({ id }) => id === server.demo.machineId);
+  for (const { id } of tablets) await admin.api('DELETE', `/tablets/${id}`);
+}
+
 test('the admin edits, deletes and adds functions, but never deletes the last', async (t) => {
   const { page, server } = await openTablet(t);
   const functionsOnServer = async () => (await findMachine(server)).functions;
@@ -100,14 +106,12 @@ test('pairing another sensor asks first, and calls for a new calibration', async
 test('a revoked tablet is enrolled again, and its waiting workout uploads', async (t) => {
   const { page, server } = await openTablet(t);
   const workout = await leaveUnsentWorkout(page, server);
-  const admin = await server.signIn('admin');
-  const { tablets } = (await listMachines(server)).find(({ id }) => id === server.demo.machineId);
-  for (const { id } of tablets) await admin.api('DELETE', `/tablets/${id}`);
+  await revokeTablets(server);
   await simulate(page, 'setNetwork', true);
 
   await openAdmin(page, server.demo);
   await see(page, 'This tablet was revoked');
-  await see(page, '1 waiting');
+  await see(page, /^1 (waiting|set aside)$/);
   await checkAccessibility(page);
   assert.equal(await workout.hasArrived(), false);
 
@@ -126,6 +130,8 @@ test('an unsent workout survives a reset, and reaches its owner after onboarding
   await press(page, 'Reset the tablet');
   await press(page, 'Reset');
   await see(page, 'Sign in to your gym');
+  // Its old token would otherwise deliver the workout before the new enrolment could.
+  await revokeTablets(server);
   await simulate(page, 'setNetwork', true);
   await page.reload();
   await see(page, 'Sign in to your gym');

@@ -6,9 +6,9 @@ import { CalibratedValues } from '../components/ui/Calibration/CalibratedValues.
 import { RawValues } from '../components/ui/Calibration/RawValues.jsx';
 import { STEPS } from '../components/ui/Calibration/steps.js';
 import { Dialog } from '../components/ui/Dialog.jsx';
-import { FormField } from '../components/ui/FormField.jsx';
 import { Notice } from '../components/ui/Notice.jsx';
 import { FormScreen } from '../components/ui/Technician/FormScreen.jsx';
+import { LastField } from '../components/ui/Technician/LastField.jsx';
 import { useServices } from '../context/ServicesContext.jsx';
 import { useStore } from '../hooks/useStore.js';
 import { useUntouched } from '../hooks/useUntouched.js';
@@ -50,7 +50,6 @@ export function CalibrationScreen() {
       onSubmit={takeStep}
       onBack={isFirst ? cancel : calibrator.back}
     >
-      <RawValues sensorName={sensorName} />
       {isStartLost && step === 'start' && (
         <Notice
           tone="warning"
@@ -59,9 +58,10 @@ export function CalibrationScreen() {
       )}
       <AppText variant="strong">{instruction(calibrator.liftingFunction)}</AppText>
       {field && (
-        <FormField name="amount" label={field.label} unit={field.unit} inputMode="decimal" />
+        <LastField name="amount" label={field.label} unit={field.unit} inputMode="decimal" />
       )}
       {isLast && <CalibratedValues calibrator={calibrator} />}
+      <RawValues sensorName={sensorName} />
       {isLeaving && (
         <Dialog
           title="Leave without saving?"

@@ -7,7 +7,7 @@ import { Dialog } from '../Dialog.jsx';
 import { Row } from './Row.jsx';
 
 const WHAT_A_RESET_DOES =
-  'It forgets its gym, machine, sensor and PIN. Unsent workouts are kept, and upload once it is enrolled at this gym again.';
+  'It forgets its gym, machine, sensor and PIN. Unsent workouts are kept, and still reach this gym.';
 const UNSENT_CALIBRATION = ' The latest calibration has not reached the server, and will be lost.';
 
 export function TabletCard({ serverUrl, isCalibrationUnsent }) {

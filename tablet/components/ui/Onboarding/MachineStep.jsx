@@ -1,8 +1,8 @@
 import { useFormikContext } from 'formik';
 import { object, string } from 'yup';
 import { AppText } from '../AppText.jsx';
-import { FormField } from '../FormField.jsx';
 import { FormScreen } from '../Technician/FormScreen.jsx';
+import { LastField } from '../Technician/LastField.jsx';
 import { PickList } from '../Technician/PickList.jsx';
 import { nameSchema } from '../Technician/schemas.js';
 
@@ -45,7 +45,7 @@ function MachineFields({ machines }) {
 
   return (
     <>
-      <FormField
+      <LastField
         name="machineName"
         label="Name of a new machine"
         icon="pricetag-outline"

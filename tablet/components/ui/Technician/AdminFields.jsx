@@ -1,5 +1,6 @@
 import { FormField } from '../FormField.jsx';
 import { FieldRow } from './FieldRow.jsx';
+import { LastField } from './LastField.jsx';
 
 export const NO_ADMIN = { email: '', password: '' };
 
@@ -7,7 +8,7 @@ export function AdminFields() {
   return (
     <FieldRow>
       <FormField name="email" label="Admin email" icon="mail-outline" inputMode="email" />
-      <FormField name="password" label="Admin password" icon="lock-closed-outline" secret />
+      <LastField name="password" label="Admin password" icon="lock-closed-outline" secret />
     </FieldRow>
   );
 }

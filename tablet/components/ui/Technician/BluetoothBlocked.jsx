@@ -7,7 +7,7 @@ const BLOCKS = {
   denied: {
     icon: 'lock-closed',
     title: 'Locked: Bluetooth permission is needed',
-    detail: 'This station reads its sensor over Bluetooth. Allow it in the app’s settings.',
+    detail: 'The sensor is read over Bluetooth. Allow it in Settings.',
   },
   bluetooth_off: {
     icon: 'bluetooth',

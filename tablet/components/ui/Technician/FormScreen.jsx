@@ -1,5 +1,5 @@
 import { Formik } from 'formik';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../../constants/theme.js';
 import { Button } from '../Button.jsx';
 import { Card } from '../Card.jsx';
@@ -63,7 +63,11 @@ export function FormScreen({
                   label={submitLabel}
                   busy={isSubmitting}
                   disabled={disabled}
-                  onPress={() => handleSubmit()}
+                  onPress={() => {
+                    // The keyboard would hide the fields that an error points at.
+                    Keyboard.dismiss();
+                    handleSubmit();
+                  }}
                   style={styles.submit}
                 />
               </View>
