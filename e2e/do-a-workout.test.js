@@ -79,6 +79,18 @@ test('someone who fails a set rests, lowers the load and goes on', async (t) => 
   assert.equal(await readFigure(page, 'Total work'), 0.28);
 });
 
+test('the calories on the live screen are those of the summary', async (t) => {
+  const { page } = await openTablet(t);
+  await beginAnonymously(page);
+  await startWorkout(page);
+  // 235.44 J is 0.2251 kcal, which a whole number of joules would round down.
+  await lift(page, { reps: 4 });
+  assert.equal(await readFigure(page, 'Energy, estimate'), 0.23);
+  await press(page, 'End');
+  await see(page, 'Workout ended early');
+  assert.equal(await readFigure(page, 'Energy, estimate'), 0.23);
+});
+
 test('a load that is not the entered one, or is not measured, is pointed out', async (t) => {
   const { page } = await openTablet(t);
   await beginAnonymously(page);

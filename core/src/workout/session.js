@@ -23,10 +23,15 @@ export const toSetRecord = ({ index, enteredKg, reps }) => ({
   avgRangeCm: averageRangeCm(reps),
 });
 
+/** Rounded once, here, so that the live screen and the record agree to the last digit. */
+export const workTotals = (workJ) => ({
+  totalWorkJ: round(workJ, 2),
+  kcal: round(kcalFor(workJ), 4),
+});
+
 /** The Session that the tablet stores and the API takes. A set with no rep is left out. */
 export function toSession({ identity, machineFunction, plan, sets, workJ, ...course }) {
   const reps = sets.flatMap((set) => set.reps);
-  const totalWorkJ = round(workJ, 2);
   return {
     ...identity,
     anonymous: identity.userId === null,
@@ -36,8 +41,7 @@ export function toSession({ identity, machineFunction, plan, sets, workJ, ...cou
     targetReps: plan.targetReps,
     restS: plan.restS,
     sets: sets.filter((set) => set.reps.length > 0).map(toSetRecord),
-    totalWorkJ,
-    kcal: round(kcalFor(totalWorkJ), 4),
+    ...workTotals(workJ),
     avgRangeCm: averageRangeCm(reps),
     totalReps: reps.length,
     startedAt: new Date(course.startedAtMs).toISOString(),

@@ -1,4 +1,4 @@
-import { kcalFor } from '@gym-station/core/motion';
+import { workTotals } from '@gym-station/core/workout';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../constants/theme.js';
 import { useServices } from '../../../context/ServicesContext.jsx';
@@ -36,21 +36,17 @@ function LastRep() {
 
 function RunningWork() {
   const { training } = useServices();
-  const workJ = usePolled(() => Math.round(training.workJ()), WORK_REFRESH_MS);
+  const { totalWorkJ, kcal } = workTotals(usePolled(training.workJ, WORK_REFRESH_MS));
   return (
     <>
-      <Stat label="Work" value={workJ} unit="J" style={styles.figure} />
-      <Stat
-        label="Energy, estimate"
-        value={kcalFor(workJ).toFixed(2)}
-        unit="kcal"
-        style={styles.figure}
-      />
+      <Stat label="Work" value={Math.round(totalWorkJ)} unit="J" style={styles.figure} />
+      <Stat label="Energy, estimate" value={kcal.toFixed(2)} unit="kcal" style={styles.wide} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', gap: space.sm, paddingVertical: space.md },
+  wide: { flexBasis: 0, flexGrow: 1.3 },
   figure: { flexBasis: 0 },
 });
