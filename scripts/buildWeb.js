@@ -11,7 +11,10 @@ const inputs = ['package-lock.json', 'core/src', ...tabletSources];
 
 whenStale({ inputs, stampFile: 'tablet/dist/.built' }, () => {
   // Built aside, so that a failed build leaves a running demo its app.
-  runOrExit('npx expo export --platform web --output-dir dist-next', { cwd: 'tablet' });
+  runOrExit('npx expo export --platform web --output-dir dist-next', {
+    cwd: 'tablet',
+    env: { GYM_STATION_WEB_PATH: '/tablet' },
+  });
   rmSync('tablet/dist', { recursive: true, force: true });
   renameSync('tablet/dist-next', 'tablet/dist');
 });

@@ -41,7 +41,8 @@ export default {
   },
 
   web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
-  experiments: { baseUrl: '/tablet' },
+  // Set only for the web build: Expo would put it in the paths of native assets too.
+  experiments: { baseUrl: process.env.GYM_STATION_WEB_PATH },
 
   plugins: [
     [
