@@ -21,7 +21,9 @@ export const strangerAnswered = (status) =>
 
 /** The ApiError for an HTTP response that is not a success, or for none at all. */
 export function errorFor(response) {
-  if (!response) return offline('unreachable', 'The server cannot be reached.');
+  // A 408 is the server's own timeout on a request that was trickling in.
+  if (!response || response.status === 408)
+    return offline('unreachable', 'The server cannot be reached.');
 
   const { status, data, headers } = response;
   if (status >= 500) return offline('server_error', 'The server is not working.', status);

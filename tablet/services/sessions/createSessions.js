@@ -20,7 +20,9 @@ export function createSessions({ records, secrets, station, visit, onProblem }) 
     sendingId: null,
     unreadableCount: 0,
   });
-  let latest = null;
+  let latestId = null;
+  // Who made the latest workout, once it is over. While they stay, they are looking at Summary.
+  let finisher = null;
 
   const storage = createSessionStorage({ records, secrets });
   const ledger = createLedger({
@@ -31,14 +33,20 @@ export function createSessions({ records, secrets, station, visit, onProblem }) 
   const { upload } = createUploadQueue({
     ledger,
     courier: createCourier({ storage, station }),
+    isSomeoneTraining,
     onSending: (sendingId) => setState({ sendingId }),
     onRefused,
   });
 
+  function isSomeoneTraining() {
+    const { visitor } = visit.getState();
+    return visitor !== null && visitor !== finisher;
+  }
+
   // A 401 leads back to Login only for the person whose workout it was, never the one after them.
   function onRefused(sessionId, { status }) {
-    const { visitor } = visit.getState();
-    if (status !== 401 || sessionId !== latest?.sessionId || visitor !== latest.visitor) return;
+    const isOnSummary = finisher !== null && finisher === visit.getState().visitor;
+    if (status !== 401 || sessionId !== latestId || !isOnSummary) return;
     visit.end();
     onProblem(NOT_ACCEPTED);
   }
@@ -55,14 +63,16 @@ export function createSessions({ records, secrets, station, visit, onProblem }) 
   /** Call after every rep, and once more when the workout is over. Never rejects. */
   async function save(workout, workoutToken) {
     const session = { ...workout, syncState: 'pending' };
-    if (session.id === latest?.sessionId) {
+    const isOver = !isUnderWay({ session });
+    finisher = isOver ? visit.getState().visitor : null;
+    if (session.id === latestId) {
       await ledger.update(session.id, { session });
     } else {
-      latest = { sessionId: session.id, visitor: visit.getState().visitor };
+      latestId = session.id;
       const { serverUrl, tabletToken } = station.connection();
       await ledger.add(session, { serverUrl, credentials: { tabletToken, workoutToken } });
     }
-    if (!isUnderWay({ session })) upload();
+    if (isOver) upload();
   }
 
   /** Gives the workouts that were set aside another try, along with those that wait. */

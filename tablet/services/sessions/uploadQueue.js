@@ -2,10 +2,15 @@ import { UPLOAD_RETRY } from '@gym-station/core/limits';
 import { ApiError } from '../api/ApiError.js';
 import { isQueued, newestFirst } from './entries.js';
 
+// A backlog sent flat out would compete with the live set for the one JavaScript thread.
+const PAUSE_DURING_WORKOUT_MS = 250;
+
+const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
 const isRefusal = (error) => error instanceof ApiError && !error.isOffline && !error.retryAfterS;
 
 /** Sends the ledger's finished workouts one by one, and keeps trying those that get no verdict. */
-export function createUploadQueue({ ledger, courier, onSending, onRefused }) {
+export function createUploadQueue({ ledger, courier, isSomeoneTraining, onSending, onRefused }) {
   const failureCounts = new Map();
   let running = null;
   let isAskedAgain = false;
@@ -53,6 +58,7 @@ export function createUploadQueue({ ledger, courier, onSending, onRefused }) {
         askedWaitMs = Math.max(askedWaitMs, (error.retryAfterS ?? 0) * 1000);
       });
       onSending(null);
+      if (isSomeoneTraining()) await pause(PAUSE_DURING_WORKOUT_MS);
     }
     return askedWaitMs;
   }
@@ -67,8 +73,8 @@ export function createUploadQueue({ ledger, courier, onSending, onRefused }) {
     } while (isAskedAgain);
     running = null;
 
-    const hasWorkLeft = queued().some(courier.canSend) || ledger.all().some((e) => !e.isStored);
-    if (!hasWorkLeft) return;
+    const isAllStored = ledger.all().every(({ isStored }) => isStored);
+    if (isAllStored && !queued().some(courier.canSend)) return;
     retryTimer = setTimeout(upload, Math.max(backoffMs, askedWaitMs));
     backoffMs = Math.min(backoffMs * 2, UPLOAD_RETRY.longestMs);
   }

@@ -17,6 +17,7 @@ const failure = () =>
 
 test.each([
   ['no answer', undefined, undefined],
+  ['a 408', 408, { error: 'Request Timeout' }],
   ['a 503', 503, { error: 'unavailable', message: 'Down' }],
   ['a portal’s page', 200, '<html>Accept the terms</html>'],
   ['a portal’s 401', 401, '<html>Sign in to the Wi-Fi</html>'],
