@@ -1,8 +1,22 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { checkAccessibility, openTablet } from './support/browser.js';
-import { confirmQr, idField, logIn, passwordField, readQr, scanQr } from './support/login.js';
+import {
+  confirmQr,
+  idField,
+  logIn,
+  passwordField,
+  qrCode,
+  readQr,
+  scanQr,
+} from './support/login.js';
 import { button, press, see } from './support/workout.js';
+
+async function untilNewCode(page, cause) {
+  const drawing = await qrCode(page).innerHTML();
+  await cause();
+  await page.waitForFunction((old) => !document.body.innerHTML.includes(old), drawing);
+}
 
 test('a member logs in with an ID as people type it, and "Not me" leaves', async (t) => {
   const { page, server } = await openTablet(t);
@@ -23,10 +37,9 @@ test('a member logs in with an ID as people type it, and "Not me" leaves', async
 test('a non-member’s scan is turned away, and the next member’s works', async (t) => {
   const { page, server } = await openTablet(t);
   const [bruno, ana] = await Promise.all(['bruno', 'ana'].map(server.signIn));
-  const renewed = () => page.waitForResponse('**/challenges');
 
   const code = await readQr(page);
-  await Promise.all([renewed(), assert.rejects(confirmQr(code, bruno), { status: 403 })]);
+  await untilNewCode(page, () => assert.rejects(confirmQr(code, bruno), { status: 403 }));
   await see(page, 'Not registered at this gym');
   await scanQr(page, ana);
   await see(page, ana.user.name);
@@ -37,7 +50,7 @@ test('a code scanned just before it changes still logs in', async (t) => {
   const ana = await server.signIn('ana');
   const scanned = await readQr(page);
 
-  await Promise.all([page.waitForResponse('**/challenges'), page.clock.fastForward(60_000)]);
+  await untilNewCode(page, () => page.clock.fastForward(60_000));
   assert.notEqual((await readQr(page)).href, scanned.href);
   await confirmQr(scanned, ana);
   await see(page, ana.user.name);

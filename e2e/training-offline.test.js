@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { checkAccessibility, openTablet } from './support/browser.js';
 import { idField, logIn, qrCode, scanQr, storedSessions, trainBriefly } from './support/login.js';
+import { openAdmin } from './support/technician.js';
 import { chooseFunction, lift, press, see, simulate, startWorkout } from './support/workout.js';
 
 const OFFLINE = 'Offline – anonymous only';
@@ -95,6 +96,24 @@ test('a tablet revoked mid-set lets the set end, says so, and keeps the workout'
   await checkAccessibility(page);
   const kept = (await storedSessions(page)).map((s) => [s.userId, s.totalReps, s.syncState]);
   assert.deepEqual(kept, [[ana.user.id, 2, 'pending']]);
+});
+
+test('a refused workout is listed for the admin with its reason, and can be retried', async (t) => {
+  const { page, server } = await openTablet(t);
+  const json = { error: 'invalid_request', message: 'restS is out of range.' };
+  await page.route('**/sessions', (route) => route.fulfill({ status: 400, json }));
+  await press(page, 'Anonymous');
+  await trainBriefly(page);
+  await see(page, 'Kept here but not uploaded: tell the staff');
+  await press(page, 'Done');
+  await page.unrouteAll();
+
+  await openAdmin(page, server.demo);
+  await see(page, 'Set aside: restS is out of range.');
+  await checkAccessibility(page);
+  await press(page, 'Retry now');
+  await see(page, 'All uploaded');
+  assert.equal((await storedSessions(page))[0].syncState, 'synced');
 });
 
 test('a write that fails is shown to the person lifting', async (t) => {
