@@ -1,7 +1,14 @@
+const SHUTDOWN_GRACE_MS = 2_000;
+
 /** Listens until SIGINT or SIGTERM, then finishes the requests under way and closes. */
 export async function listenUntilSignalled(app, database, { port, host }) {
   let closing;
-  const close = () => (closing ??= app.close().then(database.close));
+  function close() {
+    // A browser opens spare connections, and Node would wait a minute for their first request.
+    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+    closing ??= app.close().then(database.close);
+    return closing;
+  }
 
   try {
     await app.listen({ port, host });

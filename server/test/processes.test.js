@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
@@ -68,6 +70,20 @@ test('SIGTERM under load closes sockets and exits cleanly', async (t) => {
   assert.doesNotMatch(server.output(), /request failed/);
   await assertNoneLostOrDoubled(await serve(), station, uploads);
 });
+
+// Left to itself, Node would wait for the request for a minute.
+test(
+  'a connection that sends nothing does not hold up a shutdown',
+  { timeout: 45_000 },
+  async (t) => {
+    const server = await (await deploy(t)).serve();
+    const silent = connect(new URL(server.origin).port, '127.0.0.1');
+    await once(silent, 'connect');
+    await server.anyone.get('/health');
+
+    assert.equal(await server.stop(), 0);
+  },
+);
 
 test('the log holds no password, token or nonce', async (t) => {
   const server = await (await deploy(t)).serve();

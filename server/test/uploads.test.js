@@ -76,6 +76,15 @@ test('a workout token uploads one session, also when several race for it', async
   assert.deepEqual(countStatuses(answers), { 201: 1, 401: 19 });
 });
 
+test('of different sessions that race for one id, the one acknowledged is the one stored', async () => {
+  const { gym, tablet, session } = await afterWorkout();
+  const answers = await times(20, (kcal) => tablet.upload({ ...session, kcal }));
+
+  assert.deepEqual(countStatuses(answers), { 201: 1, 409: 19 });
+  const { kcal } = await gym.admin.get(`/sessions/${session.id}`);
+  assert.equal(answers[kcal].status, 201);
+});
+
 test('the owner comes from the token, never from the body', async () => {
   const { gym, ana, tablet, token, session } = await afterWorkout();
   const claim = { userId: gym.admin.id, anonymous: false };

@@ -60,6 +60,7 @@ function createEngine(db, pool, settings) {
 
     feed: {
       definitions: FEED_DEFINITIONS,
+      positionColumn: 'bigint primary key default next_feed_position()',
       nextPosition: sql`next_feed_position()`,
       settledPosition: sql`settled_feed_position()`,
     },

@@ -39,6 +39,7 @@ function createEngine(db) {
     // With one writer at a time, positions commit in order.
     feed: {
       definitions: [],
+      positionColumn: 'integer primary key',
       nextPosition: sql`(${lastPosition} + 1)`,
       settledPosition: lastPosition,
     },

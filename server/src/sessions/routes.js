@@ -12,12 +12,14 @@ import { listChanges } from './changes.js';
 import { eraseOwnSession } from './erase.js';
 import { listSessions, readSession } from './history.js';
 import { Changes, Session, sessionFilters, Upload } from './schemas.js';
-import { storeSession } from './upload.js';
+import { createSessionStore } from './upload.js';
 
 const tags = ['Sessions'];
 const Receipt = object({ id: string });
 
 export async function sessionRoutes(app, { context }) {
+  const storeSession = createSessionStore(context);
+
   app.post('/sessions', {
     config: { caller: 'uploader' },
     schema: {
@@ -33,7 +35,7 @@ export async function sessionRoutes(app, { context }) {
       },
     },
     async handler({ caller, body }, reply) {
-      const isNew = await storeSession(context, caller, body);
+      const isNew = await storeSession(caller, body);
       reply.code(isNew ? 201 : 200);
       return { id: body.id };
     },

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sum } from '@gym-station/core/numbers';
-import { preparedQuery } from '../database/prepared.js';
+import { batchedInsert } from '../database/batchedInsert.js';
 import { ApiError, invalidField } from '../http/errors.js';
 import { invalidWorkoutToken } from '../tablets/tabletTokens.js';
 import { NO_CONTENT } from './erase.js';
@@ -8,87 +8,92 @@ import { figuresOf } from './figures.js';
 
 const COLUMNS = ['id', 'gymId', 'userId', 'workoutTokenHash', ...Object.keys(NO_CONTENT)];
 
-/*
- * The whole write is this one statement. It selects nothing unless the function is on a machine of
- * the tablet's gym, and unique indexes turn away a known id or a spent token, also under races.
+/**
+ * Gives `store(caller, session)`, which resolves once the session is on disk: to true, or to false
+ * for a harmless repeat. The whole write is one row, and unique indexes turn away a known id or a
+ * spent token, so no race can double a session or leave half of one.
  */
-const insertSession = preparedQuery(({ db, engine }, slot) =>
-  db
-    .insertInto('sessions')
-    .columns(['position', ...COLUMNS])
-    .expression(
-      db
-        .selectFrom('functions')
-        .innerJoin('machines', 'machines.id', 'functions.machineId')
-        .select(engine.feed.nextPosition.as('position'))
-        .select(COLUMNS.map((column) => slot(column).as(column)))
-        .where('machines.gymId', '=', slot('gymId'))
-        .where('functions.machineId', '=', slot('onMachineId'))
-        .where('functions.id', '=', slot('onFunctionId')),
-    )
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('position'),
-);
+export function createSessionStore(context) {
+  const key = ['id', 'workoutTokenHash'];
+  const insert = batchedInsert(context, { table: 'sessions', columns: COLUMNS, key });
+  const requireKnownPlace = placeChecker(context);
+
+  return async function store({ tablet, workout }, session) {
+    requireTrueRepCount(session);
+    if (session.gymId !== tablet.gymId) throw wrongGym('gymId');
+    await requireKnownPlace(session);
+
+    const isOwnerDeleted = workout?.userId === null;
+    const row = {
+      id: session.id,
+      gymId: tablet.gymId,
+      userId: workout?.userId ?? null,
+      workoutTokenHash: workout?.tokenHash ?? null,
+      ...(isOwnerDeleted ? NO_CONTENT : contentOf(session, tablet.timeZone, context.now())),
+    };
+    if (await insert(row)) return !isOwnerDeleted;
+
+    await refuseUnlessRepeat(context, row);
+    return false;
+  };
+}
+
+function requireTrueRepCount({ sets, totalReps }) {
+  const repCount = sum(sets.map(({ reps }) => reps.length));
+  if (totalReps !== repCount) {
+    throw invalidField('totalReps', `is ${totalReps}, but the sets hold ${repCount} reps`);
+  }
+}
 
 const wrongGym = (field) =>
   new ApiError(403, 'wrong_gym', `${field} is not of this tablet’s gym.`, { field });
 
-function contentOf(session, tablet, receivedAt) {
+/** A machine never leaves its gym nor a function's row its machine, so one check holds for ever. */
+function placeChecker({ db }) {
+  const checked = new Set();
+
+  return async ({ gymId, machineId, functionId }) => {
+    const place = [gymId, machineId, functionId].join('\n');
+    if (checked.has(place)) return;
+
+    const functions = await db
+      .selectFrom('functions')
+      .innerJoin('machines', 'machines.id', 'functions.machineId')
+      .select('functions.id')
+      .where((eb) => eb.and({ gymId, machineId }))
+      .execute();
+    if (functions.length === 0) throw wrongGym('machineId');
+    if (!functions.some(({ id }) => id === functionId)) {
+      throw invalidField('functionId', 'was never a function of that machine');
+    }
+    checked.add(place);
+  };
+}
+
+function contentOf(session, timeZone, receivedAt) {
   const { machineId, functionId, muscleGroup } = session;
+  const recorded = JSON.stringify(session);
   return {
     receivedAt,
     machineId,
     functionId,
     muscleGroup,
-    ...figuresOf(session, tablet.timeZone),
-    recorded: JSON.stringify(session),
+    recorded,
+    ...figuresOf(session, timeZone),
   };
-}
-
-/** Stores a session for good. Resolves to whether it was new, as opposed to a harmless repeat. */
-export async function storeSession(context, { tablet, workout }, session) {
-  const repCount = sum(session.sets.map(({ reps }) => reps.length));
-  if (session.totalReps !== repCount) {
-    throw invalidField('totalReps', `is ${session.totalReps}, but the sets hold ${repCount} reps`);
-  }
-  if (session.gymId !== tablet.gymId) throw wrongGym('gymId');
-
-  const isOwnerDeleted = workout?.userId === null;
-  const row = {
-    id: session.id,
-    gymId: tablet.gymId,
-    userId: workout?.userId ?? null,
-    workoutTokenHash: workout?.tokenHash ?? null,
-    onMachineId: session.machineId,
-    onFunctionId: session.functionId,
-    ...(isOwnerDeleted ? NO_CONTENT : contentOf(session, tablet, context.now())),
-  };
-  const [inserted] = await insertSession(context, row);
-  if (inserted) return !isOwnerDeleted;
-
-  await refuseUnlessRepeat(context, row);
-  return false;
 }
 
 async function refuseUnlessRepeat({ db }, row) {
-  const known = await db
+  const stored = await db
     .selectFrom('sessions')
-    .select(['id', 'gymId', 'userId', 'recorded'])
-    .where((eb) =>
-      eb.or([eb('id', '=', row.id), eb('workoutTokenHash', '=', row.workoutTokenHash)]),
-    )
-    .execute();
+    .select(['gymId', 'userId', 'recorded'])
+    .where('id', '=', row.id)
+    .executeTakeFirst();
 
-  const stored = known.find(({ id }) => id === row.id);
-  if (stored && isRepeat(stored, row)) return;
-  if (stored) {
+  if (!stored) throw invalidWorkoutToken('was spent on another session');
+  if (!isRepeat(stored, row)) {
     throw new ApiError(409, 'conflict', 'A different session has that id.', { field: 'id' });
   }
-  if (known.length > 0) throw invalidWorkoutToken('was spent on another session');
-
-  const machine = db.selectFrom('machines').select('gymId').where('id', '=', row.onMachineId);
-  if ((await machine.executeTakeFirst())?.gymId !== row.gymId) throw wrongGym('machineId');
-  throw invalidField('functionId', 'was never a function of that machine');
 }
 
 const isRepeat = (stored, row) =>

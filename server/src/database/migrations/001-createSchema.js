@@ -118,13 +118,15 @@ const statementsFor = ({ serialType, feed }) => [
   `create index "workoutTokensByUser" on "workoutTokens" ("userId")`,
   `create index "workoutTokensByExpiry" on "workoutTokens" ("expiresAt")`,
 
+  ...feed.definitions,
+
   /*
    * "position" is the row's place in the change feed. "recorded" is the upload as JSON, and the
    * columns before it are what lists and reports need from it. Deleting a session empties every
    * column from "receivedAt" on, and moves the row to the end of the feed.
    */
   `create table sessions (
-     position ${serialType} primary key,
+     position ${feed.positionColumn},
      id text not null unique,
      "gymId" text not null,
      "userId" text references users,
@@ -156,8 +158,6 @@ const statementsFor = ({ serialType, feed }) => [
   `create index "changesByUser" on sessions ("userId", position, "gymId")
      where "userId" is not null`,
   `create index "changesByGym" on sessions ("gymId", position)`,
-
-  ...feed.definitions,
 ];
 
 export async function createSchema(db, engine) {
