@@ -23,7 +23,7 @@ export function ScanPanel({ style }) {
   const qrText = useStore(login, (state) => state.qrText);
   const outage = useStore(login, (state) => state.outage);
   const { config, machine } = useStore(station);
-  const { isPortrait } = useLayout();
+  const { isPortrait, isCompact } = useLayout();
   const { title, detail, icon } = outage ? describeOutage(outage) : INVITATION;
   const align = isPortrait ? 'left' : 'center';
 
@@ -37,7 +37,9 @@ export function ScanPanel({ style }) {
           </AppText>
         </View>
         <AppText
-          variant={machine?.name.length > LONG_NAME ? 'title' : 'figure'}
+          variant={
+            machine?.name.length > LONG_NAME || (isCompact && !isPortrait) ? 'title' : 'figure'
+          }
           role="heading"
           aria-level={1}
           color={colors.onDark}

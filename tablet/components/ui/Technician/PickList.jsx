@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, radius, space, target } from '../../../constants/theme.js';
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../../../constants/theme.js';
 import { AppText } from '../AppText.jsx';
+import { Choice } from '../Choice.jsx';
 import { Icon } from '../Icon.jsx';
 
 /** One choice among many `rows`, each `{ id, name, detail }`. */
@@ -10,17 +11,7 @@ export function PickList({ label, rows, chosenId, onChoose }) {
       {rows.map((row) => {
         const isChosen = row.id === chosenId;
         return (
-          <Pressable
-            key={row.id}
-            role="radio"
-            aria-checked={isChosen}
-            onPress={() => onChoose(row)}
-            style={({ pressed }) => [
-              styles.row,
-              isChosen && styles.chosen,
-              pressed && styles.pressed,
-            ]}
-          >
+          <Choice key={row.id} isChosen={isChosen} onPress={() => onChoose(row)} style={styles.row}>
             <Icon
               name={isChosen ? 'radio-button-on' : 'radio-button-off'}
               color={isChosen ? colors.blueDeep : colors.muted}
@@ -31,7 +22,7 @@ export function PickList({ label, rows, chosenId, onChoose }) {
             <AppText variant="caption" color={colors.muted} align="right" style={styles.detail}>
               {row.detail}
             </AppText>
-          </Pressable>
+          </Choice>
         );
       })}
     </View>
@@ -40,20 +31,7 @@ export function PickList({ label, rows, chosenId, onChoose }) {
 
 const styles = StyleSheet.create({
   list: { gap: space.sm },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: target.regular,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    backgroundColor: colors.field,
-    borderRadius: radius.card,
-    borderWidth: 2,
-    borderColor: colors.line,
-  },
-  chosen: { backgroundColor: colors.blueTint, borderColor: colors.blue },
-  pressed: { opacity: 0.7 },
+  row: { gap: space.md, paddingVertical: space.sm },
   name: { flex: 1 },
   detail: { maxWidth: '45%' },
 });
