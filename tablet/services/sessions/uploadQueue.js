@@ -3,9 +3,7 @@ import { ApiError } from '../api/ApiError.js';
 import { isQueued, newestFirst } from './entries.js';
 
 // A backlog sent flat out would compete with the live set for the one JavaScript thread.
-const PAUSE_DURING_WORKOUT_MS = 250;
-
-const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+const PAUSE_DURING_WORKOUT_MS = 1_000;
 
 const isRefusal = (error) => error instanceof ApiError && !error.isOffline && !error.retryAfterS;
 
@@ -14,6 +12,7 @@ export function createUploadQueue({ ledger, courier, isSomeoneTraining, onSendin
   const failureCounts = new Map();
   let running = null;
   let isAskedAgain = false;
+  let endPause = null;
   let retryTimer = null;
   let backoffMs = UPLOAD_RETRY.firstMs;
 
@@ -25,6 +24,12 @@ export function createUploadQueue({ ledger, courier, isSomeoneTraining, onSendin
     queued()
       .filter((entry) => isWorthTrying(entry) && courier.canSend(entry))
       .sort((a, b) => failuresOf(a) - failuresOf(b) || newestFirst(a, b))[0];
+
+  const pause = () =>
+    new Promise((resolve) => {
+      endPause = resolve;
+      setTimeout(resolve, PAUSE_DURING_WORKOUT_MS);
+    });
 
   /** Rejects when there was no verdict. */
   async function deliver(entry) {
@@ -58,7 +63,7 @@ export function createUploadQueue({ ledger, courier, isSomeoneTraining, onSendin
         askedWaitMs = Math.max(askedWaitMs, (error.retryAfterS ?? 0) * 1000);
       });
       onSending(null);
-      if (isSomeoneTraining()) await pause(PAUSE_DURING_WORKOUT_MS);
+      if (isSomeoneTraining()) await pause();
     }
     return askedWaitMs;
   }
@@ -82,6 +87,7 @@ export function createUploadQueue({ ledger, courier, isSomeoneTraining, onSendin
   /** Tries now. Resolves when nothing more can be sent for the moment, and never rejects. */
   function upload() {
     isAskedAgain = true;
+    endPause?.();
     running ??= run();
     return running;
   }
