@@ -1,6 +1,16 @@
-import { existsSync, writeFileSync } from 'node:fs';
+import { existsSync, rmSync, writeFileSync } from 'node:fs';
 import Database from 'better-sqlite3';
+import { newSecret } from '../secrets.js';
 import { sqliteFileIn } from './sqlite.js';
+
+function runOn(file, statement, value) {
+  const connection = new Database(file);
+  try {
+    connection.prepare(statement).run(value);
+  } finally {
+    connection.close();
+  }
+}
 
 /** Copies one snapshot of the database, without holding up the server's writes. */
 export function backUpSqlite(folder, copy) {
@@ -9,10 +19,12 @@ export function backUpSqlite(folder, copy) {
   if (existsSync(copy)) throw new Error(`${copy} already exists. Choose a new name.`);
 
   writeFileSync(copy, '', { mode: 0o600 });
-  const connection = new Database(file);
   try {
-    connection.prepare('vacuum into ?').run(copy);
-  } finally {
-    connection.close();
+    runOn(file, 'vacuum into ?', copy);
+    // Should the copy be restored, this tells apps that follow the change feed to start again.
+    runOn(copy, `update settings set value = ? where name = 'feedEpoch'`, newSecret());
+  } catch (error) {
+    rmSync(copy); // Half a backup must not pass for a whole one.
+    throw error;
   }
 }

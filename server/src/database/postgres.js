@@ -30,7 +30,12 @@ const FEED_DEFINITIONS = [
 ];
 
 export function openPostgres(connectionString) {
-  const settings = { connectionString, connectionTimeoutMillis: 5_000, keepAlive: true };
+  const settings = {
+    connectionString,
+    connectionTimeoutMillis: 5_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
   const pool = new pg.Pool(settings);
   // A broken connection fails its query and leaves the pool. Unheard, it would end the process.
   pool.on('error', () => {});

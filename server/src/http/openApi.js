@@ -26,6 +26,12 @@ const openapi = {
   },
 };
 
+const docsPage = {
+  routePrefix: '/docs',
+  theme: { title: openapi.info.title },
+  uiConfig: { layout: 'BaseLayout', tagsSorter: 'alpha' },
+};
+
 const withCallerAndErrors = ({ schema = {}, url, route }) => ({
   url,
   schema: {
@@ -38,5 +44,5 @@ const withCallerAndErrors = ({ schema = {}, url, route }) => ({
 /** Describes the routes added after it, at /openapi.json and, for people, at /docs. */
 export function publishOpenApi(app) {
   app.register(swagger, { openapi, transform: withCallerAndErrors });
-  app.register(openToAnyone(swaggerUi, { routePrefix: '/docs', staticCSP: true }));
+  app.register(openToAnyone(swaggerUi, docsPage));
 }

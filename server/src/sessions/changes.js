@@ -1,37 +1,38 @@
 import { firstReadable, readingScopes } from '../access.js';
 import { ApiError } from '../http/errors.js';
 import { hashSecret } from '../secrets.js';
-import { namedSessions, presentSession } from './history.js';
+import { mergedJson, namedSessions, pageJson, sessionJson } from './present.js';
 
 /** Differs whenever the reader's access has changed, even if it has since changed back. */
-async function accessFingerprint({ db }, readerId) {
+async function describeAccess({ db }, readerId) {
   const scopes = Object.values(readingScopes(db, readerId));
   const rows = await Promise.all(scopes.map((scope) => scope.rows.execute()));
-  return hashSecret(
-    rows
-      .flat()
-      .map((row) => JSON.stringify(row))
-      .sort()
-      .join(),
-  );
+  return rows
+    .flat()
+    .map((row) => JSON.stringify(row))
+    .sort()
+    .join();
 }
 
-const presentChange = (row) =>
+const changeJson = (row) =>
   row.recorded === null
-    ? { id: row.id, deleted: true }
-    : { id: row.id, deleted: false, session: presentSession(row) };
+    ? JSON.stringify({ id: row.id, deleted: true })
+    : mergedJson({ id: row.id, deleted: false }, `{"session":${sessionJson(row)}}`);
 
 /** What was stored or deleted since the cursor, in that order and whatever its own date. */
 export async function listChanges(context, readerId, { limit, cursor }) {
   const { db, engine, cursors } = context;
-  const access = await accessFingerprint(context, readerId);
-  const { settled } = await db
-    .selectNoFrom(engine.feed.settledPosition.as('settled'))
-    .executeTakeFirst();
+  const access = await describeAccess(context, readerId);
+  const { epoch, settled } = await db
+    .selectFrom('settings')
+    .select(['value as epoch', engine.feed.settledPosition.as('settled')])
+    .where('name', '=', 'feedEpoch')
+    .executeTakeFirstOrThrow();
 
-  const [after, accessThen] = cursor ? cursors.read('changes', cursor) : [0, access];
-  // A cursor from beyond the end means that the database was restored from a backup.
-  if (accessThen !== access || after > settled) {
+  // The epoch differs in a restored backup, where positions are given out a second time.
+  const view = hashSecret(epoch + access);
+  const [after, viewThen] = cursor ? cursors.read('changes', cursor) : [0, view];
+  if (viewThen !== view) {
     const message = 'What you may read has changed. Drop your copy and start without a cursor.';
     throw new ApiError(410, 'resync', message);
   }
@@ -51,9 +52,6 @@ export async function listChanges(context, readerId, { limit, cursor }) {
 
   const hasMore = rows.length > limit;
   const reached = hasMore ? rows[limit - 1].position : settled;
-  return {
-    items: rows.slice(0, limit).map(presentChange),
-    nextCursor: cursors.write('changes', [reached, access]),
-    hasMore,
-  };
+  const nextCursor = cursors.write('changes', [reached, view]);
+  return pageJson(rows.slice(0, limit).map(changeJson), { nextCursor, hasMore });
 }

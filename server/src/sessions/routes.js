@@ -17,6 +17,12 @@ import { createSessionStore } from './upload.js';
 const tags = ['Sessions'];
 const Receipt = object({ id: string });
 
+/** For a handler that gives finished JSON text. The response schema then only describes it. */
+const answeringJson = (handler) => (request, reply) => {
+  reply.type('application/json');
+  return handler(request);
+};
+
 export async function sessionRoutes(app, { context }) {
   const storeSession = createSessionStore(context);
 
@@ -49,7 +55,9 @@ export async function sessionRoutes(app, { context }) {
       querystring: object({}, { ...sessionFilters, ...pagingParameters }),
       response: { 200: pageOf(Session) },
     },
-    handler: ({ caller, query }) => listSessions(context, caller.account.userId, query),
+    handler: answeringJson(({ caller, query }) =>
+      listSessions(context, caller.account.userId, query),
+    ),
   });
 
   app.get('/sessions/changes', {
@@ -61,13 +69,17 @@ export async function sessionRoutes(app, { context }) {
       querystring: PageQuery,
       response: { 200: Changes },
     },
-    handler: ({ caller, query }) => listChanges(context, caller.account.userId, query),
+    handler: answeringJson(({ caller, query }) =>
+      listChanges(context, caller.account.userId, query),
+    ),
   });
 
   app.get('/sessions/:id', {
     config: { caller: 'account' },
     schema: { tags, summary: 'One session', params: IdParams, response: { 200: Session } },
-    handler: ({ caller, params }) => readSession(context, caller.account.userId, params.id),
+    handler: answeringJson(({ caller, params }) =>
+      readSession(context, caller.account.userId, params.id),
+    ),
   });
 
   app.delete('/sessions/:id', {

@@ -101,13 +101,8 @@ export const Changes = object({
   hasMore: boolean,
 });
 
-const DayOrTime = {
-  type: 'string',
-  maxLength: Time.maxLength,
-  if: { maxLength: 10 },
-  then: { format: 'date', 'x-calendar': true, 'x-rule': 'must be a day such as 2026-03-01' },
-  else: Time,
-};
+const Day = { ...Time, format: 'date', 'x-rule': 'must be a day such as 2026-03-01, or a time' };
+const DayOrTime = { anyOf: [Day, Time] };
 
 export const periodFilters = {
   from: described(DayOrTime, 'The first local day (2026-03-01), or the earliest start time'),

@@ -2,7 +2,8 @@ import { coaching } from '../access.js';
 import { membershipsOf } from '../gyms/memberships.js';
 import { forbidden } from '../http/errors.js';
 import { readPage } from '../http/pages.js';
-import { latestFirst, namedSessions, presentSession } from '../sessions/history.js';
+import { latestFirst } from '../sessions/history.js';
+import { namedSessions, sessionJson } from '../sessions/present.js';
 import { grantsNaming, withGyms } from './trainers.js';
 
 const coachedBy = (db, trainerId) => coaching(db).where('trainer.userId', '=', trainerId);
@@ -37,7 +38,7 @@ async function withLastSessions(context, trainerId, grants) {
   ]);
   return students.map((student) => {
     const last = sessions.find(({ userId }) => userId === student.id);
-    return { ...student, lastSession: last ? presentSession(last) : null };
+    return { ...student, lastSession: last ? JSON.parse(sessionJson(last)) : null };
   });
 }
 

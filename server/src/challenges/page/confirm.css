@@ -6,7 +6,8 @@
   --ink: #263148;
   --muted: #596275;
   --coral: #ff5757;
-  --danger: #b3261e;
+  --coral-lettering: #f54b4b;
+  --danger: #c22e2e;
   --success: #1b7a33;
   --radius: 12px;
 }
@@ -35,7 +36,7 @@ body {
 }
 
 .wordmark span {
-  color: var(--coral);
+  color: var(--coral-lettering);
 }
 
 .wordmark::after {
@@ -59,6 +60,7 @@ h1 {
   margin-bottom: 0.25rem;
   font-size: 1.5rem;
   line-height: 1.2;
+  text-wrap: balance;
 }
 
 h1.done {

@@ -1,5 +1,5 @@
-import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
+import { newSecret } from '../../secrets.js';
 
 // Times are milliseconds since 1970 and flags are 0 or 1, so both databases return the same rows.
 const statementsFor = ({ serialType, feed }) => [
@@ -163,6 +163,6 @@ const statementsFor = ({ serialType, feed }) => [
 export async function createSchema(db, engine) {
   for (const statement of statementsFor(engine)) await sql.raw(statement).execute(db);
 
-  const cursorKey = { name: 'cursorKey', value: randomBytes(32).toString('hex') };
-  await db.insertInto('settings').values(cursorKey).execute();
+  const settings = ['cursorKey', 'feedEpoch'].map((name) => ({ name, value: newSecret() }));
+  await db.insertInto('settings').values(settings).execute();
 }

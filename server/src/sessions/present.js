@@ -1,0 +1,43 @@
+/*
+ * An upload is validated once and stored as JSON, and that text goes into answers as it is.
+ * Parsing a page of sessions only to write it out again would take longer than finding it.
+ */
+import { toIso } from '../time.js';
+
+/** Sessions with the present names of their user, gym, machine and function. */
+export const namedSessions = (db) =>
+  db
+    .selectFrom('sessions')
+    .leftJoin('users', 'users.id', 'sessions.userId')
+    .leftJoin('gyms', 'gyms.id', 'sessions.gymId')
+    .leftJoin('machines', 'machines.id', 'sessions.machineId')
+    .leftJoin('functions', (join) =>
+      join
+        .onRef('functions.machineId', '=', 'sessions.machineId')
+        .onRef('functions.id', '=', 'sessions.functionId'),
+    )
+    .select(['sessions.id', 'position', 'startedAt', 'userId', 'day', 'receivedAt', 'recorded'])
+    .select(['users.name as userName', 'gyms.name as gymName'])
+    .select(['machines.name as machineName', 'functions.name as functionName']);
+
+/** One JSON object with the members of both `fields` and the JSON object `json`. */
+export const mergedJson = (fields, json) =>
+  `${JSON.stringify(fields).slice(0, -1)},${json.slice(1)}`;
+
+export const pageJson = (itemJsons, fields) =>
+  mergedJson(fields, `{"items":[${itemJsons.join()}]}`);
+
+export function sessionJson(row) {
+  const added = {
+    userId: row.userId,
+    userName: row.userName,
+    anonymous: row.userId === null,
+    gymName: row.gymName,
+    machineName: row.machineName,
+    functionName: row.functionName,
+    day: row.day,
+    receivedAt: toIso(row.receivedAt),
+    syncState: 'synced',
+  };
+  return mergedJson(added, row.recorded);
+}
