@@ -82,18 +82,21 @@ export function readableBy(db, readerId, table = 'sessions') {
 }
 
 /**
- * The first readable sessions, as a query of `keys`. `narrow` filters, orders and limits them.
- * Each scope is read from its own index, so the cost follows the page and not the table.
+ * A query for the positions of the first readable sessions that meet `condition`, where `narrow`
+ * orders by `keys` and limits. Each scope is read from its own index, so the cost follows the size
+ * of the page and not of the table.
  */
-export function firstReadable({ db, engine }, readerId, keys, narrow) {
+export function firstReadable({ db, engine }, readerId, { condition, keys, narrow }) {
+  const firstOf = (query, columns) => narrow(db.selectFrom(query.as('sessions')).select(columns));
+
   const [first, ...others] = Object.values(readingScopes(db, readerId)).map(({ columns, rows }) => {
     const inScope = sql`(${tuple('sessions', columns)}) = (${tuple('scope', columns)})`;
     const found = engine.firstRowsOfEach(rows.as('scope'), 'sessions', (sessions) =>
-      narrow(sessions.select(keys).where(inScope)),
+      narrow(sessions.select(keys).where(inScope).where(condition)),
     );
-    return db.selectFrom(found.as('found')).selectAll();
+    return db.selectFrom(firstOf(found, keys).as('found')).selectAll();
   });
-  return first.union(others);
+  return firstOf(first.union(others), 'position');
 }
 
 /** Whether any of this person's sessions, past or future, could be the reader's to see. */

@@ -37,14 +37,11 @@ export async function listChanges(context, readerId, { limit, cursor }) {
     throw new ApiError(410, 'resync', message);
   }
 
-  const narrow = (sessions) =>
-    sessions
-      .where('sessions.position', '>', after)
-      .where('sessions.position', '<=', settled)
-      .orderBy('sessions.position')
-      .limit(limit + 1);
-  const candidates = firstReadable(context, readerId, ['sessions.position'], narrow);
-  const positions = narrow(db.selectFrom(candidates.as('sessions')).select('position'));
+  const positions = firstReadable(context, readerId, {
+    condition: (eb) => eb.between('sessions.position', after + 1, settled),
+    keys: ['sessions.position'],
+    narrow: (sessions) => sessions.orderBy('sessions.position').limit(limit + 1),
+  });
   const rows = await namedSessions(db)
     .where('position', 'in', positions)
     .orderBy('position')

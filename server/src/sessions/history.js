@@ -29,18 +29,23 @@ export async function readSession({ db }, readerId, id) {
 
 export async function listSessions(context, readerId, { limit, cursor, ...filters }) {
   const { db } = context;
-  const page = pager(context, NEWEST_KEYS, { limit, cursor });
+  const { narrow, finish } = pager(context, NEWEST_KEYS, { limit, cursor });
   if (filters.userId) filters.userId = (await findUser(context, filters.userId))?.id ?? '';
-  const narrow = (sessions) => page.narrow(sessions.where(matching(filters)));
+  const condition = matching(filters);
 
   // One person's sessions are few, so checking each is cheaper than searching every scope.
-  const candidates =
+  const positions =
     filters.userId === undefined
-      ? firstReadable(context, readerId, NEWEST_KEYS, narrow)
-      : narrow(db.selectFrom('sessions').select(NEWEST_KEYS).where(readableBy(db, readerId)));
+      ? firstReadable(context, readerId, { condition, keys: NEWEST_KEYS, narrow })
+      : narrow(
+          db
+            .selectFrom('sessions')
+            .select('position')
+            .where(condition)
+            .where(readableBy(db, readerId)),
+        );
 
-  const positions = page.narrow(db.selectFrom(candidates.as('sessions')).select('position'));
-  const rows = await page.narrow(namedSessions(db).where('position', 'in', positions)).execute();
-  const { items, nextCursor } = page.finish(rows);
+  const rows = await narrow(namedSessions(db).where('position', 'in', positions)).execute();
+  const { items, nextCursor } = finish(rows);
   return pageJson(items.map(sessionJson), { nextCursor });
 }

@@ -4,21 +4,23 @@
  */
 import { toIso } from '../time.js';
 
+// Subqueries, since PostgreSQL takes longer to weigh the orders of four joins than to run them.
+const nameFrom = (db, table, idColumn) =>
+  db.selectFrom(table).select('name').whereRef(`${table}.id`, '=', `sessions.${idColumn}`);
+
 /** Sessions with the present names of their user, gym, machine and function. */
 export const namedSessions = (db) =>
   db
     .selectFrom('sessions')
-    .leftJoin('users', 'users.id', 'sessions.userId')
-    .leftJoin('gyms', 'gyms.id', 'sessions.gymId')
-    .leftJoin('machines', 'machines.id', 'sessions.machineId')
-    .leftJoin('functions', (join) =>
-      join
-        .onRef('functions.machineId', '=', 'sessions.machineId')
-        .onRef('functions.id', '=', 'sessions.functionId'),
-    )
-    .select(['sessions.id', 'position', 'startedAt', 'userId', 'day', 'receivedAt', 'recorded'])
-    .select(['users.name as userName', 'gyms.name as gymName'])
-    .select(['machines.name as machineName', 'functions.name as functionName']);
+    .select(['id', 'position', 'startedAt', 'userId', 'day', 'receivedAt', 'recorded'])
+    .select([
+      nameFrom(db, 'users', 'userId').as('userName'),
+      nameFrom(db, 'gyms', 'gymId').as('gymName'),
+      nameFrom(db, 'machines', 'machineId').as('machineName'),
+      nameFrom(db, 'functions', 'functionId')
+        .whereRef('functions.machineId', '=', 'sessions.machineId')
+        .as('functionName'),
+    ]);
 
 /** One JSON object with the members of both `fields` and the JSON object `json`. */
 export const mergedJson = (fields, json) =>
