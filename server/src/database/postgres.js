@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { CHANNEL, listenForEvents } from './postgresEvents.js';
@@ -29,6 +30,16 @@ const FEED_DEFINITIONS = [
    end $$`,
 ];
 
+const statementName = (text) => hash('sha256', text, 'base64url');
+
+/** A named statement is planned once per connection, and planning is a third of a page's time. */
+class NamingClient extends pg.Client {
+  query(text, values, callback) {
+    const isNameable = typeof text === 'string' && Array.isArray(values) && values.length > 0;
+    return super.query(isNameable ? { name: statementName(text), text } : text, values, callback);
+  }
+}
+
 export function openPostgres(connectionString) {
   const settings = {
     connectionString,
@@ -36,7 +47,8 @@ export function openPostgres(connectionString) {
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   };
-  const pool = new pg.Pool(settings);
+  // Connections are renewed now and then, so that the plans of rare statements do not pile up.
+  const pool = new pg.Pool({ ...settings, Client: NamingClient, maxLifetimeSeconds: 600 });
   // A broken connection fails its query and leaves the pool. Unheard, it would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
@@ -51,7 +63,8 @@ function createEngine(db, pool, settings) {
     isTransient: (error) =>
       TRANSIENT_CODES.test(error.code) || TRANSIENT_MESSAGES.test(error.message),
 
-    prepare({ sql: text, queryId: { queryId: name } }) {
+    prepare({ sql: text }) {
+      const name = statementName(text);
       return async (values) => (await pool.query({ name, text, values })).rows;
     },
 
