@@ -110,3 +110,18 @@ test('usage counts everyone by machine, day and hour', async () => {
   const oneDay = await gym.admin.get(`/gyms/${gym.id}/usage?from=2025-03-09&to=2025-03-09`);
   assert.equal(oneDay.totals.workJ, 400);
 });
+
+test('progress is newest first by local day, also across time zones', async () => {
+  const east = await api.newStation({ timeZone: 'Pacific/Auckland' });
+  const west = await api.newStation({ timeZone: 'Pacific/Honolulu' });
+  const traveller = await west.gym.setMember(east.ana, {});
+  await east.tablet.train(traveller, { startedAt: '2025-03-04T08:00:00+13:00' });
+  await west.tablet.train(traveller, { startedAt: '2025-03-03T20:00:00-10:00' });
+
+  const { items, byPeriod } = await traveller.get(`/users/${traveller.id}/progress`);
+  assert.deepEqual(pick(items, 'period', 'gymId'), [
+    ['2025-03-04', east.gym.id],
+    ['2025-03-03', west.gym.id],
+  ]);
+  assert.deepEqual(pick(byPeriod, 'period').flat(), ['2025-03-04', '2025-03-03']);
+});

@@ -1,29 +1,55 @@
-import { round } from '@gym-station/core/numbers';
+import { round, sum } from '@gym-station/core/numbers';
+import { sql } from 'kysely';
 import { matching } from '../sessions/filters.js';
-import { groupedBy, subtotals, total, totalsBy } from './totals.js';
+import { groupedBy, totalsBy } from './totals.js';
 
-const MACHINE_HOUR = ['day', 'hour', 'machineId'];
+const KEYS = ['day', 'hour', 'machineId'];
+const SUMMED = ['sets', 'reps', 'workJ', 'activeMs'];
 
-const usageIn = (groups) => ({
-  sessions: total(groups, 'sessions'),
-  anonymousSessions: total(groups, 'sessions') - total(groups, 'identified'),
-  sets: total(groups, 'sets'),
-  reps: total(groups, 'reps'),
-  workJ: round(total(groups, 'workJ'), 1),
-  activeMs: round(total(groups, 'activeMs')),
-});
+function usageIn(subtotals) {
+  const total = (name) => sum(subtotals.map((subtotal) => subtotal[name]));
+  return {
+    sessions: total('sessions'),
+    anonymousSessions: total('sessions') - total('identified'),
+    sets: total('sets'),
+    reps: total('reps'),
+    workJ: round(total('workJ'), 1),
+    activeMs: round(total('activeMs')),
+  };
+}
+
+/** A row for each hour of each day, then one for each machine. The keys of the other are null. */
+function readSubtotals(db, filters) {
+  const subtotalsBy = (keys) =>
+    db
+      .selectFrom('chosen')
+      .select(KEYS.map((key) => (keys.includes(key) ? key : sql.lit(null).as(key))))
+      .select([db.fn.countAll().as('sessions'), db.fn.count('userId').as('identified')])
+      .select(SUMMED.map((column) => db.fn.sum(column).as(column)))
+      .groupBy(keys);
+
+  // One statement, so that both see the same sessions and the table is read once.
+  return db
+    .with('chosen', (query) =>
+      query
+        .selectFrom('sessions')
+        .select([...KEYS, ...SUMMED, 'userId'])
+        .where(matching(filters)),
+    )
+    .selectFrom(
+      subtotalsBy(['day', 'hour'])
+        .unionAll(subtotalsBy(['machineId']))
+        .as('subtotals'),
+    )
+    .selectAll()
+    .orderBy('day', 'desc')
+    .execute();
+}
 
 /** How a gym's machines were used. Idle machines are listed too; idle days and hours are not. */
 export async function readUsage({ db }, filters) {
-  const [groups, machines] = await Promise.all([
-    db
-      .selectFrom('sessions')
-      .select([...MACHINE_HOUR, db.fn.count('userId').as('identified')])
-      .select(subtotals(['sets', 'reps', 'workJ', 'activeMs']))
-      .where(matching(filters))
-      .groupBy(MACHINE_HOUR)
-      .orderBy('day', 'desc')
-      .execute(),
+  const [subtotals, machines] = await Promise.all([
+    readSubtotals(db, filters),
     db
       .selectFrom('machines')
       .select(['id', 'name'])
@@ -32,13 +58,14 @@ export async function readUsage({ db }, filters) {
       .execute(),
   ]);
 
-  const used = groupedBy(groups, 'machineId');
+  const used = groupedBy(subtotals, ({ machineId }) => machineId);
+  const hours = used.get(null) ?? [];
   return {
     byMachine: machines
       .map(({ id, name }) => ({ machineId: id, machineName: name, ...usageIn(used.get(id) ?? []) }))
       .sort((a, b) => b.sessions - a.sessions),
-    byDay: totalsBy(groups, 'day', usageIn),
-    byHour: totalsBy(groups, 'hour', usageIn).sort((a, b) => a.hour - b.hour),
-    totals: usageIn(groups),
+    byDay: totalsBy(hours, 'day', usageIn),
+    byHour: totalsBy(hours, 'hour', usageIn).sort((a, b) => a.hour - b.hour),
+    totals: usageIn(hours),
   };
 }
