@@ -8,7 +8,7 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 // Lost or refused connections, deadlocks, a full disk, and a row deleted under a foreign key.
-const TRANSIENT_CODES = /^(08|40|53|57|23503$|E[A-Z_]{4,}$)/;
+const TRANSIENT_CODES = /^(08|40|53|57|23503$|E(?!RR_)[A-Z_]{4,}$)/;
 const TRANSIENT_MESSAGES = /connection terminated|not queryable|timeout/i;
 
 const FEED_LOCK = 470_113;
@@ -79,7 +79,7 @@ function createEngine(db, pool, settings) {
     feed: {
       definitions: FEED_DEFINITIONS,
       positionColumn: 'bigint primary key default next_feed_position()',
-      nextPosition: sql`next_feed_position()`,
+      nextPositions: sql`next_feed_position()`,
       settledPosition: sql`settled_feed_position()`,
     },
 

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { mkdirSync } from 'node:fs';
+import { appendFileSync, existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, sql, SqliteAdapter, SqliteDialect } from 'kysely';
@@ -9,6 +9,8 @@ export const sqliteFileIn = (folder) => path.resolve(folder, 'gym-station.sqlite
 export function openSqlite(folder) {
   mkdirSync(folder, { recursive: true, mode: 0o700 });
   const file = sqliteFileIn(folder);
+  // It holds password hashes, and a folder that was already there may be open to all.
+  if (!existsSync(file)) appendFileSync(file, '', { mode: 0o600 });
   const connection = new Database(file);
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL'); // An upload is on disk before it is acknowledged.
@@ -40,7 +42,7 @@ function createEngine(db) {
     feed: {
       definitions: [],
       positionColumn: 'integer primary key',
-      nextPosition: sql`(${lastPosition} + 1)`,
+      nextPositions: sql`${lastPosition} + row_number() over ()`,
       settledPosition: lastPosition,
     },
 

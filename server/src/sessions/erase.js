@@ -22,28 +22,29 @@ export const NO_CONTENT = {
   recorded: null,
 };
 
-const erase = ({ db, engine }, id, userId) =>
-  db
+/** Empties the sessions with these column values, and moves them to the end of the feed. */
+function erase({ db, engine }, values) {
+  const moved = db
+    .selectFrom('sessions')
+    .select(['id as movedId', engine.feed.nextPositions.as('newPosition')])
+    .where((eb) => eb.and(values));
+  return db
     .updateTable('sessions')
-    .set({ ...NO_CONTENT, position: engine.feed.nextPosition })
-    .where('id', '=', id)
-    .where('userId', '=', userId)
+    .from(moved.as('moved'))
+    .set((eb) => ({ ...NO_CONTENT, position: eb.ref('newPosition') }))
+    .whereRef('id', '=', 'movedId')
     .where('recorded', 'is not', null)
-    .returning('id')
     .executeTakeFirst();
+}
 
 export async function eraseOwnSession(context, id, userId) {
-  if (!(await erase(context, id, userId))) throw notFound('session');
+  const { numUpdatedRows } = await erase(context, { id, userId });
+  if (numUpdatedRows === 0n) throw notFound('session');
 }
 
 /** Erases all of a person's sessions, and then that they were theirs. */
 export async function eraseSessionsOf(context, userId) {
   const { db } = context;
-  const sessions = await db
-    .selectFrom('sessions')
-    .select('id')
-    .where('userId', '=', userId)
-    .execute();
-  for (const { id } of sessions) await erase(context, id, userId);
+  await erase(context, { userId });
   await db.updateTable('sessions').set({ userId: null }).where('userId', '=', userId).execute();
 }
