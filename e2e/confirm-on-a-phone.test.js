@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startApi } from '../server/test/support/api.js';
+import { times } from '../server/test/support/client.js';
 import { PASSWORD } from '../server/test/support/world.js';
 import { checkAccessibility, launchBrowser } from './support/browser.js';
 
@@ -44,6 +45,23 @@ test('a member with no app logs in on the page, where names stay text', async (t
 
   await page.reload();
   await seeHeading(page, 'This code has expired');
+});
+
+test('a phone that has logged in before is not held up by a guesser at its address', async (t) => {
+  const { ana, tablet } = await api.newStation();
+  const page = await scanWithPhone(t, await tablet.showCode());
+  await logIn(page, ana.loginId, PASSWORD);
+  await seeHeading(page, 'You’re in');
+
+  const guess = () => api.anyone.send('POST', '/auth/login', { id: ana.loginId, password: 'no' });
+  await times(10, guess);
+  assert.equal((await guess()).status, 429);
+
+  const { id, nonce } = await tablet.showCode();
+  await page.goto(`${api.origin}/confirm#challenge=${id}&nonce=${nonce}`);
+  await seeHeading(page, 'Press 01');
+  await logIn(page, ana.loginId, PASSWORD);
+  await seeHeading(page, 'You’re in');
 });
 
 test('someone from another gym is told that they are not registered', async (t) => {

@@ -9,6 +9,7 @@ import { PASSWORD } from './support/world.js';
 const api = await startApi({ trustProxy: '127.0.0.1' });
 const direct = await startApi();
 
+const WIFI = '203.0.113.1';
 const logInFrom = (address, id, password, server = api) =>
   server.anyone.send('POST', '/auth/login', { id, password }, { 'x-forwarded-for': address });
 
@@ -26,6 +27,31 @@ test('ten wrong guesses stop the guesser for a while, and not the member', async
 
   api.skipTime(Number(rightGuess.headers.get('retry-after')) * 1000);
   assert.equal((await logInFrom('192.0.2.1', ana.loginId, PASSWORD)).status, 200);
+});
+
+test('a guesser on the same Wi-Fi cannot hold up a phone that has signed in before', async () => {
+  const [ana, guesser] = [await api.newPerson(), await api.newPerson()];
+  const logIn = ({ loginId: id }, password, deviceKey) =>
+    api.anyone.send(
+      'POST',
+      '/auth/login',
+      { id, password, deviceKey },
+      { 'x-forwarded-for': WIFI },
+    );
+  const { deviceKey } = (await logIn(ana, PASSWORD)).body;
+  const { deviceKey: guessersKey } = (await logIn(guesser, PASSWORD)).body;
+
+  const guesses = await times(12, () => logIn(ana, 'a guess', guessersKey));
+  assert.deepEqual(countStatuses(guesses), { 401: 10, 429: 2 });
+  await assertRefused(logIn(ana, PASSWORD), 429, 'too_many_attempts');
+  assert.equal((await logIn(ana, PASSWORD, deviceKey)).status, 200);
+
+  // The key earns no more guesses than an address does, and a new password ends it.
+  const withKey = await times(12, () => logIn(ana, 'a guess', deviceKey));
+  assert.deepEqual(countStatuses(withKey), { 401: 10, 429: 2 });
+  await guesser.put('/me/password', { currentPassword: PASSWORD, newPassword: PASSWORD });
+  await times(10, () => logIn(guesser, 'a guess'));
+  await assertRefused(logIn(guesser, PASSWORD, guessersKey), 429, 'too_many_attempts');
 });
 
 test('guessing at one tablet leaves the others, and other members, alone', async () => {

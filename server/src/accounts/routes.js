@@ -7,8 +7,8 @@ import { logInOnTablet } from '../tablets/tabletLogin.js';
 import { authenticateTablet, requireOwnTablet } from '../tablets/tabletTokens.js';
 import { issueAccountToken, revokeAccountToken } from './accountTokens.js';
 import { deleteAccount } from './deleteAccount.js';
-import { Login, Me, NewPassword, NewUser, Person, TypedPassword } from './schemas.js';
-import { verifyCredentials } from './signIn.js';
+import { DeviceKey, Login, Me, NewPassword, NewUser, Person, TypedPassword } from './schemas.js';
+import { deviceKeyOf, verifyCredentials } from './signIn.js';
 import { sourceOf, throttle } from './throttle.js';
 import { createUser, findUser, setPassword } from './users.js';
 
@@ -36,13 +36,19 @@ export async function accountRoutes(app, { context }) {
         '(403 `not_registered`) and gives a workout token and `lastSessions` instead.',
       security: [{}, { tabletToken: [] }],
       body: Login,
-      response: { 200: object({ token: string, user: Person }, { lastSessions: LastSessions }) },
+      response: {
+        200: object(
+          { token: string, user: Person },
+          { deviceKey: DeviceKey, lastSessions: LastSessions },
+        ),
+      },
     },
     async handler(request) {
       const { body } = request;
       if (!body.tabletId) {
         const user = await verifyCredentials(context, body, sourceOf(request));
-        return { token: await issueAccountToken(context, user.id), user };
+        const token = await issueAccountToken(context, user.id);
+        return { token, user, deviceKey: deviceKeyOf(user) };
       }
       const tablet = await authenticateTablet(context, credentialsOf(request));
       requireOwnTablet(tablet, body.tabletId);

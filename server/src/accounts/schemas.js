@@ -3,6 +3,7 @@ import { Role } from '../gyms/roles.js';
 import {
   arrayOf,
   boolean,
+  described,
   Id,
   Name,
   object,
@@ -34,9 +35,14 @@ export const NewUser = object(
   { email: orNull(Email) },
 );
 
+export const DeviceKey = described(
+  Id,
+  'Keep it and send it with later sign-ins, so that others’ wrong guesses cannot hold them up',
+);
+
 export const Login = object(
   { id: trimmed(text({ min: 1, max: EMAIL_LENGTH.max })), password: TypedPassword },
-  { tabletId: orNull(Id) },
+  { tabletId: orNull(Id), deviceKey: orNull(DeviceKey) },
 );
 
 /** All that anyone learns of another person. */

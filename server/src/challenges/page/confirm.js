@@ -14,6 +14,11 @@ const DEAD_ENDS = {
   ],
 };
 
+// Kept so that others' wrong guesses on the gym's Wi-Fi cannot hold this phone up.
+const DEVICE_KEY = 'gym-station.deviceKey';
+// A browser that is set to refuse cookies throws at the mere mention of localStorage.
+const storage = navigator.cookieEnabled ? localStorage : null;
+
 async function post(path, body, token) {
   const headers = { 'content-type': 'application/json' };
   if (token) headers.authorization = `Bearer ${token}`;
@@ -44,8 +49,12 @@ async function introduce() {
 }
 
 async function logInAndConfirm() {
-  const credentials = { id: byId('login').value, password: byId('password').value };
-  const { token, user } = await post('auth/login', credentials);
+  const { token, user, deviceKey } = await post('auth/login', {
+    id: byId('login').value,
+    password: byId('password').value,
+    deviceKey: storage?.getItem(DEVICE_KEY),
+  });
+  storage?.setItem(DEVICE_KEY, deviceKey);
   try {
     const { machineName } = await post(`${challengePath}/confirm`, { nonce }, token);
     show(`You’re in, ${user.name}`, `Carry on at the tablet on ${machineName}.`);
