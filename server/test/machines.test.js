@@ -69,6 +69,20 @@ test('the last calibration received is current, and earlier ones are kept', asyn
   assert.deepEqual((await gym.admin.get(`/calibrations/${machineId}`)).items, [current, first]);
 });
 
+test('a corrected scale stays with the sensor and direction, and is dated later', async () => {
+  const { gym, tablet } = await api.newStation();
+  const path = `/calibrations/${tablet.machine.id}`;
+  const fastClock = '2090-01-01T00:00:00.000Z';
+  await tablet.put(path, { ...SCALE, direction: -1, sensorName: 'DFS-7A21', updatedAt: fastClock });
+
+  const { tareRaw, direction, sensorName, updatedAt } = await gym.admin.put(path, {
+    ...SCALE,
+    tareRaw: 7,
+  });
+  assert.deepEqual([tareRaw, direction, sensorName], [7, -1, 'DFS-7A21']);
+  assert.ok(updatedAt > fastClock);
+});
+
 test('a calibration outside its limits is refused by name', async () => {
   const { tablet } = await api.newStation();
   const wrong = {

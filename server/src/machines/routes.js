@@ -67,6 +67,7 @@ export async function machineRoutes(app, { context }) {
     schema: {
       tags,
       summary: 'Save a machine’s calibration',
+      description: 'Left out, `sensorName` and `direction` stay as they were: at first null and 1.',
       params: MachineIdParams,
       body: NewCalibration,
       response: { 200: Calibration },

@@ -41,8 +41,8 @@ const scale = {
 const Direction = described({ ...integer, enum: [1, -1] }, '1 if counts rise as the load rises');
 
 export const NewCalibration = object(scale, {
-  direction: { ...Direction, default: 1 },
-  sensorName: orNull(Name),
+  direction: Direction,
+  sensorName: described(orNull(Name), 'Only a tablet paired with this sensor uses the calibration'),
   updatedAt: Time,
 });
 
