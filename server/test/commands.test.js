@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
-import { copyFile } from 'node:fs/promises';
+import { chmod, copyFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
+import { sqliteFileIn } from '../src/database/sqlite.js';
 import { assertRefused, clientFor, idsOf } from './support/client.js';
 import { runCommand, startServer } from './support/command.js';
 import { POSTGRES_URL } from './support/database.js';
@@ -76,31 +77,39 @@ test('serve explains a port that is in use', async (t) => {
   assertFails(runCommand(location, ['serve', '--port', port]), /in use/);
 });
 
-test(
-  'a backup of a live database restores',
-  { skip: POSTGRES_URL && 'is for SQLite' },
-  async (t) => {
-    const [live, spare] = [await deploy(t), await deploy(t)];
-    const file = path.join(live.location.folder, "tonight's copy.sqlite");
-    assertFails(runCommand(live.location, ['backup', file]), /no database/);
-    const { ana, tablet } = await (await live.serve()).newStation();
-    const saved = await tablet.train(ana);
+const ON_SQLITE = { skip: POSTGRES_URL && 'is for SQLite' };
 
-    assert.equal(runCommand(live.location, ['backup', file]).status, 0);
-    assertFails(runCommand(live.location, ['backup', file]), /already exists/);
-    await tablet.train(ana);
-    const { nextCursor } = await ana.get('/sessions/changes');
+test('only its owner can read the database, also in an open folder', ON_SQLITE, async (t) => {
+  const { location, serve } = await deploy(t);
+  await chmod(location.folder, 0o755);
+  await serve();
+  for (const suffix of ['', '-wal']) {
+    assert.equal((await stat(sqliteFileIn(location.folder) + suffix)).mode & 0o777, 0o600);
+  }
+});
 
-    await copyFile(file, path.join(spare.location.folder, 'gym-station.sqlite'));
+test('a backup of a live database restores', ON_SQLITE, async (t) => {
+  const live = await deploy(t);
+  const file = path.join(live.location.folder, "tonight's copy.sqlite");
+  assertFails(runCommand(live.location, ['backup', file]), /no database/);
+  const { ana, tablet } = await (await live.serve()).newStation();
+  const saved = await tablet.train(ana);
+
+  assert.equal(runCommand(live.location, ['backup', file]).status, 0);
+  assertFails(runCommand(live.location, ['backup', file]), /already exists/);
+  await tablet.train(ana);
+  let { nextCursor } = await ana.get('/sessions/changes');
+
+  // The second time, the follower's cursor is from the first restore of the same file.
+  for (const spare of [await deploy(t), await deploy(t)]) {
+    await copyFile(file, sqliteFileIn(spare.location.folder));
     const restored = clientFor((await spare.serve()).origin, ana.headers);
     assert.deepEqual(idsOf(await restored.get('/sessions')), [saved.id]);
-    await assertRefused(
-      restored.send('GET', `/sessions/changes?cursor=${nextCursor}`),
-      410,
-      'resync',
-    );
-  },
-);
+    const changes = restored.send('GET', `/sessions/changes?cursor=${nextCursor}`);
+    await assertRefused(changes, 410, 'resync');
+    ({ nextCursor } = await restored.get('/sessions/changes'));
+  }
+});
 
 test('the demo seeds its own database once, with history', async (t) => {
   const { location } = await deploy(t);
@@ -126,5 +135,5 @@ test('the demo seeds its own database once, with history', async (t) => {
     ...demo,
     unboxed: true,
   });
-  assert.ok(!existsSync(path.join(location.folder, 'gym-station.sqlite')));
+  assert.ok(!existsSync(sqliteFileIn(location.folder)));
 });

@@ -1,6 +1,6 @@
 import { existsSync, rmSync, writeFileSync } from 'node:fs';
 import Database from 'better-sqlite3';
-import { newSecret } from '../secrets.js';
+import { NO_EPOCH } from './feedEpoch.js';
 import { sqliteFileIn } from './sqlite.js';
 
 function runOn(file, statement, value) {
@@ -21,8 +21,7 @@ export function backUpSqlite(folder, copy) {
   writeFileSync(copy, '', { mode: 0o600 });
   try {
     runOn(file, 'vacuum into ?', copy);
-    // Should the copy be restored, this tells apps that follow the change feed to start again.
-    runOn(copy, `update settings set value = ? where name = 'feedEpoch'`, newSecret());
+    runOn(copy, `update settings set value = ? where name = 'feedEpoch'`, NO_EPOCH);
   } catch (error) {
     rmSync(copy); // Half a backup must not pass for a whole one.
     throw error;

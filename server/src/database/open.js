@@ -1,4 +1,5 @@
 import { Migrator } from 'kysely';
+import { beginEpochIfRestored } from './feedEpoch.js';
 import { migrationsFor } from './migrations/index.js';
 
 /**
@@ -16,5 +17,6 @@ export async function openDatabase({ url, folder }) {
     await db.destroy();
     throw new Error(`Cannot open ${description}: ${error.message || error.code}`, { cause: error });
   }
+  await beginEpochIfRestored(db);
   return { db, engine, description, close: () => db.destroy() };
 }
