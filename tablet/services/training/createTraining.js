@@ -1,6 +1,7 @@
 import { createSampleConverter } from '@gym-station/core/sensor';
 import { createWorkout } from '@gym-station/core/workout';
 import { createStore } from '../store.js';
+import { createHeadStart } from './headStart.js';
 import { createTrace } from './trace.js';
 
 const TICK_MS = 100;
@@ -10,7 +11,8 @@ const clock = { nowMs: () => performance.now(), dateMs: () => Date.now() };
 
 /** Runs a workout for whoever is at the machine: feeds it samples and time, and saves it. */
 export function createTraining({ sensorLink, station, visit, sessions, coach, newId }) {
-  const store = createStore({ workout: null });
+  const store = createStore({ workout: null, repCount: 0 });
+  const headStart = createHeadStart(clock.nowMs);
   let current = null;
 
   function open({ visitor, machineFunction }) {
@@ -26,13 +28,19 @@ export function createTraining({ sensorLink, station, visit, sessions, coach, ne
       machineFunction,
       clock,
       onChange(snapshot, event) {
-        store.setState({ workout: snapshot });
-        coach.announce(snapshot, event);
-        if (event === 'ended' && snapshot.session.totalReps > 0) {
-          sessions.save(snapshot.session, visitor.token);
-        } else if (SAVED_ON.has(event)) sessions.save(workout.progress(), visitor.token);
+        store.setState({ repCount: snapshot.sets.at(-1)?.reps.length ?? 0 });
+        if (event === 'rep_counted') headStart.begin();
+        headStart.after(() => publish(snapshot, event));
       },
     });
+
+    function publish(snapshot, event) {
+      store.setState({ workout: snapshot });
+      coach.announce(snapshot, event);
+      if (event === 'ended' && snapshot.session.totalReps > 0) {
+        sessions.save(snapshot.session, visitor.token);
+      } else if (SAVED_ON.has(event)) sessions.save(workout.progress(), visitor.token);
+    }
 
     let calibration = null;
     let convert = null;
@@ -49,13 +57,19 @@ export function createTraining({ sensorLink, station, visit, sessions, coach, ne
       const sample = convert(isNewScale ? { ...rawSample, afterGap: true } : rawSample);
       trace.add(sample);
       workout.push(sample);
+      headStart.catchUp();
+    }
+
+    function tick() {
+      workout.tick();
+      headStart.catchUp();
     }
 
     function watchSensor({ status }) {
       if (status !== 'connected') workout.loseSensor();
     }
 
-    const timer = setInterval(workout.tick, TICK_MS);
+    const timer = setInterval(tick, TICK_MS);
     const subscriptions = [sensorLink.onSample(feed), sensorLink.onState(watchSensor)];
     store.setState({ workout: workout.getSnapshot() });
     watchSensor(sensorLink.getState());
@@ -64,7 +78,8 @@ export function createTraining({ sensorLink, station, visit, sessions, coach, ne
       clearInterval(timer);
       subscriptions.forEach((unsubscribe) => unsubscribe());
       workout.end();
-      store.setState({ workout: null });
+      headStart.cancel();
+      store.setState({ workout: null, repCount: 0 });
     }
 
     return { visitor, machineFunction, workout, trace, close };
@@ -81,6 +96,7 @@ export function createTraining({ sensorLink, station, visit, sessions, coach, ne
     subscribe: store.subscribe,
     // These change with every sample, so screens read them on their own beat, not from the state.
     nowMs: clock.nowMs,
+    isCountDue: headStart.isOn,
     workJ: () => current?.workout.workJ() ?? 0,
     trace: () => current?.trace.points() ?? [],
 

@@ -2,7 +2,9 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { colors, space } from '../../../constants/theme.js';
+import { useServices } from '../../../context/ServicesContext.jsx';
 import { useLayout } from '../../../hooks/useLayout.js';
+import { useStore } from '../../../hooks/useStore.js';
 import { useWorkout } from '../../../hooks/useWorkout.js';
 import { plural } from '../../../utils/format.js';
 import { AppText } from '../AppText.jsx';
@@ -17,9 +19,6 @@ export function CounterPanel() {
   const { index, reps } = useWorkout(({ sets }) => sets.at(-1));
   const { targetSets, targetReps } = useWorkout(({ plan }) => plan);
   const count = reps.length;
-  const { width, isPortrait } = useLayout();
-  // As large as lets the widest two digits fit the panel.
-  const fontSize = Math.min(LARGEST_COUNT_DP, width * (isPortrait ? 0.32 : 0.21));
 
   // The pulse stands in for the buzz on tablets that have no motor.
   const scale = useSharedValue(1);
@@ -42,15 +41,7 @@ export function CounterPanel() {
       figure={
         <View role="status" aria-label="Rep count" style={styles.counter}>
           <Animated.View style={pulse}>
-            <AppText
-              variant="hero"
-              style={{ fontSize, lineHeight: fontSize * 1.04 }}
-              color={colors.onDark}
-              allowFontScaling={false}
-              testID="rep-count"
-            >
-              {count}
-            </AppText>
+            <Count />
           </Animated.View>
           <AppText variant="title" color={colors.onDark} style={styles.target}>
             of {plural(targetReps, 'rep')}
@@ -69,6 +60,25 @@ export function CounterPanel() {
         </View>
       }
     />
+  );
+}
+
+/** On its own, because it is drawn ahead of everything else that a rep changes. */
+function Count() {
+  const repCount = useStore(useServices().training, (state) => state.repCount);
+  const { width, isPortrait } = useLayout();
+  // As large as lets the widest two digits fit the panel.
+  const fontSize = Math.min(LARGEST_COUNT_DP, width * (isPortrait ? 0.32 : 0.21));
+  return (
+    <AppText
+      variant="hero"
+      style={{ fontSize, lineHeight: fontSize * 1.04 }}
+      color={colors.onDark}
+      allowFontScaling={false}
+      testID="rep-count"
+    >
+      {repCount}
+    </AppText>
   );
 }
 

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../../constants/theme.js';
 import { useLayout } from '../../../hooks/useLayout.js';
@@ -11,14 +11,10 @@ const TALLEST_DP = 56;
 
 /** A bar for each rep of the set. A long set shows its latest reps, so each figure stays legible. */
 export function RepBars() {
-  // The count is drawn first; the bars can wait a frame.
-  const reps = useDeferredValue(useWorkout(({ sets }) => sets.at(-1).reps));
+  const reps = useWorkout(({ sets }) => sets.at(-1).reps);
   const targetReps = useWorkout(({ plan }) => plan.targetReps);
   const { isCompact } = useLayout();
-  return <Bars reps={reps} slots={Math.min(targetReps, isCompact ? 12 : 15)} />;
-}
-
-const Bars = memo(function Bars({ reps, slots }) {
+  const slots = Math.min(targetReps, isCompact ? 12 : 15);
   const shown = reps.slice(-slots);
   const tallestCm = Math.max(...shown.map((rep) => rep.rangeCm));
   return (
@@ -43,7 +39,7 @@ const Bars = memo(function Bars({ reps, slots }) {
       </View>
     </Card>
   );
-});
+}
 
 const Bar = memo(function Bar({ rangeCm, heightDp, isShort }) {
   return (
