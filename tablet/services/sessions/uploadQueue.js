@@ -3,7 +3,7 @@ import { ApiError } from '../api/ApiError.js';
 import { isQueued, newestFirst } from './entries.js';
 
 // A backlog sent flat out would compete with the live set for the one JavaScript thread.
-const PAUSE_DURING_WORKOUT_MS = 1_000;
+const PAUSE_DURING_WORKOUT_MS = 500;
 
 const isRefusal = (error) => error instanceof ApiError && !error.isOffline && !error.retryAfterS;
 
