@@ -12,6 +12,7 @@ export function EarlierSets() {
   const scroller = useRef(null);
   const done = state === 'resting' ? sets : sets.slice(0, -1);
   if (done.length === 0) return null;
+  const showLatest = () => scroller.current?.scrollToEnd();
 
   return (
     <ScrollView
@@ -19,7 +20,8 @@ export function EarlierSets() {
       horizontal
       tabIndex={0}
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scroller.current?.scrollToEnd()}
+      onLayout={showLatest}
+      onContentSizeChange={showLatest}
       style={styles.strip}
     >
       <View role="list" aria-label="Earlier sets" style={styles.sets}>
