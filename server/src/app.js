@@ -61,6 +61,7 @@ export function buildApp({ database: { db, engine }, now = Date.now, trustProxy,
     throw notFound('route');
   });
   acceptOnlyJson(app);
+  forbidCaching(app);
 
   app.register(cors, CORS);
   publishOpenApi(app);
@@ -82,4 +83,12 @@ function acceptOnlyJson(app) {
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null) : parseJson(request, body, done),
   );
+}
+
+/** Answers hold tokens and history, and a phone or proxy may store any that does not say no. */
+function forbidCaching(app) {
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
 }

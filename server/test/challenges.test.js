@@ -26,6 +26,14 @@ test('a scanned code logs the scanner in, with one token however often it is pol
   assert.equal((await ana.get(`/sessions/${session.id}`)).userId, ana.id);
 });
 
+test('no cache may keep a poll’s answer, nor a refusal', async () => {
+  const { tablet } = await api.newStation();
+  for (const id of [(await tablet.showCode()).id, 'unknown']) {
+    const { headers } = await tablet.send('GET', `/challenges/${id}`);
+    assert.equal(headers.get('cache-control'), 'no-store');
+  }
+});
+
 test('of 50 simultaneous confirmations, one wins', async () => {
   const { gym, tablet } = await api.newStation();
   const members = await times(5, () => gym.newMember());
