@@ -16,3 +16,9 @@ export function localTime(timeMs, timeZone) {
     hour: wall.getUTCHours(),
   };
 }
+
+/** Undefined where it has no name, as with TZ=:/etc/localtime. */
+export function computerTimeZone() {
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  return timeZone === 'Etc/Unknown' ? undefined : timeZone;
+}

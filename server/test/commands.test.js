@@ -55,6 +55,15 @@ test('gym create makes a gym and its admin while the server runs', async (t) => 
   await assert.rejects(server.signIn('new@example.com'), /invalid_credentials/);
 });
 
+test('on a computer whose time zone has no name, a gym needs one and the demo does not', async (t) => {
+  const { location } = await deploy(t);
+  const create = ['gym', 'create', '--name', 'N', '--code', 'nn', '--admin-email', 'a@example.com'];
+  for (const TZ of ['', 'UTC0']) {
+    assertFails(runCommand(location, create, { TZ }), /timeZone is required/);
+  }
+  await (await startServer(location, ['demo'], { TZ: '' })).stop();
+});
+
 test('user reset-password signs the account out everywhere', async (t) => {
   const { location, serve } = await deploy(t);
   const server = await serve();

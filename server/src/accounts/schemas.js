@@ -14,7 +14,7 @@ import {
 } from '../http/schemas.js';
 
 // With no @ and never the shape of an id, a login ID cannot be mistaken for either.
-export const LoginId = {
+const LoginId = {
   ...trimmed(text(LOGIN_ID_LENGTH)),
   pattern: '^[\\p{L}\\p{N}][\\p{L}\\p{M}\\p{N}._+-]*$',
   not: { type: 'string', pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' },

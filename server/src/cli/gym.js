@@ -12,18 +12,22 @@ gymCommand
   .requiredOption('--admin-email <email>', 'email of a new or existing account')
   .option(
     '--time-zone <zone>',
-    'IANA time zone that decides the gym’s days',
-    Intl.DateTimeFormat().resolvedOptions().timeZone,
+    'IANA time zone that decides the gym’s days (default: this computer’s)',
   )
   .addOption(dataOption)
   .action(async (options) => {
     const { createGym } = await import('../gyms/gyms.js');
     const { NewGym } = await import('../gyms/schemas.js');
     const { checked } = await import('../http/validation.js');
+    const { computerTimeZone } = await import('../time.js');
 
-    const password = await askPassword(`Password for ${options.adminEmail}:`);
-    const newGym = checked(NewGym, { ...options, password });
-    const { gym, admin } = await withDatabase(options, (context) => createGym(context, newGym));
-    console.log(`Created ${gym.name}: code ${gym.code}, time zone ${gym.timeZone}, id ${gym.id}`);
-    console.log(`Its admin signs in as ${admin.email} or ${admin.loginId}`);
+    const details = checked(NewGym, { timeZone: computerTimeZone(), ...options });
+    const password = await askPassword(`Password for ${details.adminEmail}:`);
+
+    await withDatabase(options, async (context) => {
+      const { gym, admin } = await createGym(context, { ...details, password });
+      console.log(`Created ${gym.name}: code ${gym.code}, time zone ${gym.timeZone}, id ${gym.id}`);
+      console.log(`Its admin signs in as ${admin.email} or ${admin.loginId}`);
+      console.log(`It is stored in ${context.description}`);
+    });
   });

@@ -10,17 +10,13 @@ userCommand
   .argument('<id>', 'login ID, email or user id')
   .addOption(dataOption)
   .action(async (id, options) => {
-    const { NewPassword } = await import('../accounts/schemas.js');
     const { findAccount, findUser, setPassword } = await import('../accounts/users.js');
-    const { object } = await import('../http/schemas.js');
-    const { checked } = await import('../http/validation.js');
 
     await withDatabase(options, async (context) => {
       const user = (await findAccount(context, id)) ?? (await findUser(context, id));
-      if (!user) throw new Error(`No account is called ${id}.`);
+      if (!user) throw new Error(`No account is called ${id} in ${context.description}.`);
 
       const password = await askPassword(`New password for ${user.loginId}:`);
-      checked(object({ password: NewPassword }), { password });
       await setPassword(context, user.id, password);
       console.log(`${user.loginId} has a new password and is signed out everywhere.`);
     });

@@ -1,5 +1,5 @@
 import { GYM_CODE_LENGTH, NAME_LENGTH } from '@gym-station/core/limits';
-import { Email, NewPassword, personProperties } from '../accounts/schemas.js';
+import { Email, personProperties } from '../accounts/schemas.js';
 import { boolean, Name, object, string, text, Time, trimmed } from '../http/schemas.js';
 import { Role } from './roles.js';
 
@@ -8,7 +8,6 @@ export const NewGym = object({
   code: trimmed(text(GYM_CODE_LENGTH)),
   timeZone: trimmed(text(NAME_LENGTH)),
   adminEmail: Email,
-  password: NewPassword,
 });
 
 export const Gym = object({ id: string, name: string, code: string, timeZone: string });

@@ -2,7 +2,7 @@ import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
-const COMMAND = fileURLToPath(new URL('../../bin/gym-station.js', import.meta.url));
+export const COMMAND = fileURLToPath(new URL('../../bin/gym-station.js', import.meta.url));
 
 const invocation = ({ folder, url = '' }, args, env) => [
   process.execPath,
@@ -17,8 +17,8 @@ export function runCommand(location, args, env) {
 }
 
 /** Starts `gym-station serve`, or `demo`, in a process of its own and on a free port. */
-export const startServer = (location, args = ['serve']) =>
-  startListener(...invocation(location, [...args, '--port', '0']));
+export const startServer = (location, args = ['serve'], env = {}) =>
+  startListener(...invocation(location, [...args, '--port', '0'], env));
 
 /** Starts a program and waits for it to print the address that it listens on. */
 export async function startListener(program, args, options) {

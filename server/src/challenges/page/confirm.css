@@ -57,7 +57,7 @@ main {
 }
 
 h1 {
-  margin-bottom: 0.25rem;
+  margin-block: 0.25rem;
   font-size: 1.5rem;
   line-height: 1.2;
   text-wrap: balance;
