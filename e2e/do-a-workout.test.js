@@ -28,17 +28,27 @@ test('Setup starts from its defaults, stops at its limits, and explains a bad lo
   await see(page, '3 sets of 10 reps');
   await see(page, 'Measured load · 60 s rest between sets');
 
-  await button(page, 'Increase reps').hover();
-  await page.mouse.down();
-  await see(page, '3 sets of 50 reps');
-  await page.mouse.up();
-  assert.ok(await button(page, 'Increase reps').isDisabled());
+  const limits = [
+    ['Decrease reps', '3 sets of 1 rep'],
+    ['Increase reps', '3 sets of 50 reps'],
+    ['Decrease sets', '1 set of 50 reps'],
+    ['Increase sets', '10 sets of 50 reps'],
+    ['Decrease rest', /· 15 s rest/],
+    ['Increase rest', /· 300 s rest/],
+  ];
+  for (const [stepper, plan] of limits) {
+    await button(page, stepper).hover();
+    await page.mouse.down();
+    await see(page, plan);
+    await page.mouse.up();
+    assert.ok(await button(page, stepper).isDisabled());
+  }
 
   await page.getByLabel('Load in kg').fill('heavy');
   await see(page, 'Type a number, such as 12.5');
   assert.ok(await button(page, 'Start').isDisabled());
   await page.getByLabel('Load in kg').fill('12,5');
-  await see(page, '12.5 kg · 60 s rest between sets');
+  await see(page, '12.5 kg · 300 s rest between sets');
 });
 
 test('each rep is judged on screen and counted aloud, until the voice is muted', async (t) => {
@@ -52,6 +62,21 @@ test('each rep is judged on screen and counted aloud, until the voice is muted',
   await lift(page, { reps: 1, rangeCm: 20, style: 'too_fast' });
   assert.deepEqual(await chips(page), ['Short range', 'Too fast']);
   assert.deepEqual(await page.evaluate(() => window.spoken), ['Set 1', '1', '2']);
+});
+
+test('after 3 minutes with no rep, the summary scores the reps that were done', async (t) => {
+  const { page } = await openTablet(t);
+  await beginAnonymously(page);
+  await startWorkout(page);
+  await lift(page, { reps: 2 });
+  await lift(page, { reps: 1, rangeCm: 20 });
+  await lift(page, { reps: 1, rangeCm: 20, style: 'too_fast' });
+  await page.clock.fastForward('03:00');
+
+  await see(page, 'Workout ended: no rep for 3 minutes');
+  assert.equal(await readFigure(page, 'Full range'), 50);
+  assert.equal(await readFigure(page, 'Not too fast'), 75);
+  assert.equal(await readFigure(page, 'Steady tempo'), 67);
 });
 
 test('someone who fails a set rests, lowers the load and goes on', async (t) => {
@@ -124,6 +149,7 @@ test('a workout with no rep records nothing, and its summary gives way to Login'
   await startWorkout(page);
   await press(page, 'End');
   await see(page, 'Nothing was recorded');
+  await checkAccessibility(page);
   const keys = await page.evaluate(() => Object.keys(localStorage));
   assert.deepEqual(
     keys.filter((key) => key.startsWith('session.')),
@@ -134,6 +160,7 @@ test('a workout with no rep records nothing, and its summary gives way to Login'
   await page.getByText('Nothing was recorded').click();
   await page.clock.runFor(40_000);
   await see(page, 'Nothing was recorded');
+  await checkAccessibility(page);
   await page.clock.runFor(21_000);
   await button(page, 'Anonymous').waitFor();
 });

@@ -8,6 +8,7 @@ import { Screen } from '../components/ui/Screen.jsx';
 import { RepChart } from '../components/ui/Summary/RepChart.jsx';
 import { SetTable } from '../components/ui/Summary/SetTable.jsx';
 import { Technique } from '../components/ui/Summary/Technique.jsx';
+import { TechniqueCard } from '../components/ui/Summary/TechniqueCard.jsx';
 import { Totals } from '../components/ui/Summary/Totals.jsx';
 import { SaveStatus } from '../components/ui/Uploads/SaveStatus.jsx';
 import { colors, space } from '../constants/theme.js';
@@ -23,6 +24,9 @@ const TITLES = {
   idle: 'Workout ended: no rep for 3 minutes',
   sensor_lost: 'Workout ended: the sensor was lost',
 };
+
+// Past this, the table needs its whole column.
+const MOST_SETS_WITH_ROOM = 5;
 
 export function SummaryScreen() {
   const { visit } = useServices();
@@ -63,7 +67,10 @@ function Results({ session, lastSession }) {
     <>
       <Totals session={session} lastSession={lastSession} />
       <View style={[styles.details, !isPortrait && styles.row]}>
-        <SetTable sets={session.sets} style={!isPortrait && styles.table} />
+        <View style={isPortrait ? styles.details : styles.sets}>
+          <SetTable sets={session.sets} />
+          {session.sets.length <= MOST_SETS_WITH_ROOM && <TechniqueCard sets={session.sets} />}
+        </View>
         <View style={[styles.details, !isPortrait && styles.beside]}>
           <RepChart sets={session.sets} style={styles.chart} />
           <Technique sets={session.sets} />
@@ -88,7 +95,7 @@ function NothingRecorded() {
 const styles = StyleSheet.create({
   details: { flexGrow: 1, gap: space.md },
   row: { flexDirection: 'row' },
-  table: { width: 560 },
+  sets: { width: 560, gap: space.md },
   beside: { flex: 1 },
   chart: { flexGrow: 1 },
   footer: { flexDirection: 'row', alignItems: 'center', gap: space.md },

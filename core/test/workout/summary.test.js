@@ -6,6 +6,7 @@ import {
   phaseShares,
   planFrom,
   readLoad,
+  scoreTechnique,
   stepLoad,
 } from '../../src/workout/index.js';
 import { assertNear } from './near.js';
@@ -50,6 +51,20 @@ test('the technique sentence notices a dropped load and an uneven tempo', () => 
   const feedback = ['full_range'];
   assert.match(sentenceFor({ concentricMs: 1500, eccentricMs: 500, feedback }), /only 25% of/);
   assert.match(sentenceFor({ concentricMs: 900, eccentricMs: 900, feedback }), /strayed on 2 of 3/);
+});
+
+test('technique is scored over all sets, and tempo never on a first rep', () => {
+  const setOf = (...feedbacks) => ({ reps: feedbacks.map((feedback) => ({ feedback })) });
+  const good = ['full_range', 'steady'];
+  const sets = [
+    setOf(['full_range'], good, ['short_range', 'too_fast']),
+    setOf(['full_range'], good, ['short_range', 'steady']),
+  ];
+  assert.deepEqual(scoreTechnique(sets), {
+    range: { count: 4, outOf: 6, needsWork: true },
+    speed: { count: 5, outOf: 6, needsWork: false },
+    tempo: { count: 3, outOf: 4, needsWork: true },
+  });
 });
 
 test('a load that is absent, or more than 20% from the entered one, is pointed out', () => {

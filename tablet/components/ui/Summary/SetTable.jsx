@@ -4,10 +4,6 @@ import { colors, radius, space } from '../../../constants/theme.js';
 import { formatCm, formatKg, formatMinutes } from '../../../utils/format.js';
 import { AppText } from '../AppText.jsx';
 import { Card } from '../Card.jsx';
-import { PhaseBar } from './PhaseBar.jsx';
-
-// Past this the rows need the whole card.
-const MOST_SETS_WITH_ROOM = 6;
 
 function formatShares(reps) {
   const { concentricPercent, eccentricPercent } = phaseShares(reps);
@@ -23,9 +19,9 @@ const COLUMNS = [
   { title: 'Load', flex: 1.2, read: (set) => (set.loadKg > 0 ? formatKg(set.loadKg) : '–') },
 ];
 
-export function SetTable({ sets, style }) {
+export function SetTable({ sets }) {
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <View role="table" aria-label="Sets" style={styles.table}>
         <Row
           role="columnheader"
@@ -44,9 +40,6 @@ export function SetTable({ sets, style }) {
           />
         ))}
       </View>
-      {sets.length <= MOST_SETS_WITH_ROOM && (
-        <PhaseBar {...phaseShares(sets.flatMap((set) => set.reps))} />
-      )}
     </Card>
   );
 }
@@ -69,7 +62,7 @@ function Row({ cellOf, style, ...text }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.md },
+  card: { flexGrow: 1, padding: space.md },
   table: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.md - space.xs },
   head: { alignItems: 'flex-end', paddingBottom: space.xs },
