@@ -92,6 +92,10 @@ test('each step says what is wrong, and going back loses nothing', async (t) => 
   await see(page, 'Choose a muscle group.');
   await choose(page, 'Back');
   await press(page, 'Add a second function');
+  await choose(page, 'First function');
+  await press(page, 'Next');
+  await see(page, 'Second function: something is missing');
+  await choose(page, 'Second function');
   const second = page.getByRole('group', { name: 'Second function' });
   await type(second, 'Function name', 'Squat guidé');
   for (const option of ['Legs', 'Load up', 'The other way']) await choose(second, option);
@@ -107,6 +111,7 @@ test('each step says what is wrong, and going back loses nothing', async (t) => 
   await press(page, 'Next');
   await see(page, 'Enter 4 to 6 digits.');
   await see(page, 'The two PINs differ.');
+  await checkAccessibility(page);
   await typeNewPin(page, '004711');
   await press(page, 'Next');
 

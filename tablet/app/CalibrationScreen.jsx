@@ -15,20 +15,22 @@ import { useUntouched } from '../hooks/useUntouched.js';
 import { CALIBRATION_STEPS, createCalibrator } from '../services/technician/createCalibrator.js';
 import { toast } from '../services/toast.js';
 
+const LABELS = CALIBRATION_STEPS.map((step) => STEPS[step].label);
+
 export function CalibrationScreen() {
   const services = useServices();
   const { station, technician } = services;
   const [calibrator] = useState(() => createCalibrator(services));
   const [isLeaving, setIsLeaving] = useState(false);
   const { step, isStartLost } = useStore(calibrator);
-  const sensorName = useStore(station, ({ config }) => config.sensorName);
+  const { config, machine } = useStore(station);
   useEffect(() => calibrator.watchSensor(), [calibrator]);
   useUntouched(UNTOUCHED_TECHNICIAN_MS, technician.close);
 
   const { title, instruction, field, submitLabel, submit } = STEPS[step];
-  const number = CALIBRATION_STEPS.indexOf(step) + 1;
-  const isFirst = number === 1;
-  const isLast = number === CALIBRATION_STEPS.length;
+  const doneCount = CALIBRATION_STEPS.indexOf(step);
+  const isFirst = doneCount === 0;
+  const isLast = step === CALIBRATION_STEPS.at(-1);
   const cancel = () => (isFirst ? technician.leaveCalibration() : setIsLeaving(true));
 
   async function takeStep({ amount }) {
@@ -42,13 +44,14 @@ export function CalibrationScreen() {
     <FormScreen
       key={step}
       title={title}
-      subtitle={`Calibration · step ${number} of ${CALIBRATION_STEPS.length}`}
+      subtitle={machine.name}
+      progress={{ title: 'Calibration', steps: LABELS, doneCount }}
       aside={<Button kind="quiet" label="Cancel" onPress={cancel} />}
       initialValues={{ amount: '' }}
       schema={field?.schema}
       submitLabel={submitLabel}
       onSubmit={takeStep}
-      onBack={isFirst ? cancel : calibrator.back}
+      onBack={isFirst ? undefined : calibrator.back}
     >
       {isStartLost && step === 'start' && (
         <Notice
@@ -61,7 +64,7 @@ export function CalibrationScreen() {
         <LastField name="amount" label={field.label} unit={field.unit} inputMode="decimal" />
       )}
       {isLast && <CalibratedValues calibrator={calibrator} />}
-      <RawValues sensorName={sensorName} />
+      <RawValues sensorName={config.sensorName} />
       {isLeaving && (
         <Dialog
           title="Leave without saving?"

@@ -20,6 +20,14 @@ const STEPS = {
   done: DoneStep,
 };
 
+const LABELS = {
+  gym: 'Gym',
+  machine: 'Machine',
+  functions: 'Functions',
+  pin: 'PIN',
+  sensor: 'Sensor',
+};
+
 export function OnboardingScreen() {
   const services = useServices();
   const [onboarding] = useState(() => createOnboarding(services));
@@ -28,7 +36,13 @@ export function OnboardingScreen() {
 
   const Step = STEPS[step];
   const steps = onboardingStepsFor(state.answers);
-  const progress = `Step ${steps.indexOf(step) + 1} of ${steps.length}`;
-  const subtitle = `${progress} · ${state.admin?.gym.name ?? 'Setting up this tablet'}`;
-  return <Step onboarding={onboarding} subtitle={subtitle} {...state} />;
+  const frame = {
+    subtitle: state.admin?.gym.name ?? 'With its code and its admin’s login',
+    progress: {
+      title: 'Set up this tablet',
+      steps: steps.map((each) => LABELS[each]),
+      doneCount: step === 'done' ? steps.length : steps.indexOf(step),
+    },
+  };
+  return <Step onboarding={onboarding} frame={frame} {...state} />;
 }

@@ -8,7 +8,7 @@ import { Icon } from './Icon.jsx';
 export function ChoiceGroup({ label, options, value, onChange, error }) {
   return (
     <View style={styles.group}>
-      <AppText variant="label">{label}</AppText>
+      {label && <AppText variant="label">{label}</AppText>}
       <View role="radiogroup" aria-label={label} style={styles.options}>
         {options.map((option) => {
           const isChosen = option.value === value;

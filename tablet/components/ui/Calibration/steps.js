@@ -16,12 +16,14 @@ function amount(label, unit, { min, max }) {
 
 export const STEPS = {
   tare: {
+    label: 'Tare',
     title: 'Tare',
     instruction: () => 'Take all weight off the load cell, and let the machine settle.',
     submitLabel: 'Read the tare',
     submit: (calibrator) => calibrator.readTare(),
   },
   weight: {
+    label: 'Weight',
     title: 'Known weight',
     instruction: () => 'Put a weight that you know on the load cell. A heavier one is more exact.',
     field: amount('Known weight', 'kg', KNOWN_WEIGHT_KG),
@@ -29,12 +31,14 @@ export const STEPS = {
     submit: (calibrator, kg) => calibrator.readWeight(kg),
   },
   start: {
+    label: 'Start',
     title: 'Encoder start',
     instruction: () => 'Leave the load at rest, at its lowest, and mark where it stands.',
     submitLabel: 'Mark the start',
     submit: (calibrator) => calibrator.readStart(),
   },
   distance: {
+    label: 'Distance',
     title: 'Encoder distance',
     instruction: ({ name }) =>
       `Lift the load as in “${name}”. Measure how far it rose, and hold it there while it reads.`,
@@ -43,6 +47,7 @@ export const STEPS = {
     submit: (calibrator, cm) => calibrator.readDistance(cm),
   },
   check: {
+    label: 'Check',
     title: 'Check and save',
     instruction: () => 'Move the machine, or change the weight. These should match what you see.',
     submitLabel: 'Save',

@@ -19,7 +19,7 @@ export function QrTile({ text, outageIcon }) {
   return (
     <View style={[styles.tile, styles.empty]}>
       {outageIcon ? (
-        <Icon name={outageIcon} size={120} color={colors.onDarkMuted} />
+        <Icon name={outageIcon} size={120} color={colors.onDark} />
       ) : (
         <ActivityIndicator size="large" color={colors.onDark} aria-label="Getting a code" />
       )}

@@ -6,7 +6,7 @@ import { useStore } from '../../../hooks/useStore.js';
 import { AppText } from '../AppText.jsx';
 import { GradientPanel } from '../GradientPanel.jsx';
 import { Icon } from '../Icon.jsx';
-import { PlateRings } from './PlateRings.jsx';
+import { PlateRings } from '../PlateRings.jsx';
 import { QrTile } from './QrTile.jsx';
 import { describeOutage } from './wording.js';
 
@@ -63,7 +63,7 @@ export function ScanPanel({ style }) {
           >
             {title}
           </AppText>
-          <AppText color={colors.onDarkMuted} align={align}>
+          <AppText color={colors.onDark} align={align}>
             {detail}
           </AppText>
         </View>

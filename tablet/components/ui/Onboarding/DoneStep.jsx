@@ -6,7 +6,7 @@ import { Button } from '../Button.jsx';
 import { Notice } from '../Notice.jsx';
 import { FormScreen } from '../Technician/FormScreen.jsx';
 
-export function DoneStep() {
+export function DoneStep({ frame }) {
   const { station, technician } = useServices();
   const { config, machine, calibration } = useStore(station);
   const calibrate = {
@@ -18,6 +18,7 @@ export function DoneStep() {
 
   return (
     <FormScreen
+      {...frame}
       title="The tablet is enrolled"
       subtitle={config.gymName}
       submitLabel={main.label}

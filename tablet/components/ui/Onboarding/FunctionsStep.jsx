@@ -1,10 +1,11 @@
 import { FUNCTIONS_PER_MACHINE } from '@gym-station/core/limits';
-import { useField, useFormikContext } from 'formik';
+import { useFormikContext } from 'formik';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { array, object } from 'yup';
 import { space } from '../../../constants/theme.js';
-import { AppText } from '../AppText.jsx';
 import { Button } from '../Button.jsx';
+import { ChoiceGroup } from '../ChoiceGroup.jsx';
 import { Notice } from '../Notice.jsx';
 import { FormScreen } from '../Technician/FormScreen.jsx';
 import { FunctionFields, NEW_FUNCTION } from '../Technician/FunctionFields.jsx';
@@ -12,58 +13,67 @@ import { functionSchema } from '../Technician/schemas.js';
 
 const schema = object({ functions: array(functionSchema) });
 const TITLES = ['First function', 'Second function'];
+const TABS = TITLES.map((label, value) => ({ label, value }));
 
-export function FunctionsStep({ onboarding, answers, subtitle }) {
+/** Two functions do not fit on the screen, so it shows one at a time. */
+export function FunctionsStep({ onboarding, answers, frame }) {
   const { functions = [NEW_FUNCTION] } = answers;
+  const [shown, setShown] = useState(0);
   return (
     <FormScreen
+      {...frame}
       title="What does it train?"
-      subtitle={subtitle}
       initialValues={{ functions }}
       schema={schema}
-      pinned={<Incomplete />}
+      pinned={<HiddenError shown={shown} />}
+      otherAction={<AddOrRemove onShow={setShown} />}
       submitLabel="Next"
       onSubmit={onboarding.next}
       onBack={onboarding.back}
     >
-      <Functions />
+      <ShownFunction shown={shown} onShow={setShown} />
     </FormScreen>
   );
 }
 
-/** Two functions do not fit on the screen, so a field's own error may be out of sight. */
-function Incomplete() {
-  const { errors, submitCount } = useFormikContext();
-  const index = TITLES.findIndex((_, each) => errors.functions?.[each]);
-  if (submitCount === 0 || index < 0) return null;
-  return <Notice tone="warning" title={`${TITLES[index]}: something is missing`} />;
-}
-
-function Functions() {
-  const [{ value: functions }, , { setValue }] = useField('functions');
-  const [first] = functions;
-  const hasRoom = functions.length < FUNCTIONS_PER_MACHINE.max;
+function ShownFunction({ shown, onShow }) {
+  const { functions } = useFormikContext().values;
   return (
-    <View style={styles.functions}>
-      {functions.map((_, index) => (
-        <View key={TITLES[index]} role="group" aria-label={TITLES[index]} style={styles.fields}>
-          {!hasRoom && <AppText variant="heading">{TITLES[index]}</AppText>}
-          <FunctionFields path={`functions.${index}`} first={index > 0 && first} />
-        </View>
-      ))}
-      <Button
-        kind="secondary"
-        icon={hasRoom ? 'add' : 'remove'}
-        label={hasRoom ? 'Add a second function' : 'Remove the second function'}
-        onPress={() => setValue(hasRoom ? [first, NEW_FUNCTION] : [first])}
-        style={styles.toggle}
-      />
-    </View>
+    <>
+      {functions.length > 1 && <ChoiceGroup options={TABS} value={shown} onChange={onShow} />}
+      <View key={shown} role="group" aria-label={TITLES[shown]} style={styles.fields}>
+        <FunctionFields path={`functions.${shown}`} first={shown > 0 && functions[0]} />
+      </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  functions: { gap: space.xl },
-  fields: { gap: space.md },
-  toggle: { alignSelf: 'flex-start' },
-});
+function HiddenError({ shown }) {
+  const { errors, submitCount } = useFormikContext();
+  const title = TITLES.find((_, index) => index !== shown && errors.functions?.[index]);
+  if (submitCount === 0 || !title) return null;
+  return <Notice tone="warning" title={`${title}: something is missing`} />;
+}
+
+function AddOrRemove({ onShow }) {
+  const { values, setValues } = useFormikContext();
+  const [first] = values.functions;
+  const hasRoom = values.functions.length < FUNCTIONS_PER_MACHINE.max;
+
+  function toggle() {
+    const functions = hasRoom ? [first, NEW_FUNCTION] : [first];
+    setValues({ functions });
+    onShow(functions.length - 1);
+  }
+
+  return (
+    <Button
+      kind="secondary"
+      icon={hasRoom ? 'add' : 'remove'}
+      label={hasRoom ? 'Add a second function' : 'Remove the second function'}
+      onPress={toggle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: space.md } });

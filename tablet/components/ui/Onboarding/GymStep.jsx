@@ -20,15 +20,15 @@ const schema = adminSchema.shape({
   gymCode: string().trim().required('Enter the gym’s code.'),
 });
 
-export function GymStep({ onboarding, answers, hasTimedOut, subtitle }) {
+export function GymStep({ onboarding, answers, hasTimedOut, frame }) {
   const { serverUrl = SERVER_RULES.initialAddress, gymCode = '', email = '' } = answers;
   const signIn = (values) =>
     onboarding.signIn({ ...values, serverUrl: serverUrlFrom(values.serverUrl, SERVER_RULES) });
 
   return (
     <FormScreen
+      {...frame}
       title="Sign in to your gym"
-      subtitle={subtitle}
       aside={<Wordmark size={32} />}
       initialValues={{ serverUrl, gymCode, email, password: '' }}
       schema={schema}

@@ -16,12 +16,12 @@ function schemaFor(machines) {
   return object({ machineName: string().when('machineId', ([id], any) => (id ? any : newName)) });
 }
 
-export function MachineStep({ onboarding, answers, admin, subtitle }) {
+export function MachineStep({ onboarding, answers, admin, frame }) {
   const { machineId, machineName = '' } = answers;
   return (
     <FormScreen
+      {...frame}
       title="Which machine is this?"
-      subtitle={subtitle}
       initialValues={{ machineId, machineName }}
       schema={schemaFor(admin.machines)}
       submitLabel="Next"

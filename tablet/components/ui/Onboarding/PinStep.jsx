@@ -4,12 +4,12 @@ import { FormScreen } from '../Technician/FormScreen.jsx';
 import { NewPinFields } from '../Technician/NewPinFields.jsx';
 import { newPinSchema } from '../Technician/schemas.js';
 
-export function PinStep({ onboarding, answers, subtitle }) {
+export function PinStep({ onboarding, answers, frame }) {
   const { pin = '', pinAgain = '' } = answers;
   return (
     <FormScreen
+      {...frame}
       title="Choose a technician PIN"
-      subtitle={subtitle}
       initialValues={{ pin, pinAgain }}
       schema={newPinSchema}
       submitLabel="Next"

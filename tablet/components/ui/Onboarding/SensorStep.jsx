@@ -1,8 +1,8 @@
 import { SensorForm } from '../Technician/SensorForm.jsx';
 
-export const SensorStep = ({ onboarding, subtitle }) => (
+export const SensorStep = ({ onboarding, frame }) => (
   <SensorForm
-    subtitle={subtitle}
+    {...frame}
     submitLabel="Finish"
     onSubmit={onboarding.finish}
     onBack={onboarding.back}

@@ -1,21 +1,24 @@
 import { Formik } from 'formik';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../../constants/theme.js';
+import { useLayout } from '../../../hooks/useLayout.js';
 import { Button } from '../Button.jsx';
 import { Card } from '../Card.jsx';
 import { Header } from '../Header.jsx';
 import { Screen } from '../Screen.jsx';
 import { Failure } from './Failure.jsx';
+import { StepRail } from './StepRail.jsx';
 
 /**
  * A screen that is one form. `onSubmit` gets the values as `schema` casts them; if it rejects, the
  * reason shows above the button and the values stay. `onBack` gets them as typed.
- * `pinned` and `otherAction` stay in sight with the button.
+ * `pinned` and `otherAction` stay in sight with the button. One step of many has a `progress`.
  */
 export function FormScreen({
   title,
   subtitle,
   aside,
+  progress,
   pinned,
   initialValues = {},
   schema,
@@ -26,6 +29,9 @@ export function FormScreen({
   disabled,
   children,
 }) {
+  const { isPortrait } = useLayout();
+  const isBesideRail = progress && !isPortrait;
+
   async function submit(values, { setStatus }) {
     setStatus(null);
     try {
@@ -38,8 +44,15 @@ export function FormScreen({
   return (
     <Formik initialValues={initialValues} validationSchema={schema} onSubmit={submit}>
       {({ values, status, isSubmitting, handleSubmit }) => (
-        <Screen style={styles.page}>
-          <View style={styles.column}>
+        <Screen
+          style={[
+            styles.page,
+            progress ? styles.guided : styles.centred,
+            isBesideRail && styles.row,
+          ]}
+        >
+          {progress && <StepRail {...progress} />}
+          <View style={[styles.column, !progress && styles.narrow, isBesideRail && styles.fill]}>
             <Header
               title={title}
               subtitle={subtitle}
@@ -47,7 +60,7 @@ export function FormScreen({
             >
               {aside}
             </Header>
-            <Card style={styles.card}>
+            <Card style={[styles.card, isBesideRail && styles.fill]}>
               <ScrollView
                 tabIndex={0}
                 keyboardShouldPersistTaps="handled"
@@ -81,8 +94,13 @@ export function FormScreen({
 
 // The card shrinks to the space that the keyboard leaves, and only its fields scroll.
 const styles = StyleSheet.create({
-  page: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  column: { flexShrink: 1, width: '100%', maxWidth: 840, gap: space.md },
+  page: { flex: 1 },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  guided: { gap: space.lg, paddingVertical: space.lg },
+  row: { flexDirection: 'row' },
+  column: { flexShrink: 1, gap: space.md },
+  narrow: { width: '100%', maxWidth: 840 },
+  fill: { flex: 1 },
   card: { flexShrink: 1 },
   fields: { gap: space.md },
   actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.md },

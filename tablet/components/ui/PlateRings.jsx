@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../../constants/theme.js';
+import { colors } from '../../constants/theme.js';
 
 const RINGS = [
   { diameter: 540, borderWidth: 270, opacity: 0.16 },
