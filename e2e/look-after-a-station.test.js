@@ -116,6 +116,7 @@ test('a revoked tablet is enrolled again, and its waiting workout uploads', asyn
   assert.equal(await workout.hasArrived(), false);
 
   await press(page, 'Enrol again');
+  await checkAccessibility(page);
   await typeAdmin(page, server.demo.admin);
   await press(page, 'Enrol');
   await see(page, 'All uploaded');

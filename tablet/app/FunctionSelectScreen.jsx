@@ -9,6 +9,13 @@ import { useLayout } from '../hooks/useLayout.js';
 import { useStore } from '../hooks/useStore.js';
 import { useVisitTimeout } from '../hooks/useVisitTimeout.js';
 
+/** One size for both names, so that neither card looks like the lesser. */
+function variantFor(functions) {
+  const longest = Math.max(...functions.map(({ name }) => name.length));
+  if (longest <= 15) return 'figure';
+  return longest <= 40 ? 'title' : 'heading';
+}
+
 export function FunctionSelectScreen() {
   const { station, visit } = useServices();
   const machine = useStore(station, (state) => state.machine);
@@ -29,6 +36,7 @@ export function FunctionSelectScreen() {
           <FunctionCard
             key={machineFunction.id}
             machineFunction={machineFunction}
+            nameVariant={variantFor(machine.functions)}
             lastSession={lastSessions?.find(({ functionId }) => functionId === machineFunction.id)}
             onPress={() => visit.chooseFunction(machineFunction)}
           />

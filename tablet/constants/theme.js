@@ -27,7 +27,6 @@ export const colors = {
   ocean: '#297DB3',
   night: '#183243',
   onDark: '#FFFFFF',
-  onDarkMuted: '#E3F1FB',
   onDarkLine: 'rgba(255, 255, 255, 0.22)',
 };
 

@@ -15,6 +15,8 @@ const KINDS = {
   quiet: { ground: 'transparent', edge: 'transparent', text: colors.blueDeep, variant: 'strong' },
 };
 
+const DISABLED = { ground: colors.line, edge: colors.line, text: colors.outline };
+
 /** With `iconOnly`, the label is for screen readers alone. */
 export function Button({
   label,
@@ -27,7 +29,7 @@ export function Button({
   style,
   ...props
 }) {
-  const { ground, edge, text, variant } = KINDS[kind];
+  const { ground, edge, text, variant } = { ...KINDS[kind], ...(disabled && DISABLED) };
   const size = large ? target.large : target.regular;
   return (
     <Pressable
@@ -40,7 +42,6 @@ export function Button({
         { backgroundColor: ground, borderColor: edge, minHeight: size, minWidth: size },
         !iconOnly && styles.padded,
         pressed && styles.pressed,
-        disabled && styles.disabled,
         style,
       ]}
       {...props}
@@ -68,5 +69,4 @@ const styles = StyleSheet.create({
   padded: { paddingHorizontal: space.lg },
   label: { flexShrink: 1 },
   pressed: { opacity: 0.7, transform: [{ scale: 0.98 }] },
-  disabled: { opacity: 0.35 },
 });

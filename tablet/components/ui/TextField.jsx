@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
+    marginRight: space.sm,
     minHeight: target.regular,
     fontSize: type.body.fontSize,
     color: colors.ink,

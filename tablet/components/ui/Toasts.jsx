@@ -1,13 +1,18 @@
 import { StyleSheet } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { shadow } from '../../constants/theme.js';
+import { shadow, space, tones } from '../../constants/theme.js';
 import { Notice } from './Notice.jsx';
 
 const renderToast = ({ type, text1 }) =>
-  text1 ? <Notice tone={type} title={text1} style={styles.toast} /> : null;
+  text1 ? (
+    <Notice tone={type} title={text1} style={[styles.toast, { borderColor: tones[type].text }]} />
+  ) : null;
 
 const CONFIG = { success: renderToast, error: renderToast };
 
-export const Toasts = () => <Toast config={CONFIG} />;
+export const Toasts = () => <Toast config={CONFIG} topOffset={space.md} />;
 
-const styles = StyleSheet.create({ toast: { width: 640, maxWidth: '90%', ...shadow } });
+// Narrow enough to leave a header's last button free in portrait.
+const styles = StyleSheet.create({
+  toast: { width: 480, maxWidth: '90%', borderWidth: 2, ...shadow },
+});

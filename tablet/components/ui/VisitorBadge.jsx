@@ -25,11 +25,10 @@ const styles = StyleSheet.create({
   badge: {
     flexDirection: 'row',
     alignItems: 'center',
-    maxWidth: '50%',
     paddingLeft: space.md,
     backgroundColor: colors.card,
     borderRadius: radius.pill,
     ...shadow,
   },
-  name: { flexShrink: 1, marginLeft: space.sm },
+  name: { maxWidth: 216, marginLeft: space.sm },
 });

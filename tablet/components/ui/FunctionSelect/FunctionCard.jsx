@@ -6,12 +6,15 @@ import { GradientPanel } from '../GradientPanel.jsx';
 import { Icon } from '../Icon.jsx';
 import { MuscleFigure } from './MuscleFigure.jsx';
 
-const LONG_NAME = 24;
-
 const describeLast = ({ totalReps, loadKg }) =>
   `Last time: ${plural(totalReps, 'rep')}${loadKg > 0 ? ` at ${formatKg(loadKg)}` : ''}`;
 
-export function FunctionCard({ machineFunction: { name, muscleGroup }, lastSession, onPress }) {
+export function FunctionCard({
+  machineFunction: { name, muscleGroup },
+  nameVariant,
+  lastSession,
+  onPress,
+}) {
   return (
     <Pressable
       role="button"
@@ -23,7 +26,7 @@ export function FunctionCard({ machineFunction: { name, muscleGroup }, lastSessi
       </GradientPanel>
       <View style={styles.caption}>
         <View style={styles.words}>
-          <AppText variant={name.length > LONG_NAME ? 'heading' : 'figure'}>{name}</AppText>
+          <AppText variant={nameVariant}>{name}</AppText>
           <AppText variant="heading" color={colors.coralDeep}>
             {capitalise(muscleGroup)}
           </AppText>
@@ -51,9 +54,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    minHeight: 176,
-    paddingHorizontal: space.xl,
-    paddingVertical: space.lg,
+    minHeight: 184,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
   },
   words: { flex: 1, gap: space.xs },
   go: {

@@ -46,5 +46,5 @@ export function describeRefusal({ code, message, retryAfterS }, triesLeft) {
 export const describeLock = (remainingMs) => ({
   icon: 'lock-closed',
   title: `Form locked for ${Math.ceil(remainingMs / 1000)} s`,
-  detail: 'Too many wrong tries. The QR code and Anonymous still work.',
+  detail: 'Too many wrong tries. You can still scan.',
 });

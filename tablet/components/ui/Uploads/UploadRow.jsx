@@ -6,6 +6,8 @@ import { AppText } from '../AppText.jsx';
 import { Icon } from '../Icon.jsx';
 
 function standingOf({ refusal, isStored }) {
+  if (refusal?.code === 'tablet_revoked')
+    return { isProblem: true, text: 'Set aside until the tablet is enrolled again.' };
   if (refusal) return { isProblem: true, text: `Set aside: ${refusal.message}` };
   if (!isStored)
     return { isProblem: true, text: 'Not stored: keep the app open until it uploads.' };
