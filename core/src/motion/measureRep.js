@@ -53,13 +53,13 @@ function findLandmarks(trace, excursion, { outward, slackCm }) {
   const arrives = findIndex(leaves, peak, isNearPeak);
   const turnsBack = findIndex(returns, peak, isNearPeak);
 
-  const start = findStrokeEnd(trace, arrives, leaves);
+  const start = findStrokeEnd(trace, arrives, leaves, peakCm);
   const end = hasLanded
-    ? findStrokeEnd(trace, turnsBack, returns)
-    : predictStrokeEnd(trace, turnsBack, origin.cm);
+    ? findStrokeEnd(trace, turnsBack, returns, peakCm)
+    : predictStrokeEnd(trace, turnsBack, origin.cm, peakCm);
   const lift =
     outward === RISING
-      ? { from: start, to: findStrokeEnd(trace, leaves, arrives) }
-      : { from: findStrokeEnd(trace, returns, turnsBack), to: end };
+      ? { from: start, to: findStrokeEnd(trace, leaves, arrives, start.cm) }
+      : { from: findStrokeEnd(trace, returns, turnsBack, end.cm), to: end };
   return { start, lift, peakCm, end };
 }

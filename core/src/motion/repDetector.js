@@ -78,12 +78,12 @@ export function createRepDetector({ startsAt = 'bottom', onCount, onSettle }) {
 
   /** The movement under way earns nothing: work resumes when the load next sets off. */
   function startOver() {
-    if (isLifting() || meter.stroke.direction === RISING) meter.pause();
+    const mayBecomeRep = nowMs - excursions.lastSetOffMs() <= REP_MS.max;
+    if (mayBecomeRep || meter.stroke.direction === RISING) meter.pause();
     startedOver = { atMs: nowMs, workJ: meter.workJ };
   }
 
   const hasLanded = () => excursions.stroke.direction !== FALLING;
-  const isLifting = () => nowMs - excursions.lastSetOffMs() <= REP_MS.max;
 
   return {
     push: createGlitchFilter(takeSample),
@@ -91,9 +91,6 @@ export function createRepDetector({ startsAt = 'bottom', onCount, onSettle }) {
     startOver,
     get workJ() {
       return meter.workJ - startedOver.workJ;
-    },
-    get isLifting() {
-      return isLifting();
     },
   };
 }

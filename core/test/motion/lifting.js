@@ -2,9 +2,13 @@ import assert from 'node:assert/strict';
 import { createRepDetector } from '@gym-station/core/motion';
 
 /** How far a move has got, from 0 to 1, at each share of its time. */
-export const PROFILES = {
+const PROFILES = {
   smooth: (share) => Math.sin((share * Math.PI) / 2) ** 2,
   minimumJerk: (share) => share ** 3 * (10 - 15 * share + 6 * share ** 2),
+  // Two efforts that overlap, between which the load slows to a tenth of its top speed.
+  stickingPoint: (share) =>
+    0.4 * PROFILES.minimumJerk(Math.min(1, share / 0.55)) +
+    0.6 * PROFILES.minimumJerk(Math.max(0, (share - 0.45) / 0.55)),
   constantSpeed: (share) => share,
   accelerating: (share) => share ** 2,
   decelerating: (share) => 1 - (1 - share) ** 2,
@@ -19,8 +23,6 @@ export const repeat = (times, moves) => Array(times).fill(moves);
 /** The load falls freely from `cm` to 0. */
 export const drop = (cm) => move(0, 1000 * Math.sqrt((2 * cm) / 981), 'accelerating');
 export const bounce = (cm) => [move(cm, drop(cm).ms, 'decelerating'), drop(cm)];
-
-export const joules = (kg, cm) => kg * 9.81 * (cm / 100);
 
 /** What a sensor reports of a path that starts at 0 cm. Noise is even within ±`noiseCm`. */
 export function record(path, { hz = 100, kg = 20, noiseCm = 0, stepCm = 0.001, seed = 1 } = {}) {
@@ -64,13 +66,3 @@ export function detect(samples, { startsAt, afterEach } = {}) {
 /** Lifts along a path, with a second of rest before it and two after. */
 export const lift = (path, options) =>
   detect(record([hold(1000), path, hold(2000)], options), options);
-
-export function assertNear(actual, expected, tolerance, what = 'value') {
-  const message = `${what} is ${actual}, expected ${expected} ± ${tolerance}`;
-  assert.ok(Math.abs(actual - expected) <= tolerance, message);
-}
-
-export function assertRanges(reps, expectedCm) {
-  assert.equal(reps.length, expectedCm.length, 'number of reps');
-  reps.forEach(({ rangeCm }, index) => assertNear(rangeCm, expectedCm[index], 0.5, 'range'));
-}

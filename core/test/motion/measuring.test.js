@@ -1,20 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { kcalFor } from '@gym-station/core/motion';
-import {
-  assertNear,
-  assertRanges,
-  bounce,
-  detect,
-  drop,
-  hold,
-  joules,
-  lift,
-  move,
-  record,
-  rep,
-  repeat,
-} from './lifting.js';
+import { feedbackFor, kcalFor } from '@gym-station/core/motion';
+import { assertNear, assertRanges, joules } from '../truth.js';
+import { bounce, detect, drop, hold, lift, move, record, rep, repeat } from './lifting.js';
 
 describe('a rep', () => {
   test('of 30 cm in 1 s at 20 kg has its true figures', () => {
@@ -45,6 +33,28 @@ describe('a rep', () => {
     const { reps } = lift(repeat(3, [rep(30.2), hold(300)]), { stepCm: 0.5, noiseCm: 0.1 });
     assertRanges(reps, [30.2, 30.2, 30.2]);
     reps.forEach(({ concentricMs }) => assertNear(concentricMs, 1000, 100));
+  });
+
+  test('that starts and ends gently in just over half a second is not too fast', () => {
+    const [figures] = lift([move(30, 520, 'minimumJerk'), move(0, 1000)]).reps;
+    assert.deepEqual(feedbackFor(figures, []), ['full_range']);
+  });
+
+  test('is not lengthened by 2 mm of noise', () => {
+    const { reps } = lift(repeat(20, [move(40, 1000), hold(500), move(0, 1000), hold(500)]), {
+      noiseCm: 0.2,
+    });
+    assertRanges(reps, Array(20).fill(40));
+    reps.forEach(({ concentricMs }) => assertNear(concentricMs, 1000, 80));
+  });
+
+  test('that grinds through a sticking point has its whole time, from 20 to 200 Hz', () => {
+    for (const hz of [20, 50, 100, 200]) {
+      const path = repeat(3, [move(45, 2500, 'stickingPoint'), move(0, 1500), hold(330)]);
+      const { reps } = lift(path, { hz, noiseCm: 0.03 });
+      assertRanges(reps, [45, 45, 45]);
+      reps.forEach(({ concentricMs }) => assertNear(concentricMs, 2500, 100, `lift at ${hz} Hz`));
+    }
   });
 
   test('has the highest load as its peak, but not a single wild reading', () => {

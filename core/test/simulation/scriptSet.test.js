@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { feedbackFor } from '@gym-station/core/motion';
 import { LIFT_STYLES, scriptSet } from '@gym-station/core/simulation';
-import { assertNear, assertRanges, detect } from '../motion/lifting.js';
+import { assertNear, assertRanges } from '../truth.js';
+import { detect } from '../motion/lifting.js';
 
 function play(options) {
   const { durationMs, cmAt } = scriptSet({ reps: 6, rangeCm: 40, ...options });

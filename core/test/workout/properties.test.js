@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { sum } from '../../src/numbers.js';
-import { createRig, joules } from './rig.js';
+import { joules } from '../truth.js';
+import { createRig } from './rig.js';
 
 const NEXT_STATES = {
   configured: ['configured', 'active'],

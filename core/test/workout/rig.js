@@ -4,9 +4,6 @@ import { createWorkout } from '../../src/workout/index.js';
 const STEP_MS = 10;
 export const STARTED_AT = '2027-03-01T10:00:00.000Z';
 
-/** The true work of lifting `kg` through `cm`. */
-export const joules = (kg, cm) => (kg * 9.81 * cm) / 100;
-
 /** A workout on a 100 Hz machine whose clock the test turns by hand. */
 export function createRig({ startsAt = 'bottom', userId = null } = {}) {
   const machine = { cm: 0, kg: 20, zeroCm: 0, bootedAtMs: 0, isOn: true, afterGap: false };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertNear } from './near.js';
-import { createRig, joules } from './rig.js';
+import { assertNear, joules } from '../truth.js';
+import { createRig } from './rig.js';
 
 test('a set waits 30 s for its sensor, then ends with its reps kept', () => {
   const rig = createRig();

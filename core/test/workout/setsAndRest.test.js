@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { asInterrupted } from '../../src/workout/index.js';
-import { assertNear } from './near.js';
-import { createRig, joules, STARTED_AT } from './rig.js';
+import { assertNear, joules } from '../truth.js';
+import { createRig, STARTED_AT } from './rig.js';
 
 for (const startsAt of ['bottom', 'top']) {
   test(`two sets of three from the ${startsAt} give the true record`, () => {

@@ -9,7 +9,7 @@ import {
   scoreTechnique,
   stepLoad,
 } from '../../src/workout/index.js';
-import { assertNear } from './near.js';
+import { assertNear } from '../truth.js';
 import { createRig } from './rig.js';
 
 function liftOneSet(reps, { kg = 20, loadKg = null, ...set } = {}) {

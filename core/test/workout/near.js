@@ -1,8 +1,0 @@
-import assert from 'node:assert/strict';
-
-export function assertNear(actual, expected, tolerance) {
-  assert.ok(
-    Math.abs(actual - expected) <= tolerance,
-    `${actual} is not ${expected} ± ${tolerance}`,
-  );
-}
