@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { checkAccessibility, openTablet, VIEWPORTS } from './support/browser.js';
 import { drawer, flip, setBluetooth } from './support/drawer.js';
-import { qrCode } from './support/login.js';
-import { press, see } from './support/workout.js';
+import { qrCode, scanQr } from './support/login.js';
+import { chooseFunction, press, see, startWorkout } from './support/workout.js';
 
 const scanAs = (page, name) =>
   drawer(page)
@@ -37,6 +37,19 @@ test('the drawer lies beside the app, or below it in portrait, and folds to a ra
     }
   }
 });
+
+for (const viewport of [VIEWPORTS.small, VIEWPORTS.portrait, { width: 1366, height: 650 }]) {
+  test(`a ${viewport.width}×${viewport.height} window shows the whole live screen`, async (t) => {
+    const { page, server } = await openTablet(t, { drawer: true, viewport });
+    await scanQr(page, await server.signIn('ana'));
+    await chooseFunction(page);
+    await startWorkout(page);
+
+    const app = await page.locator('.demo-tablet').boundingBox();
+    const last = await page.getByRole('group', { name: 'Energy, estimate' }).boundingBox();
+    assert.ok(last.x + last.width <= app.width && last.y + last.height <= app.height);
+  });
+}
 
 test("the drawer's phone logs a member in, and shows why another is refused", async (t) => {
   const { page, server } = await openTablet(t, { drawer: true });

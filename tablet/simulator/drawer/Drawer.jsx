@@ -6,6 +6,7 @@ import { Lifter } from './Lifter.jsx';
 import { Logins } from './Logins.jsx';
 import { Pages } from './Pages.jsx';
 import { Phone } from './Phone.jsx';
+import { TabletFrame } from './TabletFrame.jsx';
 import './layout.css';
 import './controls.css';
 import './machine.css';
@@ -26,7 +27,9 @@ export function Drawer({ demo, simulator, services, children }) {
 
   return (
     <div className="demo" style={THEME}>
-      <div className="demo-tablet">{children}</div>
+      <div className="demo-tablet">
+        <TabletFrame>{children}</TabletFrame>
+      </div>
       <aside className="drawer" aria-label="Simulator" data-open={isOpen}>
         <button className="drawer-toggle" aria-expanded={isOpen} onClick={() => setOpen(!isOpen)}>
           <span>Simulator</span>

@@ -11,6 +11,8 @@
   flex: 1;
   min-width: 0;
   min-height: 0;
+  overflow: clip;
+  background: var(--color-page);
 }
 
 .drawer {
