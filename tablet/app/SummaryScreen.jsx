@@ -72,7 +72,7 @@ function Results({ session, lastSession }) {
           {session.sets.length <= MOST_SETS_WITH_ROOM && <TechniqueCard sets={session.sets} />}
         </View>
         <View style={[styles.details, !isPortrait && styles.beside]}>
-          <RepChart sets={session.sets} style={styles.chart} />
+          <RepChart sets={session.sets} />
           <Technique sets={session.sets} />
         </View>
       </View>
@@ -97,7 +97,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   sets: { width: 560, gap: space.md },
   beside: { flex: 1 },
-  chart: { flexGrow: 1 },
   footer: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   status: { flex: 1, alignItems: 'flex-start' },
   done: { width: '30%' },

@@ -24,7 +24,7 @@ export function Grid({ area, leftAxis, rightAxis }) {
         <Figure x={area.left - 8} y={y + 5} textAnchor="end" fill={colors.blueDeep}>
           {valueOn(leftAxis)}
         </Figure>
-        <Figure x={area.right + 8} y={y + 5} fill={colors.coralDeep}>
+        <Figure x={area.right + 14} y={y + 5} fill={colors.coralDeep}>
           {valueOn(rightAxis)}
         </Figure>
       </Fragment>

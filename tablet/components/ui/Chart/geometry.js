@@ -11,7 +11,7 @@ export function axisFor(low, high) {
 
 /** The drawing area inside a chart's box, leaving room for the axes' figures. */
 export function plotArea({ width, height }) {
-  const area = { left: 40, right: width - 44, top: 12, bottom: height - 28 };
+  const area = { left: 40, right: width - 48, top: 12, bottom: height - 28 };
   return {
     ...area,
     x: (share) => area.left + share * (area.right - area.left),

@@ -1,16 +1,14 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
-import { colors, space } from '../../../constants/theme.js';
+import { colors } from '../../../constants/theme.js';
 import { useServices } from '../../../context/ServicesContext.jsx';
 import { usePolled } from '../../../hooks/usePolled.js';
-import { useSize } from '../../../hooks/useSize.js';
 import { useWorkout } from '../../../hooks/useWorkout.js';
 import { TRACE_MS } from '../../../services/training/trace.js';
-import { Card } from '../Card.jsx';
+import { ChartCard } from '../Chart/ChartCard.jsx';
 import { plotArea } from '../Chart/geometry.js';
 import { Figure, Grid } from '../Chart/Grid.jsx';
-import { Legend } from '../Chart/Legend.jsx';
 import { drawTrace } from './drawTrace.js';
 
 const REDRAW_MS = 40;
@@ -27,19 +25,10 @@ const LEGEND = [
 ];
 
 export function LiveChart() {
-  const [size, onLayout] = useSize();
   return (
-    <Card style={styles.card}>
-      <Legend entries={LEGEND} />
-      <View
-        role="img"
-        aria-label="Movement and load over the last 10 seconds"
-        onLayout={onLayout}
-        style={styles.plot}
-      >
-        {size && <Curves size={size} />}
-      </View>
-    </Card>
+    <ChartCard label="Movement and load over the last 10 seconds" legend={LEGEND}>
+      {(size) => <Curves size={size} />}
+    </ChartCard>
   );
 }
 
@@ -96,9 +85,4 @@ const Backdrop = memo(function Backdrop({ size, rangeMark, minCm, maxCm, maxKg }
       ))}
     </Svg>
   );
-});
-
-const styles = StyleSheet.create({
-  card: { flexGrow: 1, paddingVertical: space.md, gap: space.sm },
-  plot: { flexGrow: 1, minHeight: 140 },
 });

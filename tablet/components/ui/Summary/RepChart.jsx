@@ -1,12 +1,10 @@
 import { Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { colors, space } from '../../../constants/theme.js';
-import { useSize } from '../../../hooks/useSize.js';
-import { Card } from '../Card.jsx';
+import { colors } from '../../../constants/theme.js';
+import { ChartCard } from '../Chart/ChartCard.jsx';
 import { axisFor, plotArea } from '../Chart/geometry.js';
 import { Figure, Grid } from '../Chart/Grid.jsx';
-import { Legend } from '../Chart/Legend.jsx';
 
 const WIDEST_BAR_DP = 44;
 const NARROWEST_NAMED_SET_DP = 56;
@@ -23,20 +21,11 @@ const LEGEND = [
 ];
 
 /** Range as bars and speed as a line, rep by rep, with a gap between sets. */
-export function RepChart({ sets, style }) {
-  const [size, onLayout] = useSize();
+export function RepChart({ sets }) {
   return (
-    <Card style={[styles.card, style]}>
-      <Legend entries={LEGEND} />
-      <View
-        role="img"
-        aria-label="Range and speed of each rep"
-        onLayout={onLayout}
-        style={styles.plot}
-      >
-        {size && <Plot sets={sets} size={size} />}
-      </View>
-    </Card>
+    <ChartCard label="Range and speed of each rep" legend={LEGEND}>
+      {(size) => <Plot sets={sets} size={size} />}
+    </ChartCard>
   );
 }
 
@@ -81,8 +70,3 @@ function Plot({ sets, size }) {
     </Svg>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingVertical: space.md, gap: space.sm },
-  plot: { flexGrow: 1, minHeight: 180 },
-});
