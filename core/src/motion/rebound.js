@@ -1,6 +1,8 @@
 // A stack loses most of its energy when it lands, and a bounce of 20 cm is airborne for 0.4 s.
 const MAX_SHARE_OF_DROP = 0.4;
 const MAX_FLIGHT_MS = 500;
+// Bounces die away, which tells them from a lifter's quick, short pulses.
+const LEFT_AFTER_BOUNCE = 0.5;
 // The instant of contact usually falls between two samples.
 const TOUCHDOWN_CM = 2;
 
@@ -17,9 +19,9 @@ export function createReboundWatch({ onBounce, onLift }) {
 
   /** The load turns upwards at the end of this falling stroke. */
   function takeOff(fall) {
-    // A second bounce is judged by the drop that caused the first.
+    // A later bounce is judged by what is left of the drop that caused the first.
     const isBouncing = watch.isInDoubt || fall.toMs - bouncedMs < MAX_FLIGHT_MS;
-    dropCm = Math.max(fall.fromCm - fall.toCm, isBouncing ? dropCm : 0);
+    dropCm = Math.max(fall.fromCm - fall.toCm, isBouncing ? dropCm * LEFT_AFTER_BOUNCE : 0);
     if (watch.isInDoubt) onBounce();
     floorCm = fall.toCm;
     landedMs = fall.toMs;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { assertNear, assertRanges } from '../truth.js';
+import { assertNear, assertRanges, joules } from '../truth.js';
 import { bounce, drop, hold, lift, move, rep, repeat } from './lifting.js';
 
 describe('a lift that leaves rest and returns', () => {
@@ -82,6 +82,14 @@ describe('one rep, not two:', () => {
 
 test('a real partial lift straight after a dropped stack counts', () => {
   assertRanges(lift([move(40, 1000), drop(40), move(6, 400), move(0, 500)]).reps, [40, 6]);
+});
+
+test('quick pulses after a full rep do not die away, so they are not its bounces', () => {
+  const pulses = repeat(10, [move(10, 250), move(0, 250)]);
+  const { reps, workJ } = lift([rep(40), pulses]);
+  // The first of them is too like a bounce to tell.
+  assertRanges(reps, [40, ...Array(9).fill(10)]);
+  assertNear(workJ, joules(20, 130), 0.5);
 });
 
 describe('a machine that starts at the top', () => {
