@@ -4,6 +4,8 @@ const BAND_CM = 3;
 // Lifters who keep the tension turn well short of rest; a dip or a false start gives up less.
 const MOST_OF_THE_WAY = 0.6;
 const MIN_RETURN_CM = 5;
+// No sticking point gives back this much, so a turn this far down may be where the lifter works.
+const DEEP_TURN_CM = 15;
 // The baseline and the latest three pauses: more than any one lift has.
 const MAX_ORIGINS = 4;
 
@@ -11,7 +13,7 @@ const MAX_ORIGINS = 4;
  * Finds each excursion, a trip away from rest and back, in a path on which "away" is up.
  *
  * An origin is a place that the load has set off from since it was last at rest. The first is the
- * baseline. The others are pauses on the way, any of which may prove to be the position that the
+ * baseline. The others are pauses and deep turns on the way, any of which may prove to be where the
  * lifter works from. `onReturn(origins, arrival)` names those it came back to, the likeliest first.
  */
 export function createExcursions({ minReachCm, slackCm, onSetOff, onReturn }) {
@@ -27,18 +29,20 @@ export function createExcursions({ minReachCm, slackCm, onSetOff, onReturn }) {
     if (origins.length === 0) return;
     const awayCm = cm - origins[0].cm;
     if (!hasReached) hasReached = awayCm >= minReachCm && !mayBeRebound;
-    else if (awayCm <= BAND_CM) finish([origins[0], heldPositionNear(cm)], { hasLanded: false });
+    else if (awayCm <= BAND_CM) finish([origins[0], ...pausesNear(cm)], { hasLanded: false });
   }
 
   function changeDirection(direction) {
     const cm = stroke.toCm;
+    const lengthCm = Math.abs(cm - stroke.fromCm);
     if (stroke.direction === RISING) {
       for (const origin of origins) origin.peakCm = Math.max(origin.peakCm, cm);
     }
-    if (stroke.direction === STILL) pausedCm = cm;
+    const isSway = stroke.direction === RISING && lengthCm <= BAND_CM;
+    if (stroke.direction === STILL || isSway) pausedCm = cm;
     if (direction !== FALLING && origins.length > 0) arriveAt(cm, direction === RISING);
-    // Lifters often bob before they move off from a pause. Any other turn on the way is a dip.
-    const isDip = hasReached && Math.abs(cm - pausedCm) > BAND_CM;
+    // Lifters often bob before they move off from a pause. Any other shallow turn is a dip.
+    const isDip = hasReached && Math.abs(cm - pausedCm) > BAND_CM && lengthCm < DEEP_TURN_CM;
     if (direction === RISING && !isDip) setOffFrom(cm);
   }
 
@@ -50,23 +54,24 @@ export function createExcursions({ minReachCm, slackCm, onSetOff, onReturn }) {
       if (cm - baseline.cm <= slackCm) origins = [];
       return;
     }
-    const held = heldPositionNear(cm);
+    const pauses = pausesNear(cm);
+    // A pause less than a rep from the baseline, as after unracking, has taken its place.
+    const held = pauses.find(
+      (pause) => pause.cm - cm <= cm - baseline.cm || pause.cm - baseline.cm < minReachCm,
+    );
     // To stop where it paused on the way out is one more pause. To turn there is to work from it.
     if (isMostlyBack(baseline, cm) || (held && isTurning)) {
-      finish([held ?? baseline], { hasLanded: true });
+      finish(held ? [held] : [baseline, ...pauses], { hasLanded: true });
     }
   }
 
-  /** The latest pause that the load has gone a whole rep beyond, and has now come back to. */
-  function heldPositionNear(cm) {
-    const [baseline, ...pauses] = origins;
-    return pauses.reverse().find((pause) => {
+  /** The pauses that the load has gone a whole rep beyond and now come back to, the latest first. */
+  function pausesNear(cm) {
+    const [, ...pauses] = origins;
+    return pauses.reverse().filter((pause) => {
       const reachCm = pause.peakCm - pause.cm;
-      const overshootCm = pause.cm - cm;
-      const isNear = overshootCm <= (1 - MOST_OF_THE_WAY) * reachCm;
-      // A pause less than a rep from the baseline, as after unracking, has taken its place.
-      const beatsBaseline = overshootCm <= cm - baseline.cm || pause.cm - baseline.cm < minReachCm;
-      return reachCm >= minReachCm && isMostlyBack(pause, cm) && isNear && beatsBaseline;
+      const isNear = pause.cm - cm <= (1 - MOST_OF_THE_WAY) * reachCm;
+      return reachCm >= minReachCm && isMostlyBack(pause, cm) && isNear;
     });
   }
 
@@ -81,7 +86,7 @@ export function createExcursions({ minReachCm, slackCm, onSetOff, onReturn }) {
     hasReached = false;
     pausedCm = Infinity;
     const arrival = { returnCm: stroke.toCm, returnedAtMs: stroke.toMs, hasLanded };
-    onReturn(candidates.filter(Boolean), arrival);
+    onReturn(candidates, arrival);
   }
 
   return { push, stroke, lastSetOffMs: () => origins[origins.length - 1]?.leftAtMs ?? -Infinity };

@@ -48,6 +48,22 @@ describe('the baseline', () => {
     });
   }
 
+  test('moves to a position that is held unsteadily', () => {
+    const sway = repeat(3, [move(31.5, 400), move(30, 400)]);
+    const { reps } = lift([move(30, 1000), sway, repeat(3, rep(55, 30)), move(0, 1000)]);
+    assertRanges(reps, [25, 25, 25]);
+  });
+
+  test('moves to where a lifter who never paused turns twice, far below the top', () => {
+    // Until the second turn, the first could be a dip in one long rep.
+    const { reps } = lift([repeat(5, rep(55, 30)), move(0, 1000)]);
+    assertRanges(reps, [25, 25, 25, 25]);
+  });
+
+  test('is where a lifter waited, though the first rep then goes all the way down', () => {
+    assertRanges(lift([move(8, 500), hold(20_000), repeat(2, rep(40))]).reps, [32, 40]);
+  });
+
   test('moves down at once', () => {
     assertRanges(lift([move(-25, 1000), rep(-15, -25)]).reps, [10]);
   });
@@ -68,6 +84,7 @@ describe('one rep, not two:', () => {
     'a false start': [move(14, 600), move(7, 500), rep(40)],
     'a dip at the sticking point': [move(25, 800), move(19, 400), rep(40)],
     'two dips at the same place': [repeat(2, [move(28, 800), move(21, 400)]), rep(40)],
+    'a second effort from halfway down': [rep(40, 20), rep(40)],
     'a pause on the way up': [move(15, 800), hold(2000), rep(40)],
     'a pause at the same height both ways': [
       [move(22, 800), hold(1500), move(40, 800)],
