@@ -3,20 +3,41 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
-const NATIVE_MODULES = [
-  '@react-native-async-storage/*',
-  '@react-native-firebase/*',
-  'expo-crypto',
-  'expo-haptics',
-  'expo-linking',
-  'expo-network',
-  'expo-secure-store',
-  'expo-speech',
-  'react-native-ble-plx',
-];
+const NATIVE_MODULES = {
+  message: 'Each native module is imported by one file in services/native.',
+  group: [
+    '@react-native-async-storage/*',
+    '@react-native-firebase/*',
+    'expo-crypto',
+    'expo-haptics',
+    'expo-keep-awake',
+    'expo-linking',
+    'expo-network',
+    'expo-secure-store',
+    'expo-speech',
+    'react-native-ble-plx',
+  ],
+};
 
-const zone = (target, from, message, except) => ({ target, from, message, except });
-const forbidImports = (message, group) => ['error', { patterns: [{ group, message }] }];
+const SCREENS = ['tablet/app', 'tablet/components', 'tablet/context', 'tablet/hooks'];
+const NO_IO = 'Screens send intents to a service, and touch no storage or network.';
+const IO_FILES = [
+  'api',
+  'records.js',
+  'native/storage.js',
+  'native/secrets.js',
+  'native/secrets.web.js',
+];
+const IO_PACKAGES = { message: NO_IO, group: ['axios', 'reconnecting-websocket'] };
+const IO_GLOBALS = ['fetch', 'localStorage', 'WebSocket', 'XMLHttpRequest'];
+
+const SIMULATOR = {
+  message: 'Only the web root may bring in the simulator.',
+  group: ['**/simulator/**', '@gym-station/core/simulation'],
+};
+
+const zone = (target, from, message) => ({ target, from, message });
+const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 const switchOff = (names) => Object.fromEntries(Object.keys(names).map((name) => [name, 'off']));
 
 export default defineConfig([
@@ -41,21 +62,8 @@ export default defineConfig([
             zone('core', ['tablet', 'server'], 'core depends on nothing.'),
             zone('tablet', 'server', 'The tablet reaches the server only through the API.'),
             zone('server', 'tablet', 'The server never imports the tablet.'),
-            zone(
-              'tablet/services',
-              ['tablet/app', 'tablet/components', 'tablet/context', 'tablet/hooks'],
-              'Services know nothing of screens.',
-            ),
-            zone(
-              ['tablet/app', 'tablet/components'],
-              ['tablet/services/api', 'tablet/services/records.js'],
-              'Screens send intents to a service, and touch no storage or network.',
-            ),
-            zone(
-              ['tablet/components', 'tablet/context', 'tablet/hooks', 'tablet/services'],
-              'tablet/simulator',
-              'Only the web root may bring in the simulator.',
-            ),
+            zone('tablet/services', SCREENS, 'Services know nothing of screens.'),
+            ...IO_FILES.map((file) => zone(SCREENS, `tablet/services/${file}`, NO_IO)),
           ],
         },
       ],
@@ -64,17 +72,43 @@ export default defineConfig([
   },
   {
     files: ['core/src/**'],
-    languageOptions: { globals: switchOff({ ...globals.browser, process: true }) },
+    languageOptions: {
+      globals: switchOff({ ...globals.browser, ...globals.node, globalThis: true }),
+    },
     rules: {
-      'no-restricted-imports': [
+      ...forbidImports({ regex: '^[^.]', message: 'core is pure: it imports only itself.' }),
+      'no-restricted-syntax': [
         'error',
-        { patterns: [{ regex: '^[^.]', message: 'core is pure: it imports only itself.' }] },
-      ],
-      'no-restricted-properties': [
-        'error',
-        { object: 'Date', property: 'now', message: 'core has no clock of its own.' },
+        ...[
+          'ImportExpression',
+          'NewExpression[callee.name="Date"][arguments.length=0]',
+          'MemberExpression[object.name="Date"][property.name="now"]',
+          'MemberExpression[object.name="Math"][property.name="random"]',
+        ].map((selector) => ({ selector, message: 'core is pure: no I/O, clock or chance.' })),
       ],
     },
+  },
+  {
+    // In a workspace every package resolves, but an installed copy has only those that it lists.
+    files: ['server/**', 'tablet/**'],
+    ignores: ['*/test/**'],
+    rules: {
+      'import/no-extraneous-dependencies': ['error', { devDependencies: false }],
+      'import/no-relative-packages': 'error',
+    },
+  },
+  { files: ['tablet/**'], rules: forbidImports(NATIVE_MODULES, SIMULATOR) },
+  {
+    files: SCREENS.map((folder) => `${folder}/**`),
+    rules: {
+      ...forbidImports(NATIVE_MODULES, SIMULATOR, IO_PACKAGES),
+      'no-restricted-globals': ['error', ...IO_GLOBALS.map((name) => ({ name, message: NO_IO }))],
+    },
+  },
+  { files: ['tablet/services/native/**'], rules: forbidImports(SIMULATOR) },
+  {
+    files: ['tablet/simulator/**', 'tablet/app/Root.web.jsx'],
+    rules: forbidImports(NATIVE_MODULES),
   },
   {
     files: ['server/**', 'scripts/**', 'e2e/**', 'bench/**', 'core/test/**', 'tablet/test/**'],
@@ -82,14 +116,8 @@ export default defineConfig([
   },
   { files: ['**/*.cjs', '**/*.config.js'], languageOptions: { globals: globals.node } },
   {
-    files: ['tablet/**'],
-    ignores: ['tablet/services/native/**', 'tablet/test/**'],
-    rules: {
-      'no-restricted-imports': forbidImports(
-        'Each native module is imported by one file in services/native.',
-        NATIVE_MODULES,
-      ),
-    },
+    files: ['tablet/test/**'],
+    languageOptions: { globals: globals.jest },
+    rules: { 'no-restricted-imports': 'off' },
   },
-  { files: ['tablet/test/**'], languageOptions: { globals: globals.jest } },
 ]);
