@@ -60,12 +60,26 @@ function reusingStatements(connection) {
     prepare(text) {
       if (!statements.has(text)) {
         // A plain BEGIN fails, rather than waits, if an operator's command writes meanwhile.
-        statements.set(text, connection.prepare(text === 'begin' ? 'begin immediate' : text));
+        const statement = connection.prepare(text === 'begin' ? 'begin immediate' : text);
+        statements.set(text, statement.reader ? withCheapRows(statement) : statement);
       }
       return statements.get(text);
     },
     close: () => connection.close(),
   };
+}
+
+/** The driver takes twice as long to build a row's object as JavaScript does from its array. */
+function withCheapRows(statement) {
+  const names = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  function toRow(values) {
+    const row = { ...blank };
+    for (let column = 0; column < names.length; column += 1) row[names[column]] = values[column];
+    return row;
+  }
+  statement.raw();
+  return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
 }
 
 /** Migrates inside a transaction, so that a crash or a second process never sees half a schema. */
