@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, shadow, space } from '../../constants/theme.js';
 import { useServices } from '../../context/ServicesContext.jsx';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useStore } from '../../hooks/useStore.js';
 import { AppText } from './AppText.jsx';
 import { Button } from './Button.jsx';
@@ -10,10 +11,15 @@ import { Icon } from './Icon.jsx';
 export function VisitorBadge() {
   const { visit } = useServices();
   const user = useStore(visit, ({ visitor }) => visitor?.user);
+  const { isPortrait } = useLayout();
   return (
     <View style={styles.badge}>
       <Icon name={user ? 'person-circle' : 'eye-off-outline'} size={32} color={colors.ocean} />
-      <AppText variant="strong" numberOfLines={1} style={styles.name}>
+      <AppText
+        variant="strong"
+        numberOfLines={1}
+        style={[styles.name, user && isPortrait && styles.short]}
+      >
         {user?.name ?? 'Training anonymously'}
       </AppText>
       <Button kind="quiet" label={user ? 'Not me' : 'Log in'} onPress={() => visit.end()} />
@@ -31,4 +37,5 @@ const styles = StyleSheet.create({
     ...shadow,
   },
   name: { maxWidth: 216, marginLeft: space.sm },
+  short: { maxWidth: 150 },
 });

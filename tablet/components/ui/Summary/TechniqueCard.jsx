@@ -7,9 +7,9 @@ import { PhaseBar } from './PhaseBar.jsx';
 
 const LABELS = { range: 'Full range', speed: 'Not too fast', tempo: 'Steady tempo' };
 
-/** Range, speed and consistency over the whole workout. */
+/** Range, speed and consistency over the whole workout. A single rep earns no score. */
 export function TechniqueCard({ sets }) {
-  const scores = Object.entries(scoreTechnique(sets)).filter(([, { outOf }]) => outOf > 0);
+  const scores = Object.entries(scoreTechnique(sets)).filter(([, { outOf }]) => outOf > 1);
   return (
     <Card style={styles.card}>
       {scores.map(([name, score]) => (
