@@ -25,6 +25,9 @@ const SCAN_OBSTACLES = {
 // Android's default mode listens a tenth of the time; iOS reports a device once unless told.
 const SCAN_OPTIONS = { scanMode: ScanMode.LowLatency, allowDuplicates: true };
 
+// What iOS gives for a signal that it could not measure. Another sighting follows at once.
+const UNMEASURED_RSSI = 127;
+
 // The next attempt waits for a hang-up, which iOS may never confirm.
 const HANG_UP_MS = 2_000;
 
@@ -65,7 +68,9 @@ export function createBluetoothRadio() {
     manager
       .startDeviceScan(null, SCAN_OPTIONS, (error, device) => {
         if (error) fail(error);
-        else onDevice({ id: device.id, name: device.localName ?? device.name, rssi: device.rssi });
+        else if (device.rssi !== UNMEASURED_RSSI) {
+          onDevice({ id: device.id, name: device.localName ?? device.name, rssi: device.rssi });
+        }
       })
       .catch(fail);
     return () => manager.stopDeviceScan().catch(ignore);

@@ -73,6 +73,18 @@ test('an iPad finds its sensor by name when the id has changed', async () => {
   expect(rig.status()).toBe('connected');
 });
 
+test('an iPad’s 127, for a signal that it could not measure, is not the strongest', async () => {
+  rig = bluetoothRig(IPAD);
+  const signals = new Set();
+  rig.link.scan(({ name, rssi }) => name === DEMO_SENSOR.name && signals.add(rssi));
+  for (const rssi of [127, -80]) {
+    rig.native.rssi = rssi;
+    await pass(500);
+  }
+
+  expect([...signals]).toEqual([-80]);
+});
+
 test('for 30 s after a loss it dials the saved id every 2 s, with no scan', async () => {
   await connectOn(ANDROID_12);
   rig.native.dials.length = 0;

@@ -36,6 +36,7 @@ export function installFakeBlePlx({ machine, os }) {
   const fake = {
     state: 'PoweredOn',
     sensorId: DEMO_SENSOR.id,
+    rssi: -46,
     isLocationOn: true,
     hangsInDiscovery: false,
     scanStartsMs: [],
@@ -64,7 +65,12 @@ export function installFakeBlePlx({ machine, os }) {
   }
 
   function advertise() {
-    const sensor = { id: fake.sensorId, name: 'Cached', localName: DEMO_SENSOR.name, rssi: -46 };
+    const sensor = {
+      id: fake.sensorId,
+      name: 'Cached',
+      localName: DEMO_SENSOR.name,
+      rssi: fake.rssi,
+    };
     for (const device of isAdvertising() ? [...NEIGHBOURS, sensor] : NEIGHBOURS) {
       seenIds.add(device.id);
       emit('scan', [null, device]);
