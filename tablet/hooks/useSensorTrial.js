@@ -3,18 +3,11 @@ import { useServices } from '../context/ServicesContext.jsx';
 
 /** Connects to `sensor`, if there is one, and on unmounting goes back to the paired sensor. */
 export function useSensorTrial(sensor) {
-  const { sensorLink, station } = useServices();
+  const { sensorLink, connectPairedSensor } = useServices();
 
   useEffect(() => {
     if (sensor) sensorLink.connect(sensor);
   }, [sensorLink, sensor]);
 
-  useEffect(
-    () => () => {
-      const { config } = station.getState();
-      if (config) sensorLink.connect({ id: config.sensorDeviceId, name: config.sensorName });
-      else sensorLink.disconnect();
-    },
-    [sensorLink, station],
-  );
+  useEffect(() => connectPairedSensor, [connectPairedSensor]);
 }

@@ -33,12 +33,17 @@ export function createServices({ sensorLink }) {
   const coach = createCoach({ records, alerts });
   const training = createTraining({ sensorLink, station, visit, sessions, coach, newId });
 
-  let pairedSensorId = null;
-  station.subscribe(({ config }) => {
-    if ((config?.sensorDeviceId ?? null) === pairedSensorId) return;
-    pairedSensorId = config?.sensorDeviceId ?? null;
+  function connectPairedSensor() {
+    const { config } = station.getState();
     if (config) sensorLink.connect({ id: config.sensorDeviceId, name: config.sensorName });
     else sensorLink.disconnect();
+  }
+
+  let pairedSensorId;
+  station.subscribe(({ config }) => {
+    if (config?.sensorDeviceId === pairedSensorId) return;
+    pairedSensorId = config?.sensorDeviceId;
+    connectPairedSensor();
   });
 
   function tryServerAgain() {
@@ -69,6 +74,7 @@ export function createServices({ sensorLink }) {
     sessions,
     coach,
     training,
+    connectPairedSensor,
     load,
     recover,
   };

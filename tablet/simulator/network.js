@@ -1,4 +1,4 @@
-import { AxiosError } from 'axios';
+import { AxiosError, getAdapter } from 'axios';
 import { http } from '../services/api/http.js';
 import { createStore } from '../services/store.js';
 
@@ -8,14 +8,14 @@ export function installNetworkSwitch() {
   const isOnline = () => store.getState().isOnline;
   const sockets = new Set();
 
-  function passWhileOnline(message) {
+  function requireNetwork() {
     if (!isOnline()) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
-    return message;
   }
-  http.interceptors.request.use(passWhileOnline);
-  http.interceptors.response.use(passWhileOnline, (error) =>
-    Promise.reject(passWhileOnline(error)),
-  );
+  const send = getAdapter(http.defaults.adapter);
+  http.defaults.adapter = async (call) => {
+    requireNetwork();
+    return send(call).finally(requireNetwork);
+  };
 
   window.WebSocket = class extends window.WebSocket {
     constructor(url, protocols) {

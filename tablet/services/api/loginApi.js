@@ -1,20 +1,18 @@
-import { strangerAnswered } from './ApiError.js';
-import { request } from './http.js';
+import { having, request } from './http.js';
 
 /** Resolves with `{ token, user, lastSessions }`; the token uploads one workout as that user. */
-export async function logIn(connection, { id, password }) {
+export function logIn(connection, { id, password }) {
   const { tabletId } = connection;
-  const answer = await request(connection, 'POST', '/auth/login', { id, password, tabletId });
-  if (!answer?.token) throw strangerAnswered();
-  return answer;
+  return having('token', request(connection, 'POST', '/auth/login', { id, password, tabletId }));
 }
 
 /** Resolves with the challenge's id and the text that its QR code holds. */
 export async function createChallenge(connection) {
   const { serverUrl, tabletId } = connection;
-  const answer = await request(connection, 'POST', '/challenges', { tabletId });
-  if (!answer?.nonce) throw strangerAnswered();
-  const { id, nonce } = answer;
+  const { id, nonce } = await having(
+    'nonce',
+    request(connection, 'POST', '/challenges', { tabletId }),
+  );
   return { id, qrText: `${serverUrl}/confirm#challenge=${id}&nonce=${nonce}` };
 }
 

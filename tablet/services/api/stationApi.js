@@ -1,12 +1,4 @@
-import { strangerAnswered } from './ApiError.js';
-import { request } from './http.js';
-
-/** Another service at a mistyped address may answer in JSON too, but not with the field we need. */
-async function having(field, call) {
-  const answer = await call;
-  if (!answer?.[field]) throw strangerAnswered();
-  return answer;
-}
+import { having, request } from './http.js';
 
 export const lookUpGym = (connection, code) =>
   having('id', request(connection, 'POST', '/gyms/lookup', { code }));

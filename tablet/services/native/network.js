@@ -2,6 +2,5 @@ import { addNetworkStateListener } from 'expo-network';
 
 /** Only a hint to try again: a network says nothing about the server, and the event can stick. */
 export function onNetworkFound(listener) {
-  const subscription = addNetworkStateListener(({ isConnected }) => isConnected && listener());
-  return () => subscription.remove();
+  addNetworkStateListener(({ isConnected }) => isConnected && listener());
 }

@@ -89,6 +89,7 @@ export async function keepConnected({ radio, scanner, sensor, onSample, onState,
     return stream({ timeoutMs: PATIENT_CONNECT_MS, scanObstacle: await search() });
   }
 
+  // Android holds timers in the background, so a return from Settings brings an attempt at once.
   while (!signal.aborted) {
     await Promise.all([attempt(), wait(SENSOR_RETRY.everyMs, signal)]);
   }

@@ -33,6 +33,20 @@ test('a refusal carries the server’s code and words, and no credential', async
   expect(JSON.stringify({ ...error, cause: error.cause })).not.toContain('secret');
 });
 
+test('a call carries its own credentials, and none from the call before', async () => {
+  const sent = [];
+  http.defaults.adapter = async ({ baseURL, headers }) => {
+    sent.push([baseURL, headers.get('Authorization'), headers.get('X-Tablet-Token')]);
+    return { status: 204 };
+  };
+  await request(connection, 'GET', '/me');
+  await request({ serverUrl: 'https://other.test' }, 'GET', '/me');
+  expect(sent).toEqual([
+    ['https://gym.test', 'Bearer secret', 'tablet-secret'],
+    ['https://other.test', undefined, undefined],
+  ]);
+});
+
 test('a 429 is not offline, and says how long to wait', async () => {
   answerWith(429, { error: 'rate_limited' }, { 'retry-after': '17' });
   expect(await failure()).toMatchObject({ isOffline: false, retryAfterS: 17 });
