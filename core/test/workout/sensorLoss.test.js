@@ -8,7 +8,10 @@ test('a set waits 30 s for its sensor, then ends with its reps kept', () => {
   rig.start();
   rig.lift(2);
   rig.powerOff();
-  rig.wait(29_990);
+  rig.wait(20_000);
+  // The link tells of every failed retry too.
+  rig.workout.loseSensor();
+  rig.wait(9990);
   assert.deepEqual([rig.now().state, rig.now().isSensorLost], ['active', true]);
 
   rig.wait(10);
@@ -34,6 +37,32 @@ test('no rep, work or time is credited across a gap, though the counter restarts
   assertNear(totalWorkJ, joules(20, 90), 1.5);
   assertNear(sets[0].durationMs, 3 * 2000 + 300, 200);
   assertNear(sets[0].avgRangeCm, 30, 0.3);
+});
+
+test('the first rep’s range is marked again where the restarted counter puts it', () => {
+  const rig = createRig();
+  const marked = () => [rig.now().rangeMark.lowCm, rig.now().rangeMark.highCm];
+  rig.start();
+  rig.lift(1);
+  assert.deepEqual(marked(), [0, 30]);
+
+  rig.powerOff();
+  rig.move(0, 10, 1000);
+  rig.powerOn();
+  rig.move(10, 0, 1000);
+  rig.wait(1000);
+  rig.lift(1, { rangeCm: 20 });
+  assert.deepEqual(marked(), [-10, 20]);
+});
+
+test('a load cell that falls silent is noticed, and so is its return', () => {
+  const rig = createRig();
+  const isReadAfter = (kg) => {
+    rig.machine.kg = kg;
+    rig.wait(100);
+    return rig.now().hasLoadReading;
+  };
+  assert.deepEqual([20, null, 20].map(isReadAfter), [true, false, true]);
 });
 
 test('a sensor lost in rest has its 30 s from the start of the next set', () => {

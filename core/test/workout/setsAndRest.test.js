@@ -83,6 +83,44 @@ test('three minutes without a rep end a set, but never a rest', () => {
   assert.deepEqual([state, endReason, sets.length], ['aborted', 'idle', 1]);
 });
 
+test('each rep gives the set three more minutes', () => {
+  const rig = createRig();
+  rig.start();
+  rig.wait(170_000);
+  rig.lift(1);
+  rig.wait(179_000);
+  assert.equal(rig.now().state, 'active');
+});
+
+test('the last rep is recorded as it ended, not as predicted, and at once', () => {
+  const rig = createRig();
+  rig.start({ targetSets: 1, targetReps: 1 });
+  rig.move(0, 30, 1000);
+  rig.move(30, 2, 1000);
+  rig.move(2, -2, 600);
+  rig.wait(600);
+  assertNear(rig.now().session.sets[0].reps[0].eccentricMs, 1600, 80);
+});
+
+test('a set finished in mid-lift earns nothing from the rest of that lift', () => {
+  const rig = createRig();
+  rig.start();
+  rig.lift(1);
+  rig.move(0, 30, 1000, [0, 0.5]);
+  rig.workout.finishSet();
+  rig.move(0, 30, 1000, [0.5, 1]);
+  rig.move(30, 0, 1000);
+  assert.deepEqual(rig.repCounts(), [1]);
+  assertNear(rig.workout.workJ(), joules(20, 45), 3);
+});
+
+test('Start pressed twice starts one set', () => {
+  const rig = createRig();
+  rig.start();
+  rig.start();
+  assert.deepEqual(rig.repCounts(), [0]);
+});
+
 test('a set finished early leads to rest, and the last one to the end', () => {
   const rig = createRig();
   rig.start({ targetReps: 10 });
