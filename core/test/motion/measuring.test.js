@@ -89,8 +89,10 @@ describe('work', () => {
     assertNear(push.reps[0].workJ, joules(20, 30), 0.2);
   });
 
-  test('gains nothing from the bounces of a dropped stack', () => {
-    const { workJ, reps } = lift([move(40, 1000), drop(40), bounce(12), bounce(6), bounce(2)]);
+  test('gains nothing from the bounces of a dropped stack, wherever its zero is', () => {
+    const path = [move(40, 1000), drop(40), bounce(12), bounce(6), bounce(2)];
+    const samples = record([hold(1000), path, hold(2000)]);
+    const { workJ, reps } = detect(samples.map((sample) => ({ ...sample, cm: sample.cm + 70 })));
     assertNear(workJ, joules(20, 40), 0.2);
     assertNear(reps[0].workJ, joules(20, 40), 0.2);
   });

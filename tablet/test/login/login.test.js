@@ -96,6 +96,37 @@ describe('the QR code', () => {
   });
 });
 
+describe('someone who is not registered here', () => {
+  beforeEach(async () => {
+    server.answers['GET /challenges/code1'] = refusal(403, 'not_registered');
+    server.sockets[0].tell({ type: 'challenge.refused', challengeId: 'code1' });
+    await pass(0);
+  });
+
+  test('is told so for 20 s, beside a new code', async () => {
+    await pass(19_000);
+    expect([login.getState().refusal.code, shownCode()]).toEqual(['not_registered', 'code2']);
+    await pass(1_000);
+    expect(login.getState().refusal).toBeNull();
+  });
+
+  test('leaves no message for the next person', () => {
+    login.beginAnonymously();
+    visit.end();
+    login.open();
+    expect(login.getState().refusal).toBeNull();
+  });
+});
+
+test('once a visit begins, nothing of the login is left running', async () => {
+  login.beginAnonymously();
+  const before = server.calls.length;
+  await pass(120_000);
+  expect(server.calls).toHaveLength(before);
+  expect(server.sockets.map(({ readyState }) => readyState)).toEqual([3]);
+  expect(jest.getTimerCount()).toBe(0);
+});
+
 describe('an answer that comes after someone else has had the machine', () => {
   async function arriveLate(route, ask, data) {
     let answer;
@@ -132,6 +163,15 @@ describe('the password form', () => {
     await login.submitPassword(TYPED);
     expect(login.lockout.getState().triesLeft).toBe(5);
     expect(login.getState().outage?.code).toBe(status === 500 ? 'offline' : undefined);
+  });
+
+  test('forgets earlier failures at a right password', async () => {
+    server.answers['POST /auth/login'] = refusal(401, 'invalid_credentials');
+    await login.submitPassword(TYPED);
+    expect(login.lockout.getState().triesLeft).toBe(4);
+    server.answers['POST /auth/login'] = { status: 200, data: ANA };
+    await login.submitPassword(TYPED);
+    expect(login.lockout.getState().triesLeft).toBe(5);
   });
 
   test('sends nothing for 60 s after five wrong tries', async () => {
