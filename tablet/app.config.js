@@ -12,7 +12,6 @@ const firebasePlugins = [
 export default {
   name: 'Gym Station',
   slug: 'gym-station',
-  version: '1.0.0',
   icon: './assets/icon.png',
   // A station may be mounted either way up, and Android 16 ignores a lock anyway.
   orientation: 'default',
