@@ -47,8 +47,8 @@ export function createTraining({ sensorLink, station, visit, sessions, coach, ne
     function feed(rawSample) {
       // A calibration fetched during Setup is taken up; once lifting starts, the scale is fixed.
       const latest = station.getState().calibration;
-      const isNewScale =
-        workout.getSnapshot().state === 'configured' && !isSame(latest, calibration);
+      const isScaleOpen = !convert || workout.getSnapshot().state === 'configured';
+      const isNewScale = isScaleOpen && !isSame(latest, calibration);
       if (isNewScale) {
         calibration = latest;
         convert = latest && createSampleConverter(latest, machineFunction);

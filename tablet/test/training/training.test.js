@@ -40,8 +40,8 @@ function atFirstCount() {
     feed({ tMs, counts, raw: SCALES.tareRaw + 20 / SCALES.kgPerRaw });
   }
 
+  // Start comes before the first sample, as it can when a calibration has only just arrived.
   visit.begin();
-  step();
   training.start({ targetSets: 1, targetReps: 10, restS: 60, loadKg: null });
   while (training.getState().repCount === 0 && tMs < lift.durationMs) {
     jest.advanceTimersByTime(STEP_MS);
