@@ -123,6 +123,8 @@ test('the drawer alone is enough to calibrate an unboxed tablet', async (t) => {
   await startWorkout(page, { targetSets: 1, targetReps: 1 });
   await press(page, 'Clean');
   await page.clock.runFor(5500);
+  const stillPlaying = drawer(page).getByRole('button', { name: 'Clean', pressed: true });
+  assert.equal(await stillPlaying.count(), 0, 'The set has the one rep that Setup asked for.');
   // The set began by lowering the handle, which calibration had left at 50 cm.
   assert.equal(await drawer(page).getByLabel('Hold at').inputValue(), '0');
   assertNear(await readFigure(page, 'Average range'), 40, 1);

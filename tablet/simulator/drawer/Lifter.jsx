@@ -20,7 +20,10 @@ const STYLE_NAMES = {
 export function Lifter({ simulator, visit, training }) {
   const lifter = useLifter(simulator, visit);
   const weightKg = useStore(simulator.machine, (state) => state.weightKg);
-  const reps = useStore(training, ({ workout }) => workout?.targetReps ?? TARGET_REPS.initial);
+  const reps = useStore(
+    training,
+    ({ workout }) => workout?.plan?.targetReps ?? TARGET_REPS.initial,
+  );
   const [rangeCm, setRangeCm] = useState(40);
 
   return (
