@@ -20,7 +20,7 @@ export function readRecording(text, parse) {
   // Numbering the lines doubles the time to read a file, so only an error pays for it.
   const [header, ...rows] = parse(text, options).map((cells, index) => ({
     cells,
-    line: () => parse(text, { ...options, info: true })[index].info.lines,
+    line: () => parse(text, { ...options, info: true, to: index + 1 })[index].info.lines,
   }));
   if (!header) throw lineError(1, 'the file is empty; expected the header t_ms,cm,kg');
 
