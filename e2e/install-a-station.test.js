@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { assertNear } from '../core/test/truth.js';
 import { checkAccessibility, openTablet } from './support/browser.js';
 import {
   choose,
@@ -26,9 +27,6 @@ import {
 } from './support/workout.js';
 
 const LEG_PRESS = { machine: 'Leg press 07', exercise: { name: 'Leg press', muscleGroup: 'Legs' } };
-
-const assertNear = (actual, expected, within) =>
-  assert.ok(Math.abs(actual - expected) <= within, `${actual} is not ${expected} ± ${within}`);
 
 async function liftOneRep(page) {
   await startWorkout(page, { targetSets: 1, targetReps: 1 });

@@ -1,15 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { assertNear } from '../core/test/truth.js';
 import { openTablet } from './support/browser.js';
 import { drawer, loadRecording, setNumber } from './support/drawer.js';
 import { onboard, type } from './support/technician.js';
 import { beginAnonymously, press, readFigure, see, startWorkout } from './support/workout.js';
 
 const repCount = async (page) => Number(await page.getByTestId('rep-count').innerText());
-
-function assertNear(actual, expected, tolerance) {
-  assert.ok(Math.abs(actual - expected) <= tolerance, `${actual} is not near ${expected}`);
-}
 
 async function openMidWorkout(t, options) {
   const { page } = await openTablet(t, { drawer: true, ...options });

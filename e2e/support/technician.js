@@ -47,10 +47,11 @@ export async function onboard(page, demo, plan) {
   await see(page, 'The tablet is enrolled');
 }
 
-export async function holdLogo(page) {
+/** `pass` lets time go by: on the fake clock, unless the page runs in real time. */
+export async function holdLogo(page, pass = (ms) => page.clock.runFor(ms)) {
   await page.getByRole('button', { name: 'hold for the technician PIN' }).hover();
   await page.mouse.down();
-  await page.clock.runFor(HOLD_LOGO_MS);
+  await pass(HOLD_LOGO_MS);
   await page.mouse.up();
   await see(page, 'Technician PIN');
 }

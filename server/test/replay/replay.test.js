@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
+import { assertNear } from '../../../core/test/truth.js';
 import { scriptSet } from '@gym-station/core/simulation';
 
 const COMMAND = fileURLToPath(new URL('../../bin/gym-station.js', import.meta.url));
@@ -30,12 +31,6 @@ function replay(csv, ...options) {
 }
 
 const replayAsJson = (...args) => JSON.parse(replay(...args, '--json').stdout);
-
-const assertNear = (actual, expected, tolerance) =>
-  assert.ok(
-    Math.abs(actual - expected) <= tolerance,
-    `${actual} is not ${expected} ± ${tolerance}`,
-  );
 
 // 6 × 20 kg × 9.81 m/s² × 0.3 m
 const SET_WORK_J = 353.16;
