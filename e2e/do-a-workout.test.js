@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { assertNear } from '../core/test/truth.js';
 import { checkAccessibility, openTablet, VIEWPORTS } from './support/browser.js';
 import {
   beginAnonymously,
@@ -100,7 +101,7 @@ test('someone who fails a set rests, lowers the load and goes on', async (t) => 
     ['3', '20 kg'],
     ['2', '17.5 kg'],
   ]);
-  assert.ok(Math.abs(shownJ - (3 * 20 + 2 * 17.5) * 9.81 * 0.3) <= 2, `${shownJ} J`);
+  assertNear(shownJ, (3 * 20 + 2 * 17.5) * 9.81 * 0.3, 2, 'work');
   assert.equal(await readFigure(page, 'Total work'), 0.28);
 });
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { assertNear } from '../../core/test/truth.js';
 import { openTablet } from '../support/browser.js';
 import { beginAnonymously, lift, readFigure, startWorkout } from '../support/workout.js';
 
@@ -13,8 +14,8 @@ test('3. Three anonymous reps of 30 cm are counted and measured, and work increa
     await lift(page, { reps: 1 });
     assert.equal(await page.getByTestId('rep-count').innerText(), String(count));
     const [rangeCm, workJ] = [await readFigure(page, 'Range'), await readFigure(page, 'Work')];
-    assert.ok(Math.abs(rangeCm - 30) <= 1, `${rangeCm} cm`);
-    assert.ok(Math.abs(workJ - count * 20 * 9.81 * 0.3) <= 2, `${workJ} J`);
+    assertNear(rangeCm, 30, 1, 'range');
+    assertNear(workJ, count * 20 * 9.81 * 0.3, 2, 'work');
   }
   const bars = page.getByRole('list', { name: 'Range of each rep' }).getByRole('listitem');
   assert.deepEqual(await bars.allInnerTexts(), ['30', '30', '30']);
