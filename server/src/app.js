@@ -12,6 +12,7 @@ import { publishOpenApi } from './http/openApi.js';
 import { loadCursors } from './http/pages.js';
 import { serviceRoutes } from './http/serviceRoutes.js';
 import { validationError, validatorCompiler } from './http/validation.js';
+import { loginRoutes } from './logins/routes.js';
 import { machineRoutes } from './machines/routes.js';
 import { reportRoutes } from './reports/routes.js';
 import { sessionRoutes } from './sessions/routes.js';
@@ -21,6 +22,7 @@ import { trainerRoutes } from './trainers/routes.js';
 
 const ROUTES = [
   accountRoutes,
+  loginRoutes,
   gymRoutes,
   trainerRoutes,
   machineRoutes,
@@ -41,8 +43,9 @@ const CORS = {
 };
 
 /** The whole API, not yet listening. Its parts share a `context`: the database and the clock. */
-export function buildApp({ database: { db, engine }, now = Date.now, trustProxy, log = false }) {
-  const context = { db, engine, now };
+export function buildApp({ database, now = Date.now, trustProxy, log = false }) {
+  const { db, engine } = database;
+  const context = { ...database, now };
   const handleError = errorHandlerFor(engine);
   const app = Fastify({
     logger: log,

@@ -1,14 +1,10 @@
 import { SIGN_UPS_PER_SOURCE } from '@gym-station/core/limits';
 import { membershipsOf } from '../gyms/memberships.js';
-import { credentialsOf } from '../http/callers.js';
-import { NoContent, object, string } from '../http/schemas.js';
-import { LastSessions } from '../tablets/schemas.js';
-import { logInOnTablet } from '../tablets/tabletLogin.js';
-import { authenticateTablet, requireOwnTablet } from '../tablets/tabletTokens.js';
-import { issueAccountToken, revokeAccountToken } from './accountTokens.js';
+import { NoContent, object } from '../http/schemas.js';
+import { revokeAccountToken } from './accountTokens.js';
 import { deleteAccount } from './deleteAccount.js';
-import { DeviceKey, Login, Me, NewPassword, NewUser, Person, TypedPassword } from './schemas.js';
-import { deviceKeyOf, verifyCredentials } from './signIn.js';
+import { Me, NewPassword, NewUser, TypedPassword } from './schemas.js';
+import { verifyCredentials } from './signIn.js';
 import { sourceOf, throttle } from './throttle.js';
 import { createUser, findUser, setPassword } from './users.js';
 
@@ -23,36 +19,6 @@ export async function accountRoutes(app, { context }) {
       const user = await createUser(context, request.body);
       reply.code(201);
       return { ...user, memberships: [] };
-    },
-  });
-
-  app.post('/auth/login', {
-    config: { caller: 'anyone' },
-    schema: {
-      tags,
-      summary: 'Sign in with a login ID or an email',
-      description:
-        'Gives an account token. With `tabletId` and that tablet’s token it checks membership ' +
-        '(403 `not_registered`) and gives a workout token and `lastSessions` instead.',
-      security: [{}, { tabletToken: [] }],
-      body: Login,
-      response: {
-        200: object(
-          { token: string, user: Person },
-          { deviceKey: DeviceKey, lastSessions: LastSessions },
-        ),
-      },
-    },
-    async handler(request) {
-      const { body } = request;
-      if (!body.tabletId) {
-        const user = await verifyCredentials(context, body, sourceOf(request));
-        const token = await issueAccountToken(context, user.id);
-        return { token, user, deviceKey: deviceKeyOf(user) };
-      }
-      const tablet = await authenticateTablet(context, credentialsOf(request));
-      requireOwnTablet(tablet, body.tabletId);
-      return logInOnTablet(context, tablet, await verifyCredentials(context, body, tablet.id));
     },
   });
 

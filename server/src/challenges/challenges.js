@@ -5,7 +5,7 @@ import { findUser } from '../accounts/users.js';
 import { preparedQuery } from '../database/prepared.js';
 import { ApiError, notFound, notRegistered } from '../http/errors.js';
 import { hashSecret } from '../secrets.js';
-import { logInOnTablet } from '../tablets/tabletLogin.js';
+import { logInOnTablet } from '../logins/tabletLogin.js';
 import { enrolledTablets } from '../tablets/tablets.js';
 import { toIso } from '../time.js';
 

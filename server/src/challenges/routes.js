@@ -1,7 +1,7 @@
 import { Person } from '../accounts/schemas.js';
 import { credentialsOf } from '../http/callers.js';
 import { Id, IdParams, object, oneOf, orNull, string, Time } from '../http/schemas.js';
-import { LastSessions } from '../tablets/schemas.js';
+import { LastSessions } from '../logins/schemas.js';
 import { requireOwnTablet } from '../tablets/tabletTokens.js';
 import {
   confirmChallenge,

@@ -1,6 +1,5 @@
-import { Migrator } from 'kysely';
 import { beginEpochIfRestored } from './feedEpoch.js';
-import { migrationsFor } from './migrations/index.js';
+import { migrate } from './migrate.js';
 
 /**
  * Opens PostgreSQL at `url`, or else SQLite in `folder`, and brings its schema up to date.
@@ -11,8 +10,7 @@ export async function openDatabase({ url, folder }) {
     ? (await import('./postgres.js')).openPostgres(url)
     : (await import('./sqlite.js')).openSqlite(folder);
 
-  const provider = { getMigrations: async () => migrationsFor(engine) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  const { error } = await migrate(db, engine);
   if (error) {
     await db.destroy();
     throw new Error(`Cannot open ${description}: ${error.message || error.code}`, { cause: error });

@@ -1,4 +1,4 @@
-import { requireRole } from '../access.js';
+import { requireRole, ROLES } from '../access.js';
 import { Person } from '../accounts/schemas.js';
 import { findUser } from '../accounts/users.js';
 import { notFound } from '../http/errors.js';
@@ -15,7 +15,7 @@ import {
 } from '../http/schemas.js';
 import { findGymByCode } from './gyms.js';
 import { changeMembership, listMembers } from './memberships.js';
-import { Role, ROLES } from './roles.js';
+import { Role } from './roles.js';
 import { Gym, Member } from './schemas.js';
 
 const tags = ['Gyms'];

@@ -1,6 +1,5 @@
-import { mayFollow, requireRole } from '../access.js';
+import { mayFollow, requireRole, STAFF_ROLES } from '../access.js';
 import { findUser } from '../accounts/users.js';
-import { STAFF_ROLES } from '../gyms/roles.js';
 import { notFound } from '../http/errors.js';
 import { IdParams, object, oneOf, UserRef } from '../http/schemas.js';
 import { periodFilters, workoutFilters } from '../sessions/schemas.js';

@@ -160,7 +160,7 @@ const statementsFor = ({ serialType, feed }) => [
   `create index "changesByGym" on sessions ("gymId", position)`,
 ];
 
-export async function createSchema(db, engine) {
+export async function up(db, engine) {
   for (const statement of statementsFor(engine)) await sql.raw(statement).execute(db);
 
   const settings = ['cursorKey', 'feedEpoch'].map((name) => ({ name, value: newSecret() }));

@@ -1,0 +1,18 @@
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { Migrator } from 'kysely';
+
+const FOLDER = new URL('migrations/', import.meta.url);
+
+async function migrationsFor(engine) {
+  const migrations = {};
+  for (const file of await readdir(FOLDER)) {
+    const { up } = await import(new URL(file, FOLDER));
+    migrations[path.parse(file).name] = { up: (db) => up(db, engine) };
+  }
+  return migrations;
+}
+
+/** Runs the migrations that have not run, in the order of their names. A released one is never edited. */
+export const migrate = (db, engine) =>
+  new Migrator({ db, provider: { getMigrations: () => migrationsFor(engine) } }).migrateToLatest();
