@@ -8,10 +8,13 @@ const NATIVE_MODULES = {
   group: [
     '@react-native-async-storage/*',
     '@react-native-firebase/*',
+    'expo-audio',
     'expo-crypto',
+    'expo-file-system',
     'expo-haptics',
     'expo-keep-awake',
     'expo-linking',
+    'expo-localization',
     'expo-network',
     'expo-secure-store',
     'expo-speech',

@@ -7,7 +7,7 @@ const NOT_SOURCE = /^(\.|dist|node_modules$|test$|android$|ios$)/;
 const tabletSources = readdirSync('tablet')
   .filter((name) => !NOT_SOURCE.test(name))
   .map((name) => `tablet/${name}`);
-const inputs = ['package-lock.json', 'core/src', ...tabletSources];
+const inputs = ['package-lock.json', 'core/src', 'locales', ...tabletSources];
 
 whenStale({ inputs, stampFile: 'tablet/dist/.built' }, () => {
   // Built aside, so that a failed build leaves a running demo its app.

@@ -1,11 +1,14 @@
 import { alerts } from './native/alerts.js';
 import { onForeground } from './native/appState.js';
 import { reportError } from './native/crashReports';
+import { deviceLanguages } from './native/deviceLanguages.js';
 import { onNetworkFound } from './native/network.js';
 import { newId, randomHex } from './native/random.js';
 import { secretStorage } from './native/secrets';
 import { storage } from './native/storage.js';
 import { createRecords } from './records.js';
+import { createLocale } from './locale/createLocale.js';
+import { translations } from './locale/translations.js';
 import { createLogin } from './login/createLogin.js';
 import { createSessions } from './sessions/createSessions.js';
 import { createStation } from './station/createStation.js';
@@ -28,6 +31,7 @@ export function createServices({ sensorLink }) {
   const station = createStation({ records, secrets, newId, randomHex });
   const technician = createTechnician({ records, station });
   const visit = createVisit({ station });
+  const locale = createLocale({ translations, deviceLanguages, station, visit });
   const sessions = createSessions({ records, secrets, station, visit, onProblem });
   const login = createLogin({ records, station, visit, sessions });
   const coach = createCoach({ records, alerts });
@@ -70,6 +74,7 @@ export function createServices({ sensorLink }) {
     station,
     technician,
     visit,
+    locale,
     login,
     sessions,
     coach,

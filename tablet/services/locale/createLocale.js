@@ -1,0 +1,68 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { createStore } from '../store.js';
+import { createFormat } from './format.js';
+
+const FALLBACK = { language: 'en', weightUnit: 'kg' };
+
+function createTranslator(translations) {
+  const resources = Object.entries(translations).map(([code, words]) => [
+    code,
+    { translation: words },
+  ]);
+  const translator = createInstance();
+  translator.init({
+    resources: Object.fromEntries(resources),
+    fallbackLng: FALLBACK.language,
+    initAsync: false,
+    // The words are drawn as text or spoken, and never parsed as HTML.
+    interpolation: { escapeValue: false },
+  });
+  return translator;
+}
+
+/**
+ * The language and weight unit in force, as `{ language, t, format }`. A choice made on Login
+ * comes first and lasts for one visit; then the member's own, the gym's, and the device's.
+ */
+export function createLocale({ translations, deviceLanguages, station, visit }) {
+  const translator = createTranslator(translations);
+  const { getState, setState, subscribe } = createStore({});
+  let chosenLanguage = null;
+
+  function update() {
+    const user = visit.getState().visitor?.user;
+    const gym = station.getState().machine?.gym;
+    const wanted = [chosenLanguage, user?.language, gym?.language, ...deviceLanguages()];
+    const language = wanted.find((code) => code in translations) ?? FALLBACK.language;
+    const weightUnit = user?.weightUnit ?? gym?.weightUnit ?? FALLBACK.weightUnit;
+
+    const current = getState();
+    if (language === current.language && weightUnit === current.format.weightUnit) return;
+    const t = translator.getFixedT(language);
+    setState({ language, t, format: createFormat(t, weightUnit) });
+  }
+
+  /** Null withdraws the choice. */
+  function choose(language) {
+    chosenLanguage = language;
+    update();
+  }
+
+  let lastVisitor = null;
+  visit.subscribe(({ visitor }) => {
+    if (lastVisitor && visitor !== lastVisitor) chosenLanguage = null;
+    lastVisitor = visitor;
+    update();
+  });
+  station.subscribe(update);
+  update();
+
+  const languages = Object.entries(translations).map(([code, { format }]) => ({
+    code,
+    name: format.languageName,
+  }));
+
+  return { getState, subscribe, languages, choose };
+}
