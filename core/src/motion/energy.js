@@ -1,4 +1,4 @@
-const GRAVITY_MPS2 = 9.81;
+export const GRAVITY_MPS2 = 9.81;
 const JOULES_PER_KCAL = 4184;
 const MUSCLE_EFFICIENCY = 0.25;
 

@@ -1,2 +1,3 @@
+export { loadCellKg } from './loadCell.js';
 export { readRecording } from './readRecording.js';
 export { LIFT_STYLES, scriptSet } from './scriptSet.js';

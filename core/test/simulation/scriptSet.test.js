@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { feedbackFor } from '@gym-station/core/motion';
-import { LIFT_STYLES, scriptSet } from '@gym-station/core/simulation';
+import { LIFT_STYLES, loadCellKg, scriptSet } from '@gym-station/core/simulation';
 import { assertNear, assertRanges } from '../truth.js';
 import { detect } from '../motion/lifting.js';
 
@@ -44,4 +44,24 @@ for (const startsAt of ['bottom', 'top']) {
 
 test('constant tension never touches down between reps', () => {
   assertRanges(play({ style: 'constant_tension', reps: 3 }), [40, 32, 32]);
+});
+
+test('the load cell reads the inertia of the stack as well as its weight', () => {
+  const { kgAt } = scriptSet({ reps: 1, rangeCm: 40 });
+  // A smooth lift of 0.4 m in 1 s sets off at 0.2 × π² m/s², and brakes as hard.
+  const inertiaKg = (40 * 0.2 * Math.PI ** 2) / 9.81;
+  assert.equal(kgAt(-500, 40), 40);
+  assertNear(kgAt(10, 40), 40 + inertiaKg, 0.05);
+  assertNear(kgAt(500, 40), 40, 0.05);
+  assertNear(kgAt(990, 40), 40 - inertiaKg, 0.05);
+});
+
+test('a cable cannot push', () => {
+  assert.equal(loadCellKg(40, [30, 30, 29], 10), 0);
+});
+
+test('a drop set moves the pin half way through, while the stack is down', () => {
+  const { durationMs, cmAt, kgAt } = scriptSet({ style: 'drop_set', reps: 6, rangeCm: 30 });
+  assert.deepEqual([6600, 8600].map(cmAt), [0, 0]);
+  assert.deepEqual([kgAt(6700, 40), kgAt(8500, 40), kgAt(durationMs, 40)], [40, 30, 30]);
 });
