@@ -15,24 +15,23 @@ const BURST_MS = 15;
 const LONGEST_CATCH_UP_MS = 600_000;
 
 /** A weight machine with a sensor on it. While it has power it gives frames at 100 Hz. */
-export function createMachine() {
-  const store = createStore({
-    weightKg: 20,
-    hasPower: true,
-    hasLoadCell: true,
-    hardware: FACTORY_HARDWARE,
-  });
+export function createMachine(hardware = FACTORY_HARDWARE) {
+  const store = createStore({ weightKg: 20, hasPower: true, hasLoadCell: true, hardware });
   const handle = createHandle();
   const frameListeners = new Set();
   let readFrames = bootSensorBoard({ atCm: 0 });
   let steppedToMs = performance.now();
+  let powerBackAtMs = Infinity;
+  let jump = { cm: 0, untilMs: 0 };
 
   function step() {
     handle.step(ENCODER_STEP_MS);
+    if (steppedToMs >= powerBackAtMs) setPower(true);
     const { weightKg, hasPower, hasLoadCell, hardware } = store.getState();
     if (!hasPower) return;
     const kg = hasLoadCell ? (handle.getPlayedKg() ?? weightKg) : null;
-    const frames = readFrames({ cm: handle.getCm(), kg, hardware });
+    const cm = handle.getCm() + (steppedToMs <= jump.untilMs ? jump.cm : 0);
+    const frames = readFrames({ cm, kg, hardware });
     frameListeners.forEach((listener) => listener(frames));
   }
 
@@ -46,10 +45,21 @@ export function createMachine() {
   }, BURST_MS);
 
   function setPower(hasPower) {
+    powerBackAtMs = Infinity;
     if (hasPower && !store.getState().hasPower) {
       readFrames = bootSensorBoard({ atCm: handle.getCm() });
     }
     store.setState({ hasPower });
+  }
+
+  function dropOut(forMs) {
+    setPower(false);
+    powerBackAtMs = steppedToMs + forMs;
+  }
+
+  /** The encoder misreads by `cm` for a moment, as with a loose wire. */
+  function glitch({ cm, ms }) {
+    jump = { cm, untilMs: steppedToMs + ms };
   }
 
   function onFrames(listener) {
@@ -63,6 +73,8 @@ export function createMachine() {
     handle,
     onFrames,
     setPower,
+    dropOut,
+    glitch,
     setWeightKg: (weightKg) => store.setState({ weightKg }),
     setLoadCell: (hasLoadCell) => store.setState({ hasLoadCell }),
     setHardware: (changes) =>

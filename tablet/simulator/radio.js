@@ -1,30 +1,31 @@
 import { createStore } from '../services/store.js';
 
 export const DEMO_SENSOR = { id: 'C4:7F:51:00:7A:21', name: 'DFS-7A21' };
+export const NEXT_SENSOR = { id: 'C4:7F:51:00:3C:09', name: 'DFS-3C09' };
+// It can be seen but not joined, as if it were at the edge of the radio's reach.
+const FAR_SENSOR = { id: 'C4:7F:51:00:B5:E4', name: 'DFS-B5E4' };
 
-const NEIGHBOURS = [
-  { id: 'C4:7F:51:00:3C:09', name: 'DFS-3C09', rssi: -74 },
-  { id: 'C4:7F:51:00:B5:E4', name: 'DFS-B5E4', rssi: -88 },
+const IN_SIGHT = [
+  { ...DEMO_SENSOR, rssi: -46 },
+  { ...NEXT_SENSOR, rssi: -74 },
+  { ...FAR_SENSOR, rssi: -88 },
 ];
-const OWN_RSSI = -46;
 const ADVERTISE_MS = 100;
 const OBSTACLES = { on: null, off: 'bluetooth_off', denied: 'denied' };
 
 /**
- * A radio for `createSensorLink` that reaches the simulated machine. Like Android's, it says
- * nothing when the sensor loses power. The neighbours can be seen but not joined, as if each had
- * its own tablet.
+ * A radio for `createSensorLink` that reaches `machines`, given by their sensors' ids. Like
+ * Android's, it says nothing when a sensor loses power.
  */
-export function createSimulatedRadio(machine) {
+export function createSimulatedRadio(machines) {
   const store = createStore({ bluetooth: 'on' });
   const obstacle = () => OBSTACLES[store.getState().bluetooth];
   const onBlocked = (listener) => store.subscribe(() => obstacle() && listener(obstacle()));
 
   function scan({ onDevice, onFailure }) {
-    const timer = setInterval(() => {
-      NEIGHBOURS.forEach((neighbour) => onDevice(neighbour));
-      if (machine.getState().hasPower) onDevice({ ...DEMO_SENSOR, rssi: OWN_RSSI });
-    }, ADVERTISE_MS);
+    const hasPower = ({ id }) => machines[id]?.getState().hasPower ?? true;
+    const advertise = () => IN_SIGHT.filter(hasPower).forEach((sensor) => onDevice(sensor));
+    const timer = setInterval(advertise, ADVERTISE_MS);
     const stopWatching = onBlocked(onFailure);
     return () => {
       clearInterval(timer);
@@ -34,13 +35,16 @@ export function createSimulatedRadio(machine) {
 
   function open(id, { timeoutMs, onEncoderFrame, onLoadFrame, onLoss }) {
     const timeout = setTimeout(onLoss, timeoutMs);
+    const machine = machines[id];
+    if (!machine) return () => clearTimeout(timeout);
+
     let link = 'dialling';
     const stopWatchingRadio = onBlocked(() => onLoss());
     const stopWatchingPower = machine.subscribe(() => {
       if (link === 'up' && !machine.getState().hasPower) link = 'dead';
     });
     const stopFrames = machine.onFrames(({ encoder, load }) => {
-      if (id !== DEMO_SENSOR.id || link === 'dead' || obstacle()) return;
+      if (link === 'dead' || obstacle()) return;
       if (link === 'dialling') clearTimeout(timeout);
       link = 'up';
       if (load !== null) onLoadFrame(load);

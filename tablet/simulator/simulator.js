@@ -1,52 +1,74 @@
 import { scriptSet } from '@gym-station/core/simulation';
 import { createSensorLink } from '../services/sensor/sensorLink.js';
-import { createMachine } from './machine.js';
+import { createStore } from '../services/store.js';
+import { createMachine, FACTORY_HARDWARE } from './machine.js';
 import { installNetworkSwitch } from './network.js';
-import { createSimulatedRadio } from './radio.js';
+import { createSimulatedRadio, DEMO_SENSOR, NEXT_SENSOR } from './radio.js';
+
+export const SENSORS = [DEMO_SENSOR, NEXT_SENSOR];
 
 const SETTINGS_KEY = 'simulator.settings';
 
-/** Everything around the tablet that the demo pretends: the machine, the radio and the Wi-Fi. */
+/**
+ * Everything around the tablet that the demo pretends: two machines, the radio and the Wi-Fi.
+ * Its state is the `machine` that the controls work, and that machine's `sensor`.
+ */
 export function createSimulator() {
-  const machine = createMachine();
-  const radio = createSimulatedRadio(machine);
+  const machines = {
+    [DEMO_SENSOR.id]: createMachine(),
+    // Another scale, so that a calibration used with the wrong sensor shows.
+    [NEXT_SENSOR.id]: createMachine({ ...FACTORY_HARDWARE, cmPerCount: 0.05 }),
+  };
+  const radio = createSimulatedRadio(machines);
   const network = installNetworkSwitch();
-  keepAcrossReloads({ machine, radio, network });
+  keepAcrossReloads({ machines: Object.values(machines), radio, network });
+
+  const standingAt = (sensor) => ({ sensor, machine: machines[sensor.id] });
+  const store = createStore(standingAt(DEMO_SENSOR));
+  const machine = () => store.getState().machine;
 
   /** A `reversed` function moves the encoder the other way. */
   const play = ({ cmAt, ...motion }, { reversed }) =>
-    machine.handle.play({ ...motion, cmAt: (elapsedMs) => cmAt(elapsedMs) * (reversed ? -1 : 1) });
+    machine().handle.play({
+      ...motion,
+      cmAt: (elapsedMs) => cmAt(elapsedMs) * (reversed ? -1 : 1),
+    });
 
   return {
+    getState: store.getState,
+    subscribe: store.subscribe,
     sensorLink: createSensorLink(radio),
-    machine,
     radio,
     network,
+    walkTo: (sensorName) =>
+      store.setState(standingAt(SENSORS.find(({ name }) => name === sensorName))),
     play,
     playSet: (set) => play(scriptSet(set), set),
-    moveTo: machine.handle.moveTo,
-    setWeightKg: machine.setWeightKg,
-    setLoadCell: machine.setLoadCell,
-    setPower: machine.setPower,
-    setHardware: machine.setHardware,
+    moveTo: (cm) => machine().handle.moveTo(cm),
+    setWeightKg: (kg) => machine().setWeightKg(kg),
+    setLoadCell: (isOn) => machine().setLoadCell(isOn),
+    setPower: (isOn) => machine().setPower(isOn),
+    setHardware: (changes) => machine().setHardware(changes),
+    dropOut: (ms) => machine().dropOut(ms),
+    glitch: (jump) => machine().glitch(jump),
     setBluetooth: radio.setBluetooth,
     setNetwork: network.setNetwork,
   };
 }
 
 /** A reload stands for restarting the app, which changes none of these. */
-function keepAcrossReloads({ machine, radio, network }) {
+function keepAcrossReloads({ machines, radio, network }) {
   const saved = JSON.parse(localStorage.getItem(SETTINGS_KEY));
   if (saved) {
-    machine.setHardware(saved.hardware);
+    machines.forEach((machine, position) => machine.setHardware(saved.hardware[position]));
     radio.setBluetooth(saved.bluetooth);
     network.setNetwork(saved.isOnline);
   }
 
   function save() {
-    const { hardware } = machine.getState();
+    const hardware = machines.map((machine) => machine.getState().hardware);
     const settings = { hardware, ...radio.getState(), ...network.getState() };
     localStorage.setItem(SETTINGS_KEY, JSON.stringify(settings));
   }
-  [machine, radio, network].forEach((part) => part.subscribe(save));
+  [...machines, radio, network].forEach((part) => part.subscribe(save));
 }

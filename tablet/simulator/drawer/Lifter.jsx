@@ -19,7 +19,8 @@ const STYLE_NAMES = {
 
 export function Lifter({ simulator, visit, training }) {
   const lifter = useLifter(simulator, visit);
-  const weightKg = useStore(simulator.machine, (state) => state.weightKg);
+  const { machine } = useStore(simulator);
+  const weightKg = useStore(machine, (state) => state.weightKg);
   const reps = useStore(
     training,
     ({ workout }) => workout?.plan?.targetReps ?? TARGET_REPS.initial,

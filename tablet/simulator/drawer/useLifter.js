@@ -11,7 +11,7 @@ const PLAIN_FUNCTION = { startsAt: 'bottom', reversed: false };
 export function useLifter(simulator, visit) {
   const { startsAt, reversed } =
     useStore(visit, (state) => state.machineFunction) ?? PLAIN_FUNCTION;
-  const { handle } = simulator.machine;
+  const { handle } = useStore(simulator).machine;
   const sign = reversed ? -1 : 1;
   const [playing, setPlaying] = useState(null);
   const latestPlay = useRef(null);

@@ -6,7 +6,7 @@ import { BleManager } from 'react-native-ble-plx';
 import { createBleLink } from '../../services/sensor/bleLink.js';
 import { createSensorLink } from '../../services/sensor/sensorLink.js';
 import { createMachine } from '../../simulator/machine.js';
-import { createSimulatedRadio } from '../../simulator/radio.js';
+import { createSimulatedRadio, DEMO_SENSOR } from '../../simulator/radio.js';
 
 const IOS_STATES = { on: 'PoweredOn', off: 'PoweredOff', denied: 'Unauthorized' };
 
@@ -30,7 +30,7 @@ function observe(link) {
 
 export function simulatedRig() {
   const machine = createMachine();
-  const radio = createSimulatedRadio(machine);
+  const radio = createSimulatedRadio({ [DEMO_SENSOR.id]: machine });
   const link = createSensorLink(radio);
   return { ...observe(link), machine, setBluetooth: radio.setBluetooth, brokenRules: [] };
 }
