@@ -22,11 +22,15 @@ const STYLES = {
   constant_tension: () => ({ returnTo: 0.2, lowerMs: 1400, pauseMs: 0 }),
   drop_set: (progress) => ({ pinShare: progress > 0.5 ? 0.75 : 1 }),
   squeeze: () => ({ holdMs: 1500, lowerMs: 2000 }),
+  let_go: () => ({ holdMs: 1000, lowerMs: 400, pauseMs: 700 }),
 };
 
 export const LIFT_STYLES = Object.keys(STYLES);
 
-/** One set as a path that leaves 0 cm and comes back to it. A top start dips below 0. */
+/**
+ * One set as a path that leaves 0 cm and comes back to it. A top start dips below 0. A `tempo` of
+ * `{ liftS, holdS, lowerS }` takes the place of a clean rep's pace.
+ */
 export function scriptSet(set) {
   const waypoints = planWaypoints(set);
   const pinShareAt = (elapsedMs) =>
@@ -49,9 +53,14 @@ export function scriptSet(set) {
   return { durationMs: waypoints.at(-1).atMs, cmAt, pinShareAt, kgAt };
 }
 
-function planWaypoints({ style = 'clean', reps, rangeCm, startsAt = 'bottom' }) {
+function planWaypoints({ style = 'clean', reps, rangeCm, startsAt = 'bottom', tempo }) {
   const fromTop = startsAt === 'top';
   const fullReachCm = fromTop ? -rangeCm : rangeCm;
+  const pace = tempo && {
+    liftMs: tempo.liftS * 1000,
+    holdMs: tempo.holdS * 1000,
+    lowerMs: tempo.lowerS * 1000,
+  };
   const waypoints = [{ atMs: 0, cm: 0, pinShare: 1 }];
   const after = (ms, change) => {
     const last = waypoints.at(-1);
@@ -59,7 +68,7 @@ function planWaypoints({ style = 'clean', reps, rangeCm, startsAt = 'bottom' }) 
   };
 
   for (let index = 0; index < reps; index += 1) {
-    const rep = { ...CLEAN_REP, ...STYLES[style](index / Math.max(1, reps - 1)) };
+    const rep = { ...CLEAN_REP, ...pace, ...STYLES[style](index / Math.max(1, reps - 1)) };
     const restCm = index === reps - 1 ? 0 : rep.returnTo * fullReachCm;
     if (rep.pinShare !== waypoints.at(-1).pinShare) {
       after(REACH_FOR_PIN_MS);

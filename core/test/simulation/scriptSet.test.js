@@ -65,3 +65,10 @@ test('a drop set moves the pin half way through, while the stack is down', () =>
   assert.deepEqual([6600, 8600].map(cmAt), [0, 0]);
   assert.deepEqual([kgAt(6700, 40), kgAt(8500, 40), kgAt(durationMs, 40)], [40, 30, 30]);
 });
+
+test('a tempo sets the pace of each phase', () => {
+  const tempo = { liftS: 2, holdS: 1, lowerS: 3 };
+  const { cmAt } = scriptSet({ reps: 1, rangeCm: 30, tempo });
+  assert.deepEqual([0, 2000, 3000, 6000].map(cmAt), [0, 30, 30, 0]);
+  assertNear(cmAt(4500), 15, 1e-9);
+});
