@@ -46,10 +46,13 @@ export const radius = { small: 8, card: 12, dialog: 20, pill: 999 };
 export const target = { regular: 56, large: 72 };
 export const shadow = { boxShadow: '0 2px 12px rgba(38, 49, 72, 0.08)' };
 
+// For a letter that Urbanist lacks, a tablet takes its own sans-serif face, but a browser a serif.
+const family = (name) => (process.env.EXPO_OS === 'web' ? `${name}, sans-serif` : name);
+
 export const fonts = {
-  medium: 'Urbanist_500Medium',
-  semiBold: 'Urbanist_600SemiBold',
-  bold: 'Urbanist_700Bold',
+  medium: family('Urbanist_500Medium'),
+  semiBold: family('Urbanist_600SemiBold'),
+  bold: family('Urbanist_700Bold'),
 };
 
 const face = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
