@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { DialogHost } from '../components/ui/Dialog.jsx';
 import { colors } from '../constants/theme.js';
 import { useCurrentScreen } from '../hooks/useCurrentScreen.js';
 import { AdminScreen } from './AdminScreen.jsx';
@@ -35,12 +36,14 @@ const OPTIONS = {
   animation: 'fade',
 };
 
+const withDialogsAndTapGuard = ({ children }) => <DialogHost>{children}</DialogHost>;
+
 /** Holds only the current screen, so there is no history in which to find the last person. */
 export function Navigator() {
   const name = useCurrentScreen();
   return (
     <NavigationContainer theme={THEME}>
-      <Stack.Navigator screenOptions={OPTIONS}>
+      <Stack.Navigator screenOptions={OPTIONS} screenLayout={withDialogsAndTapGuard}>
         <Stack.Screen name={name} component={SCREENS[name]} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -23,6 +23,12 @@ export function Root() {
   }, [outcome]);
 
   if (outcome?.error)
-    return <StartFailure error={outcome.error} onRetry={() => setOutcome(null)} />;
+    return (
+      <StartFailure
+        t={services.locale.getState().t}
+        error={outcome.error}
+        onRetry={() => setOutcome(null)}
+      />
+    );
   return outcome && <App services={services} />;
 }

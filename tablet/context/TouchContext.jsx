@@ -4,12 +4,23 @@ import { createStore } from '../services/store.js';
 
 export const TouchContext = createContext(null);
 
+function createTouches() {
+  const { subscribe, setState } = createStore({});
+  let guardCount = 0;
+  return {
+    subscribe,
+    report: () => setState({}),
+    isGuarded: () => guardCount > 0,
+    beginGuard() {
+      guardCount += 1;
+      return () => (guardCount -= 1);
+    },
+  };
+}
+
 /** Tells `useUntouched` of every touch, without taking it from the control under the finger. */
 export function TouchProvider({ children }) {
-  const [touches] = useState(() => {
-    const { subscribe, setState } = createStore({});
-    return { subscribe, report: () => setState({}) };
-  });
+  const [touches] = useState(createTouches);
 
   function watchTouch() {
     touches.report();

@@ -28,13 +28,13 @@ export function createServices({ sensorLink }) {
   const records = createRecords(storage);
   const secrets = createRecords(secretStorage);
 
-  const station = createStation({ records, secrets, newId, randomHex });
-  const technician = createTechnician({ records, station });
+  const station = createStation({ records, secrets, sensorLink, newId, randomHex });
+  const technician = createTechnician({ records, station, sensorLink });
   const visit = createVisit({ station });
   const locale = createLocale({ translations, deviceLanguages, station, visit });
-  const sessions = createSessions({ records, secrets, station, visit, onProblem });
-  const login = createLogin({ records, station, visit, sessions });
-  const coach = createCoach({ records, alerts });
+  const sessions = createSessions({ records, secrets, station, visit, locale, onProblem });
+  const login = createLogin({ records, station, visit, sessions, locale });
+  const coach = createCoach({ records, alerts, visit, locale });
   const training = createTraining({ sensorLink, station, visit, sessions, coach, newId });
 
   function connectPairedSensor() {
@@ -66,7 +66,7 @@ export function createServices({ sensorLink }) {
   function recover(error) {
     technician.close();
     visit.end();
-    onProblem('Something went wrong. Any reps so far are saved.', error);
+    onProblem(locale.getState().t('common.recovered'), error);
   }
 
   return {

@@ -1,5 +1,6 @@
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { colors, radius, space, target } from '../../constants/theme.js';
+import { useOneAtATime } from '../../hooks/useOneAtATime.js';
 import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
 
@@ -27,16 +28,19 @@ export function Button({
   busy = false,
   disabled = false,
   style,
+  onPress,
   ...props
 }) {
   const { ground, edge, text, variant } = { ...KINDS[kind], ...(disabled && DISABLED) };
   const size = large ? target.large : target.regular;
+  const press = useOneAtATime(onPress);
   return (
     <Pressable
       role="button"
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
+      onPress={press}
       style={({ pressed }) => [
         styles.button,
         { backgroundColor: ground, borderColor: edge, minHeight: size, minWidth: size },

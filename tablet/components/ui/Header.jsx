@@ -1,14 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../constants/theme.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { AppText } from './AppText.jsx';
 import { Button } from './Button.jsx';
 
 /** A screen's title, with its actions as children. */
-export function Header({ title, subtitle, onBack, backLabel = 'Back', children }) {
+export function Header({ title, subtitle, onBack, backLabel, children }) {
+  const { t } = useLocale();
   return (
     <View style={styles.header}>
       {onBack && (
-        <Button kind="secondary" iconOnly icon="arrow-back" label={backLabel} onPress={onBack} />
+        <Button
+          kind="secondary"
+          iconOnly
+          icon="arrow-back"
+          label={backLabel ?? t('common.back')}
+          onPress={onBack}
+        />
       )}
       <View style={styles.titles}>
         <AppText variant="title" role="heading" aria-level={1} numberOfLines={1}>

@@ -3,11 +3,11 @@ import { colors, space } from '../../constants/theme.js';
 import { Button } from './Button.jsx';
 import { Notice } from './Notice.jsx';
 
-export function StartFailure({ error, onRetry }) {
+export function StartFailure({ t, error, onRetry }) {
   return (
     <View style={styles.page}>
-      <Notice tone="error" title="The tablet could not read its storage" detail={error.message} />
-      <Button label="Try again" onPress={onRetry} />
+      <Notice tone="error" title={t('common.storageUnreadable')} detail={error.message} />
+      <Button label={t('common.tryAgain')} onPress={onRetry} />
     </View>
   );
 }

@@ -1,7 +1,9 @@
-import { useContext, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, radius, space, target, type } from '../../constants/theme.js';
 import { TouchContext } from '../../context/TouchContext.jsx';
+import { useLocale } from '../../hooks/useLocale.js';
+import { useOneAtATime } from '../../hooks/useOneAtATime.js';
 import { AppText } from './AppText.jsx';
 import { Button } from './Button.jsx';
 import { Icon } from './Icon.jsx';
@@ -17,12 +19,29 @@ export function TextField({
   style,
   onChangeText,
   onBlur,
+  onSubmitEditing,
   ...inputProps
 }) {
+  const { t } = useLocale();
   const touches = useContext(TouchContext);
   const [isShown, setShown] = useState(false);
   const [isFocused, setFocused] = useState(false);
+  // An emptied field is about to take another secret, perhaps another person's.
+  const isEmpty = !inputProps.value;
+  const [wasEmpty, setWasEmpty] = useState(isEmpty);
+  if (isEmpty !== wasEmpty) {
+    setWasEmpty(isEmpty);
+    if (isEmpty) setShown(false);
+  }
   const isMasked = secret && !isShown;
+
+  // The keyboard's Go lies outside the tap guard. A doubled one has no typing in between.
+  const hasNewText = useRef(false);
+  const submit = useOneAtATime((event) => {
+    if (touches.isGuarded() && !hasNewText.current) return undefined;
+    hasNewText.current = false;
+    return onSubmitEditing?.(event);
+  });
 
   return (
     <View style={[styles.field, style]}>
@@ -49,9 +68,11 @@ export function TextField({
           }}
           onChangeText={(text) => {
             // The keyboard lies outside the app, so typing is reported as a touch here.
-            touches?.report();
+            touches.report();
+            hasNewText.current = true;
             onChangeText(text);
           }}
+          onSubmitEditing={submit}
           {...inputProps}
         />
         {unit && (
@@ -64,7 +85,7 @@ export function TextField({
             kind="quiet"
             iconOnly
             icon={isShown ? 'eye-off-outline' : 'eye-outline'}
-            label={isShown ? 'Hide what is typed' : 'Show what is typed'}
+            label={isShown ? t('common.hideTyped') : t('common.showTyped')}
             onPress={() => setShown(!isShown)}
           />
         )}

@@ -23,7 +23,7 @@ function createTranslator(translations) {
 }
 
 /**
- * The language and weight unit in force, as `{ language, t, format }`. A choice made on Login
+ * The language and weight unit in force, with the words that follow from them. A choice on Login
  * comes first and lasts for one visit; then the member's own, the gym's, and the device's.
  */
 export function createLocale({ translations, deviceLanguages, station, visit }) {
@@ -41,7 +41,9 @@ export function createLocale({ translations, deviceLanguages, station, visit }) 
     const current = getState();
     if (language === current.language && weightUnit === current.format.weightUnit) return;
     const t = translator.getFixedT(language);
-    setState({ language, t, format: createFormat(t, weightUnit) });
+    const describeError = ({ code, retryAfterS }) =>
+      t([`errors.${code}`, 'errors.unknown'], { seconds: retryAfterS });
+    setState({ language, t, describeError, format: createFormat(t, weightUnit) });
   }
 
   /** Null withdraws the choice. */

@@ -8,8 +8,8 @@ export const alerts = {
   tap: () => impactAsync(ImpactFeedbackStyle.Medium).catch(ignore),
   buzz: () => notificationAsync().catch(ignore),
   // The newest words replace any still queued, or a fast set's counts would fall behind.
-  say: (words) =>
+  say: (words, language) =>
     stop()
-      .then(() => speak(words, { language: 'en' }))
+      .then(() => speak(words, { language }))
       .catch(ignore),
 };
