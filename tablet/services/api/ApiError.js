@@ -3,24 +3,46 @@
  * may reach a crash report. `isOffline` means that the API gave no verdict, so a retry may work.
  */
 export class ApiError extends Error {
-  constructor({ message, code, status = null, isOffline = false, retryAfterS = null }) {
+  constructor({ message, code, ...details }) {
     super(message);
+    const { status = null, field = null, retryAfterS = null, serverVersion = null } = details;
     this.name = 'ApiError';
-    Object.assign(this, { code, status, isOffline, retryAfterS });
+    this.isOffline = details.isOffline ?? false;
+    Object.assign(this, { code, status, field, retryAfterS, serverVersion });
   }
 }
+
+export const VERSION_HEADER = 'gym-station-version';
 
 // For a 429 whose Retry-After cannot be read, such as one from a proxy.
 const DEFAULT_RETRY_AFTER_S = 30;
 
+// Our server marks each answer with its version. 1.1.0 does not, and a proxy may drop the header:
+// from such a server, only these statuses and codes count as its own.
+const UNMARKED_REFUSALS = {
+  400: ['invalid_request'],
+  401: ['invalid_credentials', 'invalid_token', 'tablet_revoked'],
+  403: ['forbidden', 'not_registered', 'wrong_gym'],
+  404: ['not_found'],
+  409: ['conflict'],
+  410: ['challenge_expired'],
+  413: ['payload_too_large'],
+};
+
+function isOurRefusal({ status, data, headers }, knownVersion) {
+  if (typeof data?.error !== 'string' || typeof data.message !== 'string') return false;
+  if (headers[VERSION_HEADER]) return true;
+  return !knownVersion && Boolean(UNMARKED_REFUSALS[status]?.includes(data.error));
+}
+
 const offline = (code, message, status) => new ApiError({ code, message, status, isOffline: true });
 
-/** A Wi-Fi portal or a proxy answers in the API's place, with any status. */
-export const strangerAnswered = (status) =>
+/** A Wi-Fi portal, a proxy or a gateway answers in the API's place, with any status. */
+export const notTheApi = (status) =>
   offline('not_the_api', 'Something other than the Gym Station server answered.', status);
 
-/** The ApiError for an HTTP response that is not a success, or for none at all. */
-export function errorFor(response) {
+/** The ApiError for a response that is not a success, or for none, from a `knownVersion` server. */
+export function errorFor(response, knownVersion) {
   // A 408 is the server's own timeout on a request that was trickling in.
   if (!response || response.status === 408)
     return offline('unreachable', 'The server cannot be reached.');
@@ -32,6 +54,7 @@ export function errorFor(response) {
     const message = `Too many tries. Wait ${retryAfterS} s.`;
     return new ApiError({ code: 'rate_limited', message, status, retryAfterS });
   }
-  if (typeof data?.error !== 'string') return strangerAnswered(status);
-  return new ApiError({ code: data.error, message: data.message ?? data.error, status });
+  if (!isOurRefusal(response, knownVersion)) return notTheApi(status);
+  const { error: code, message, field } = data;
+  return new ApiError({ code, message, status, field, serverVersion: headers[VERSION_HEADER] });
 }

@@ -1,5 +1,5 @@
 import { AxiosError } from 'axios';
-import { http, request } from '../../services/api/http.js';
+import { http, request, serverVersions } from '../../services/api/http.js';
 import { uploadSession } from '../../services/api/sessionsApi.js';
 
 const connection = { serverUrl: 'https://gym.test', tabletToken: 'tablet-secret', token: 'secret' };
@@ -12,6 +12,11 @@ function answerWith(status, data, headers = {}) {
   };
 }
 
+const OURS = { 'gym-station-version': '1.2.0' };
+
+beforeEach(() => serverVersions.setState({ [connection.serverUrl]: null }));
+afterEach(() => jest.useRealTimers());
+
 const failure = () =>
   request(connection, 'POST', '/auth/login', { password: 'a-secret' }).catch((e) => e);
 
@@ -21,6 +26,8 @@ test.each([
   ['a 503', 503, { error: 'unavailable', message: 'Down' }],
   ['a portal’s page', 200, '<html>Accept the terms</html>'],
   ['a portal’s 401', 401, '<html>Sign in to the Wi-Fi</html>'],
+  ['a gateway’s 403', 403, { error: 'Forbidden', message: 'Blocked by policy' }],
+  ['a gateway’s 401', 401, { error: 'invalid_token', error_description: 'Sign in' }],
 ])('%s counts as offline', async (_, status, data) => {
   answerWith(status, data);
   expect(await failure()).toMatchObject({ isOffline: true });
@@ -59,4 +66,39 @@ test('an upload succeeds only when its own id comes back', async () => {
   });
   answerWith(201, { id: 'mine' });
   await expect(uploadSession(connection, { id: 'mine' })).resolves.toBeUndefined();
+});
+
+test('any code is a refusal when the answer has our server’s version', async () => {
+  answerWith(422, { error: 'from_the_future', message: 'No', field: 'sets' }, OURS);
+  expect(await failure()).toMatchObject({
+    isOffline: false,
+    field: 'sets',
+    serverVersion: '1.2.0',
+  });
+});
+
+test('once a server has given its version, an answer without one is not its own', async () => {
+  answerWith(200, {}, OURS);
+  await request(connection, 'GET', '/health');
+  answerWith(401, { error: 'invalid_token', message: 'The gateway wants a token' });
+  expect(await failure()).toMatchObject({ isOffline: true, code: 'not_the_api' });
+});
+
+test('no server calls an upload "forbidden", so a gateway did', async () => {
+  answerWith(403, { error: 'forbidden', message: 'Blocked by policy' });
+  await expect(uploadSession(connection, { id: 'mine' })).rejects.toMatchObject({
+    isOffline: true,
+  });
+});
+
+test('a call that the network never ends is aborted after 10 s', async () => {
+  jest.useFakeTimers();
+  http.defaults.adapter = ({ signal }) =>
+    new Promise((_, reject) => signal.addEventListener('abort', reject));
+  const onFailure = jest.fn();
+  failure().then(onFailure);
+  await jest.advanceTimersByTimeAsync(9_999);
+  expect(onFailure).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(onFailure).toHaveBeenCalledWith(expect.objectContaining({ code: 'unreachable' }));
 });

@@ -1,5 +1,6 @@
 import { createLogin } from '../../services/login/createLogin.js';
 import { createVisit } from '../../services/visit/createVisit.js';
+import { recordsOn } from '../storage/support.js';
 import { ANA, refusal, scriptServer } from './scriptedServer.js';
 
 const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
@@ -21,7 +22,7 @@ beforeEach(async () => {
   };
   visit = createVisit({ station });
   const sessions = { queueLength: () => 0, upload() {} };
-  login = createLogin({ records: { write: async () => {} }, station, visit, sessions });
+  login = createLogin({ records: recordsOn(new Map()), station, visit, sessions });
   login.open();
   await pass(10);
 });

@@ -1,14 +1,14 @@
 import { createLockout } from '../../services/lockout.js';
-import { recordsOn } from './support.js';
+import { recordsOn, releasedDisk } from './support.js';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-async function launch(disk) {
+async function launch(disk, key = 'k') {
   jest.clearAllTimers();
   const lockout = createLockout({
     records: recordsOn(disk),
-    key: 'k',
+    key,
     failures: 3,
     lockMs: 60_000,
   });
@@ -63,4 +63,36 @@ test('a full disk does not lift the lock', async () => {
   disk.set = () => Promise.reject(new Error('disk is full'));
   await fail(lockout, 3);
   expect(lockout.getState().remainingMs).toBe(60_000);
+});
+
+test('failures are forgotten as long after the last as a lock lasts, restarts included', async () => {
+  const disk = new Map();
+  const lockout = await launch(disk);
+  await fail(lockout, 1);
+  await jest.advanceTimersByTimeAsync(50_000);
+  await fail(lockout, 1);
+  await jest.advanceTimersByTimeAsync(50_000);
+
+  const restarted = await launch(disk);
+  expect(restarted.getState()).toEqual({ remainingMs: 0, triesLeft: 1 });
+  await jest.advanceTimersByTimeAsync(10_000);
+  await fail(restarted, 1);
+  expect(restarted.getState()).toEqual({ remainingMs: 0, triesLeft: 2 });
+});
+
+test('a second lock lasts as long as the first, and a failure during it adds nothing', async () => {
+  const lockout = await launch(new Map());
+  await fail(lockout, 3);
+  await jest.advanceTimersByTimeAsync(60_000);
+  await fail(lockout, 3);
+  await jest.advanceTimersByTimeAsync(45_000);
+  await fail(lockout, 1);
+  expect(lockout.getState().remainingMs).toBe(15_000);
+  await jest.advanceTimersByTimeAsync(15_000);
+  expect(lockout.getState()).toEqual({ remainingMs: 0, triesLeft: 3 });
+});
+
+test('a lock that 1.1.0 stored still holds, and its ageless failures are forgotten', async () => {
+  expect((await launch(releasedDisk(), 'lockout.pin')).getState().remainingMs).toBe(300_000);
+  expect((await launch(releasedDisk(), 'login.lockout')).getState().triesLeft).toBe(3);
 });
