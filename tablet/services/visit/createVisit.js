@@ -1,27 +1,67 @@
 import { createStore } from '../store.js';
 
 const NOBODY = { visitor: null, machineFunction: null };
-const ANONYMOUS = { user: null, token: null, lastSessions: [] };
+
+const visitorFrom = ({
+  user = null,
+  token = null,
+  lastSessions = [],
+  plans = [],
+  records = [],
+}) => ({
+  user: user && {
+    id: user.id,
+    name: user.name,
+    language: user.language ?? null,
+    weightUnit: user.weightUnit ?? null,
+  },
+  token,
+  lastSessions,
+  plans,
+  records,
+});
+
+const onlyOneOf = (functions) => (functions.length === 1 ? functions[0] : null);
 
 /** Who is at the machine and which function they chose. In memory only, so no restart keeps it. */
 export function createVisit({ station }) {
   const { getState, setState, subscribe } = createStore(NOBODY);
+  let keptFunction = null;
 
-  /** Takes a login's answer, or nothing for an anonymous visit. The first to begin stays. */
-  function begin({ user, token, lastSessions = [] } = ANONYMOUS) {
-    if (getState().visitor) return;
-    const { functions } = station.getState().machine;
-    setState({
-      visitor: { user: user && { id: user.id, name: user.name }, token, lastSessions },
-      machineFunction: functions.length === 1 ? functions[0] : null,
-    });
+  /** Takes a login's answer, or nothing for an anonymous visit. False if someone else has begun. */
+  function begin(login = {}) {
+    if (getState().visitor) return false;
+    keptFunction = null;
+    const machineFunction = onlyOneOf(station.getState().machine.functions);
+    setState({ visitor: visitorFrom(login), machineFunction });
+    return true;
   }
+
+  station.subscribe(({ machine }) => {
+    const { visitor, machineFunction: chosen } = getState();
+    if (!visitor || !machine || (chosen && chosen === keptFunction)) return;
+    const { functions } = machine;
+    const offered = functions.find(({ id }) => id === chosen?.id) ?? onlyOneOf(functions);
+    // A new object opens a new Setup, so an equal one must not replace it.
+    if (JSON.stringify(offered) !== JSON.stringify(chosen)) setState({ machineFunction: offered });
+  });
 
   return {
     getState,
     subscribe,
     begin,
     chooseFunction: (machineFunction) => setState({ machineFunction }),
+
+    /** Until its workout starts, the chosen function follows the gym's edits. */
+    keepFunction() {
+      keptFunction = getState().machineFunction;
+    },
+
+    /** For "Not me": a new visitor with nothing of the last one's, at the same function. */
+    continueAnonymously() {
+      if (getState().visitor) setState({ visitor: visitorFrom({}) });
+    },
+
     end: () => setState(NOBODY),
   };
 }
