@@ -1,10 +1,20 @@
-// A dragged handle eases towards the pointer, as a real one could not jump there.
-const FOLLOW_SHARE_PER_MS = 0.03;
+import { clamp } from '@gym-station/core/numbers';
+
+// A dragged handle has mass, so it speeds up and brakes on its way to the pointer: at under 1 g,
+// which keeps the cable taut.
+const MOST_ACCELERATION_CM_MS2 = 0.0009;
+const BRAKING_CM_MS2 = 0.0007;
+const CREEP_CM_MS = 0.02;
 const ARRIVED_CM = 0.001;
+
+/** The speed from which the handle can still stop, softly, within `distanceCm`. */
+const approachSpeed = (distanceCm) =>
+  Math.sqrt(2 * BRAKING_CM_MS2 * distanceCm + CREEP_CM_MS ** 2) - CREEP_CM_MS;
 
 /** The moving part of the machine. It follows a target or plays a motion, and `step` moves it. */
 export function createHandle() {
   let cm = 0;
+  let speedCmMs = 0;
   let targetCm = 0;
   let playing = null;
 
@@ -19,21 +29,31 @@ export function createHandle() {
     targetCm = nextCm;
   }
 
-  /** Plays `{ durationMs, cmAt, kgAt? }` from where the handle is; resolves when it ends. */
+  /**
+   * Plays `{ durationMs, cmAt, pinShareAt?, recordedKgAt? }` from where the handle is, and resolves
+   * when it ends.
+   */
   function play(motion) {
     stop();
+    speedCmMs = 0;
     return new Promise((resolve) => {
       playing = { motion, fromCm: cm, elapsedMs: 0, resolve };
     });
   }
 
-  function step(stepMs) {
-    if (playing === null) {
-      const remainingCm = targetCm - cm;
-      const hasArrived = Math.abs(remainingCm) < ARRIVED_CM;
-      cm = hasArrived ? targetCm : cm + remainingCm * FOLLOW_SHARE_PER_MS * stepMs;
+  function followTarget(stepMs) {
+    const remainingCm = targetCm - cm;
+    if (Math.abs(remainingCm) < ARRIVED_CM) {
+      [cm, speedCmMs] = [targetCm, 0];
       return;
     }
+    const wantedCmMs = Math.sign(remainingCm) * approachSpeed(Math.abs(remainingCm));
+    const mostChange = MOST_ACCELERATION_CM_MS2 * stepMs;
+    speedCmMs += clamp(wantedCmMs - speedCmMs, -mostChange, mostChange);
+    cm += speedCmMs * stepMs;
+  }
+
+  function followMotion(stepMs) {
     const { motion, fromCm } = playing;
     playing.elapsedMs = Math.min(playing.elapsedMs + stepMs, motion.durationMs);
     cm = fromCm + motion.cmAt(playing.elapsedMs);
@@ -43,9 +63,9 @@ export function createHandle() {
   return {
     moveTo,
     play,
-    stop,
-    step,
+    step: (stepMs) => (playing ? followMotion(stepMs) : followTarget(stepMs)),
     getCm: () => cm,
-    getPlayedKg: () => playing?.motion.kgAt?.(playing.elapsedMs) ?? null,
+    getPinShare: () => playing?.motion.pinShareAt?.(playing.elapsedMs) ?? 1,
+    getRecordedKg: () => playing?.motion.recordedKgAt?.(playing.elapsedMs) ?? null,
   };
 }

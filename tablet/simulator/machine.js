@@ -1,3 +1,4 @@
+import { loadCellKg } from '@gym-station/core/simulation';
 import { createStore } from '../services/store.js';
 import { createHandle } from './handle.js';
 import { bootSensorBoard, ENCODER_STEP_MS } from './sensorBoard.js';
@@ -14,24 +15,38 @@ const BURST_MS = 15;
 // A tab that the browser froze for longer than this skips ahead, and does not replay the wait.
 const LONGEST_CATCH_UP_MS = 600_000;
 
-/** A weight machine with a sensor on it. While it has power it gives frames at 100 Hz. */
-export function createMachine(hardware = FACTORY_HARDWARE) {
-  const store = createStore({ weightKg: 20, hasPower: true, hasLoadCell: true, hardware });
+/** A stack that has mass, with a sensor on it. While it has power it gives frames at 100 Hz. */
+export function createMachine(builtWith = FACTORY_HARDWARE) {
+  const store = createStore({
+    weightKg: 20,
+    hasPower: true,
+    hasLoadCell: true,
+    hardware: builtWith,
+  });
   const handle = createHandle();
   const frameListeners = new Set();
   let readFrames = bootSensorBoard({ atCm: 0 });
   let steppedToMs = performance.now();
   let powerBackAtMs = Infinity;
   let jump = { cm: 0, untilMs: 0 };
+  let liftSign = 1;
+  // The sensor reports the middle one, whose acceleration the other two give.
+  let lastThreeCm = [0, 0, 0];
+
+  function readLoadCell(weightKg) {
+    const heightsCm = lastThreeCm.map((cm) => cm * liftSign);
+    const pinKg = weightKg * handle.getPinShare();
+    return handle.getRecordedKg() ?? loadCellKg(pinKg, heightsCm, ENCODER_STEP_MS);
+  }
 
   function step() {
     handle.step(ENCODER_STEP_MS);
+    lastThreeCm = [lastThreeCm[1], lastThreeCm[2], handle.getCm()];
     if (steppedToMs >= powerBackAtMs) setPower(true);
     const { weightKg, hasPower, hasLoadCell, hardware } = store.getState();
     if (!hasPower) return;
-    const kg = hasLoadCell ? (handle.getPlayedKg() ?? weightKg) : null;
-    const cm = handle.getCm() + (steppedToMs <= jump.untilMs ? jump.cm : 0);
-    const frames = readFrames({ cm, kg, hardware });
+    const cm = lastThreeCm[1] + (steppedToMs <= jump.untilMs ? jump.cm : 0);
+    const frames = readFrames({ cm, kg: hasLoadCell ? readLoadCell(weightKg) : null, hardware });
     frameListeners.forEach((listener) => listener(frames));
   }
 
@@ -75,6 +90,8 @@ export function createMachine(hardware = FACTORY_HARDWARE) {
     setPower,
     dropOut,
     glitch,
+    /** On a reversed function the stack rises as the encoder turns back. */
+    setReversed: (reversed) => (liftSign = reversed ? -1 : 1),
     setWeightKg: (weightKg) => store.setState({ weightKg }),
     setLoadCell: (hasLoadCell) => store.setState({ hasLoadCell }),
     setHardware: (changes) =>

@@ -27,7 +27,7 @@ export function recordedMotion(samples) {
   return {
     durationMs: samples.at(-1).tMs - first.tMs,
     cmAt,
-    kgAt: (elapsedMs) => sampleBefore(elapsedMs).kg,
+    recordedKgAt: (elapsedMs) => sampleBefore(elapsedMs).kg,
   };
 }
 
@@ -38,6 +38,7 @@ export function oneAfterAnother(first, second) {
     durationMs: first.durationMs + second.durationMs,
     cmAt: (elapsedMs) =>
       first.cmAt(Math.min(elapsedMs, first.durationMs)) + second.cmAt(intoSecond(elapsedMs)),
-    kgAt: (elapsedMs) => second.kgAt?.(intoSecond(elapsedMs)),
+    pinShareAt: (elapsedMs) => second.pinShareAt?.(intoSecond(elapsedMs)),
+    recordedKgAt: (elapsedMs) => second.recordedKgAt?.(intoSecond(elapsedMs)),
   };
 }

@@ -28,11 +28,10 @@ export function createSimulator() {
   const machine = () => store.getState().machine;
 
   /** A `reversed` function moves the encoder the other way. */
-  const play = ({ cmAt, ...motion }, { reversed }) =>
-    machine().handle.play({
-      ...motion,
-      cmAt: (elapsedMs) => cmAt(elapsedMs) * (reversed ? -1 : 1),
-    });
+  function play({ cmAt, ...motion }, { reversed }) {
+    machine().setReversed(reversed);
+    return machine().handle.play({ ...motion, cmAt: (atMs) => cmAt(atMs) * (reversed ? -1 : 1) });
+  }
 
   return {
     getState: store.getState,

@@ -15,6 +15,9 @@ const STYLE_NAMES = {
   tiring: 'Tiring',
   too_fast: 'Too fast',
   constant_tension: 'Constant tension',
+  drop_set: 'Drop set',
+  squeeze: 'Squeeze',
+  let_go: 'Let go',
 };
 
 export function Lifter({ simulator, visit, training }) {

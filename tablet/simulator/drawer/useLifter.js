@@ -11,7 +11,7 @@ const PLAIN_FUNCTION = { startsAt: 'bottom', reversed: false };
 export function useLifter(simulator, visit) {
   const { startsAt, reversed } =
     useStore(visit, (state) => state.machineFunction) ?? PLAIN_FUNCTION;
-  const { handle } = useStore(simulator).machine;
+  const { handle, setReversed } = useStore(simulator).machine;
   const sign = reversed ? -1 : 1;
   const [playing, setPlaying] = useState(null);
   const latestPlay = useRef(null);
@@ -31,7 +31,10 @@ export function useLifter(simulator, visit) {
     playing,
     travel: startsAt === 'top' ? { min: -TRAVEL_CM, max: 0 } : { min: 0, max: TRAVEL_CM },
     getCm,
-    holdAt: (cm) => handle.moveTo(cm * sign),
+    holdAt(cm) {
+      setReversed(reversed);
+      handle.moveTo(cm * sign);
+    },
     letGo: () => handle.play(glide(-handle.getCm())),
     playSet: (set) => playMotion(set.style, scriptSet({ ...set, startsAt })),
     playMotion,
