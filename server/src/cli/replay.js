@@ -1,6 +1,7 @@
 import { ENTERED_LOAD_KG, START_POSITIONS } from '@gym-station/core/limits';
 import { parseDecimal } from '@gym-station/core/numbers';
 import { Command, InvalidArgumentError, Option } from 'commander';
+import { formatReplay } from '../replay/formatReplay.js';
 
 function parseLoad(text) {
   const { min, max } = ENTERED_LOAD_KG;
@@ -23,11 +24,8 @@ export const replayCommand = new Command('replay')
   .option('--kg <load>', 'the load to use where the file has none', parseLoad)
   .option('--json', 'print JSON instead of a table')
   .action(async (file, { startsAt, kg, json }) => {
-    const { formatReplay, loadRecording, noticeAboutLoad, replay } =
-      await import('../replay/index.js');
-    const samples = await loadRecording(file);
-    const result = replay(samples, { startsAt, kg });
-    const notice = noticeAboutLoad(samples, kg);
-    if (notice) console.error(`notice: ${notice}`);
+    const { replay } = await import('../replay/replay.js');
+    const { result, notices } = await replay(file, { startsAt, kg });
+    for (const notice of notices) console.error(`notice: ${notice}`);
     console.log(json ? JSON.stringify(result, null, 2) : formatReplay(result));
   });

@@ -6,8 +6,9 @@ const FIGURES = {
   'Range cm': (rep) => rep.rangeCm.toFixed(1),
   'Concentric s': (rep) => seconds(rep.concentricMs),
   'Eccentric s': (rep) => seconds(rep.eccentricMs),
+  'Hold s': (rep) => seconds(rep.holdMs),
   'Speed m/s': (rep) => rep.meanSpeedMps.toFixed(2),
-  'Peak kg': (rep) => rep.peakKg.toFixed(1),
+  'Load kg': (rep) => rep.peakKg.toFixed(1),
   'Work J': (rep) => rep.workJ.toFixed(1),
 };
 

@@ -101,9 +101,21 @@ test("a European spreadsheet's export gives the same result", () => {
   assert.deepEqual(replayAsJson(exported), replayAsJson(recording()));
 });
 
+test('a recording far larger than the heap is streamed', () => {
+  const note = 'x'.repeat(400);
+  const still = Array.from({ length: 150_000 }, (_, row) => `${77_000 + row * 20},0,20,${note}`);
+  const csv = [recording().replace('kg', 'kg,note'), ...still].join('\n');
+  writeFileSync(join(folder, 'long.csv'), csv);
+  const args = ['--max-old-space-size=32', COMMAND, 'replay', 'long.csv', '--json'];
+  const { stdout } = spawnSync(process.execPath, args, { cwd: folder, encoding: 'utf8' });
+  assert.equal(JSON.parse(stdout).reps.length, 6);
+});
+
 test('bad input fails with one line that names the cause, and prints no result', () => {
   const failures = [
     [replay('t_ms,cm,kg\n0,0,20\n20,up,20'), /set\.csv: Line 3: cm must be a number, found "up"/],
+    [replay('t_ms,cm,kg\n0,0,20\n20,"0,20\n40,0,20'), /Line 3: a quote is not closed/],
+    [replay(Buffer.from('Série 1\nt_ms,cm\n0,0', 'latin1')), /not UTF-8 text/],
     [run('lost.csv'), /lost\.csv: No such file/],
     [run('.'), /folder, not a CSV file/],
     [run('set.csv', '--kg', 'heavy'), /A load is a number from/],
