@@ -8,12 +8,16 @@ import { gymRoutes } from './gyms/routes.js';
 import { keepHouse } from './housekeeping.js';
 import { requireCallers } from './http/callers.js';
 import { errorHandlerFor, notFound } from './http/errors.js';
+import { CORS, sendStandingHeaders } from './http/headers.js';
 import { publishOpenApi } from './http/openApi.js';
 import { loadCursors } from './http/pages.js';
 import { serviceRoutes } from './http/serviceRoutes.js';
+import { refuseUnknownInput } from './http/unknownInput.js';
 import { validationError, validatorCompiler } from './http/validation.js';
+import { IDENTIFY } from './identify.js';
 import { loginRoutes } from './logins/routes.js';
 import { machineRoutes } from './machines/routes.js';
+import { meRoutes } from './me/routes.js';
 import { reportRoutes } from './reports/routes.js';
 import { sessionRoutes } from './sessions/routes.js';
 import { tabletRoutes } from './tablets/routes.js';
@@ -22,6 +26,7 @@ import { trainerRoutes } from './trainers/routes.js';
 
 const ROUTES = [
   accountRoutes,
+  meRoutes,
   loginRoutes,
   gymRoutes,
   trainerRoutes,
@@ -33,14 +38,6 @@ const ROUTES = [
   reportRoutes,
   serviceRoutes,
 ];
-
-// Any origin may call: credentials travel in headers, which a browser never adds by itself.
-const CORS = {
-  origin: '*',
-  methods: ['GET', 'POST', 'PUT', 'DELETE'],
-  exposedHeaders: ['retry-after'],
-  maxAge: 7_200,
-};
 
 /** The whole API, not yet listening. Its parts share a `context`: the database and the clock. */
 export function buildApp({ database, now = Date.now, trustProxy, log = false }) {
@@ -64,12 +61,13 @@ export function buildApp({ database, now = Date.now, trustProxy, log = false }) 
     throw notFound('route');
   });
   acceptOnlyJson(app);
-  forbidCaching(app);
+  refuseUnknownInput(app);
+  sendStandingHeaders(app);
 
   app.register(cors, CORS);
   publishOpenApi(app);
   tabletSockets(app, context);
-  app.after(() => requireCallers(app, context));
+  app.after(() => requireCallers(app, context, IDENTIFY));
   for (const routes of ROUTES) app.register(routes, { context });
 
   app.addHook('onReady', async () => {
@@ -86,12 +84,4 @@ function acceptOnlyJson(app) {
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null) : parseJson(request, body, done),
   );
-}
-
-/** Answers hold tokens and history, and a phone or proxy may store any that does not say no. */
-function forbidCaching(app) {
-  app.addHook('onRequest', (request, reply, done) => {
-    reply.header('cache-control', 'no-store');
-    done();
-  });
 }

@@ -1,5 +1,5 @@
 const EVERY_MS = 60_000;
-const EXPIRING_TABLES = ['accountTokens', 'workoutTokens', 'challenges', 'attempts'];
+const EXPIRING_TABLES = ['accountTokens', 'workoutTokens', 'challenges', 'attempts', 'resetCodes'];
 
 export async function clearExpired({ db, now }) {
   for (const table of EXPIRING_TABLES) {

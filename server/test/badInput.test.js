@@ -37,9 +37,15 @@ for (const [route, { allowed, request, endsToken }] of Object.entries(accessTabl
   if (endsToken || !(operation?.requestBody || operation?.parameters)) continue;
 
   test(`${route} answers bad input with a 4xx that names it`, async () => {
-    const callers = { admin: gym.admin, tablet, owner, coach: fixture.coach };
+    const callers = {
+      admin: gym.admin,
+      tablet,
+      owner,
+      coach: fixture.coach,
+      student: fixture.student,
+    };
     const caller = callers[Object.keys(callers).find((name) => allowed.includes(name))];
-    const { params = [], body } = (await request?.()) ?? {};
+    const { params = [], body } = (await request?.(caller)) ?? {};
     const [method, path] = addressOf(route, params);
 
     for (const place of placesIn(body ?? {}).filter(([key]) => !IGNORED_FIELDS.includes(key))) {

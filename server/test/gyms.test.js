@@ -11,7 +11,14 @@ test('a gym is found by its code as people type it', async () => {
   const lookUp = (typed) => api.anyone.send('POST', '/gyms/lookup', { code: typed });
 
   const { body } = await lookUp(` ${code.toLowerCase()} `);
-  assert.deepEqual(body, { id, code, name: 'Northside Strength', timeZone: 'UTC' });
+  assert.deepEqual(body, {
+    id,
+    code,
+    name: 'Northside Strength',
+    timeZone: 'UTC',
+    language: 'en',
+    weightUnit: 'kg',
+  });
   await assertRefused(lookUp('nowhere'), 404, 'not_found');
 });
 

@@ -11,7 +11,7 @@ test('every operation states its purpose, credentials, answer and errors', async
   for (const [path, operations] of Object.entries(paths)) {
     for (const [method, { summary, security, responses }] of Object.entries(operations)) {
       const successes = Object.entries(responses).filter(([status]) => status < 300);
-      assert.ok(summary && security && responses['4XX'] && successes.length, `${method} ${path}`);
+      assert.ok(summary && security && responses[400] && successes.length, `${method} ${path}`);
       for (const [status, { content }] of successes) {
         assert.ok(content || ['101', '204'].includes(status), `${method} ${path} ${status}`);
       }

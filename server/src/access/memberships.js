@@ -1,17 +1,28 @@
+import { expressionBuilder } from 'kysely';
 import { forbidden } from '../http/errors.js';
 
 export const ROLES = ['student', 'trainer', 'instructor', 'admin'];
 export const STAFF_ROLES = ['instructor', 'admin'];
 
-export const activeMemberships = (db, userId, roles) =>
-  db
-    .selectFrom('memberships')
+const eb = expressionBuilder();
+const contextOf = (source) => (source.db ? source : { db: source, now: Date.now });
+
+/** The condition that a membership gives its role's rights: switched on, and not past its end. */
+export const isActive = ({ now }, table = 'memberships') =>
+  eb.and([
+    eb(`${table}.active`, '=', eb.lit(1)),
+    eb.or([eb(`${table}.endsAt`, 'is', null), eb(`${table}.endsAt`, '>', now())]),
+  ]);
+
+export const activeMemberships = (context, userId, roles) =>
+  contextOf(context)
+    .db.selectFrom('memberships')
     .where('memberships.userId', '=', userId)
-    .where('memberships.active', '=', 1)
+    .where(isActive(contextOf(context)))
     .where('memberships.role', 'in', roles);
 
-export async function holdsRole({ db }, userId, gymId, roles = ROLES) {
-  const query = activeMemberships(db, userId, roles).where('gymId', '=', gymId);
+export async function holdsRole(context, userId, gymId, roles = ROLES) {
+  const query = activeMemberships(context, userId, roles).where('gymId', '=', gymId);
   return Boolean(await query.select('role').executeTakeFirst());
 }
 
@@ -22,18 +33,48 @@ export async function requireRole(context, { account }, gymId, roles) {
 }
 
 /** Rows of `trainer` and `student` memberships: both active, at the same gym. */
-export const trainersAndStudents = (db) =>
-  db
-    .selectFrom('memberships as trainer')
+export const trainersAndStudents = (context) =>
+  contextOf(context)
+    .db.selectFrom('memberships as trainer')
     .innerJoin('memberships as student', 'student.gymId', 'trainer.gymId')
     .where('trainer.role', '=', 'trainer')
-    .where('trainer.active', '=', 1)
-    .where('student.active', '=', 1);
+    .where(isActive(contextOf(context), 'trainer'))
+    .where(isActive(contextOf(context), 'student'));
 
 /** Those pairs in which the student has granted the trainer access. */
-export const coaching = (db) =>
-  trainersAndStudents(db).innerJoin('grants', (join) =>
+export const coaching = (context) =>
+  trainersAndStudents(context).innerJoin('grants', (join) =>
     join
       .onRef('grants.trainerId', '=', 'trainer.userId')
       .onRef('grants.studentId', '=', 'student.userId'),
+  );
+
+// An admin can add any account, so being added must tell a gym nothing of who that person is.
+const nameOf = (userColumn) =>
+  eb.selectFrom('users as named').select('named.name').whereRef('named.id', '=', userColumn);
+
+const membershipsOfNamed = (pending) =>
+  eb
+    .selectFrom('memberships as ofNamed')
+    .select('ofNamed.gymId')
+    .whereRef('ofNamed.userId', '=', 'named.id')
+    .where('ofNamed.pending', '=', eb.lit(pending));
+
+/** A person's name in a row that belongs to a gym: null while they are pending there. */
+export const nameAtGym = (userColumn, gymColumn) =>
+  nameOf(userColumn).where(
+    eb.not(eb.exists(membershipsOfNamed(1).whereRef('ofNamed.gymId', '=', gymColumn))),
+  );
+
+/** A person's name in a row with no gym: null unless they have accepted one of the reader's. */
+export const nameKnownTo = (readerId, userColumn) =>
+  nameOf(userColumn).where(
+    eb.or([
+      eb('named.id', '=', readerId),
+      eb.exists(
+        membershipsOfNamed(0)
+          .innerJoin('memberships as ofReader', 'ofReader.gymId', 'ofNamed.gymId')
+          .where('ofReader.userId', '=', readerId),
+      ),
+    ]),
   );

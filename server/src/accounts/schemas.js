@@ -1,20 +1,22 @@
 import { EMAIL_LENGTH, LOGIN_ID_LENGTH, PASSWORD_LENGTH } from '@gym-station/core/limits';
-import { Role } from '../gyms/roles.js';
+import { WEIGHT_UNITS } from '@gym-station/core/units';
 import {
-  arrayOf,
-  boolean,
   described,
+  EXAMPLE_IDS,
   Id,
   Name,
+  named,
   object,
+  oneOf,
   orNull,
   string,
   text,
   trimmed,
 } from '../http/schemas.js';
+import { LANGUAGES } from '../translations.js';
 
 // With no @ and never the shape of an id, a login ID cannot be mistaken for either.
-const LoginId = {
+export const LoginId = {
   ...trimmed(text(LOGIN_ID_LENGTH)),
   pattern: '^[\\p{L}\\p{N}][\\p{L}\\p{M}\\p{N}._+-]*$',
   not: { type: 'string', pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' },
@@ -30,9 +32,10 @@ export const Email = {
 export const NewPassword = text(PASSWORD_LENGTH);
 export const TypedPassword = { type: 'string', minLength: 1, maxLength: PASSWORD_LENGTH.max };
 
-export const NewUser = object(
-  { loginId: LoginId, name: Name, password: NewPassword },
-  { email: orNull(Email) },
+export const NewUser = named(
+  'NewUser',
+  object({ loginId: LoginId, name: Name, password: NewPassword }, { email: orNull(Email) }),
+  { loginId: 'ana', name: 'Ana Souza', password: 'her own secret', email: 'ana@example.com' },
 );
 
 export const DeviceKey = described(
@@ -40,26 +43,48 @@ export const DeviceKey = described(
   'Keep it and send it with later sign-ins, so that others’ wrong guesses cannot hold them up',
 );
 
-export const Login = object(
-  { id: trimmed(text({ min: 1, max: EMAIL_LENGTH.max })), password: TypedPassword },
-  { tabletId: orNull(Id), deviceKey: orNull(DeviceKey) },
+export const Login = named(
+  'Login',
+  object(
+    { id: trimmed(text({ min: 1, max: EMAIL_LENGTH.max })), password: TypedPassword },
+    { tabletId: orNull(Id), deviceKey: orNull(DeviceKey) },
+  ),
+  { id: 'ana', password: 'her own secret' },
+);
+
+export const PasswordChange = named(
+  'PasswordChange',
+  object({ currentPassword: TypedPassword, newPassword: NewPassword }),
+  { currentPassword: 'her own secret', newPassword: 'a longer secret' },
 );
 
 /** All that anyone learns of another person. */
-export const personProperties = { id: string, loginId: string, name: string };
-export const Person = object(personProperties);
-
-export const Me = object({
-  ...personProperties,
-  email: orNull(string),
-  memberships: arrayOf(
-    object({
-      gymId: string,
-      gymName: string,
-      gymCode: string,
-      timeZone: string,
-      role: Role,
-      active: boolean,
-    }),
-  ),
+export const personProperties = {
+  id: string,
+  loginId: string,
+  name: described(orNull(string), 'Null at a gym that the person has not accepted'),
+};
+export const Person = named('Person', object(personProperties), {
+  id: EXAMPLE_IDS.user,
+  loginId: 'ana',
+  name: 'Ana Souza',
 });
+
+export const Language = oneOf(LANGUAGES);
+export const WeightUnit = described(oneOf(WEIGHT_UNITS), 'For display. The API is in kilograms');
+
+export const preferences = {
+  language: described(orNull(Language), 'Null follows the gym'),
+  weightUnit: described(orNull(WeightUnit), 'Null follows the gym'),
+};
+
+/** A person as their own login shows them. */
+export const Visitor = named(
+  'Visitor',
+  object({ ...personProperties, name: string, ...preferences }),
+  {
+    ...Person.example,
+    language: 'pt',
+    weightUnit: null,
+  },
+);

@@ -1,86 +1,131 @@
 import { inTransaction } from '../database/transaction.js';
-import { ApiError } from '../http/errors.js';
-import { readPage } from '../http/pages.js';
-import { toIso } from '../time.js';
+import { notFound } from '../http/errors.js';
+import { searchTextOf } from '../spelling.js';
+import { endOfLocalDay, toIso } from '../time.js';
+import { isLastingAdmin, requireAnotherAdmin } from './admins.js';
 
-const NEW_MEMBERSHIP = { role: 'student', active: 1, revision: 0 };
+export const DEFAULT_TERMS = { role: 'student', active: true, endsOn: null };
 
-const members = (db, gymId) =>
-  db
-    .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['id', 'loginId', 'name', 'userId', 'gymId', 'role', 'active', 'revision', 'joinedAt'])
-    .where('gymId', '=', gymId);
+/** Inside a transaction, makes changes to one gym's members take turns. Gives the gym. */
+export const lockGym = ({ db, engine }, gymId) =>
+  engine.lockRows(db.selectFrom('gyms').selectAll().where('id', '=', gymId)).executeTakeFirst();
 
-const findMember = (db, gymId, userId) =>
-  members(db, gymId).where('userId', '=', userId).executeTakeFirst();
+const isRowOf =
+  ({ userId, gymId }) =>
+  (eb) =>
+    eb.and({ userId, gymId });
 
-const presentMember = (row) => ({
+export const findMembership = ({ db }, key) =>
+  db.selectFrom('memberships').selectAll().where(isRowOf(key)).executeTakeFirst();
+
+export const presentStanding = ({ now }, row) => ({
   ...row,
   active: row.active === 1,
+  ended: row.endsAt !== null && row.endsAt <= now(),
+  pending: row.pending === 1,
   joinedAt: toIso(row.joinedAt),
 });
 
-export const listMembers = (context, gymId, { role, active, ...paging }) =>
-  readPage(context, {
-    query: members(context.db, gymId)
-      .$if(role !== undefined, (query) => query.where('role', '=', role))
-      .$if(active !== undefined, (query) => query.where('active', '=', Number(active))),
-    keys: ['memberships.joinedAt', 'memberships.userId'],
-    paging,
-    present: (rows) => rows.map(presentMember),
-  });
-
-export async function membershipsOf({ db }, userId) {
-  const rows = await db
+export async function membershipsOf(context, userId) {
+  const rows = await context.db
     .selectFrom('memberships')
     .innerJoin('gyms', 'gyms.id', 'memberships.gymId')
-    .select(['gymId', 'name as gymName', 'code as gymCode', 'timeZone', 'role', 'active'])
+    .selectAll('memberships')
+    .select(['name as gymName', 'code as gymCode', 'timeZone'])
     .where('userId', '=', userId)
     .orderBy('joinedAt', 'desc')
     .orderBy('code')
     .execute();
-  return rows.map((row) => ({ ...row, active: row.active === 1 }));
+  return rows.map((row) => presentStanding(context, row));
 }
 
-/** What is left out stays as it was. `revision` counts real changes, for the change feed. */
-export async function saveMembership({ db, now }, { gymId, userId, role, active }) {
-  const before = (await findMember(db, gymId, userId)) ?? NEW_MEMBERSHIP;
-  const after = { role: role ?? before.role, active: Number(active ?? before.active) };
-  const isChanged = after.role !== before.role || after.active !== before.active;
-  const fields = { ...after, revision: before.revision + Number(isChanged) };
-
-  await db
-    .insertInto('memberships')
-    .values({ gymId, userId, joinedAt: now(), ...fields })
-    .onConflict((conflict) => conflict.columns(['userId', 'gymId']).doUpdateSet(fields))
+/** Each gym finds a person by what it may know of them, so not by a pending member's name. */
+export async function refreshSearchText({ db }, userId) {
+  const rows = await db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .leftJoin('rosterEntries as entry', (join) =>
+      join.onRef('entry.userId', '=', 'users.id').onRef('entry.gymId', '=', 'memberships.gymId'),
+    )
+    .select(['memberships.gymId', 'memberships.searchText', 'pending'])
+    .select(['users.name', 'loginId', 'externalId'])
+    .where('users.id', '=', userId)
     .execute();
+
+  for (const { gymId, pending, name, loginId, externalId, searchText: before } of rows) {
+    const searchText = searchTextOf(!pending && name, loginId, externalId);
+    if (searchText === before) continue;
+    await db
+      .updateTable('memberships')
+      .set({ searchText })
+      .where(isRowOf({ userId, gymId }))
+      .execute();
+  }
 }
 
-export const changeMembership = (outer, membership) =>
+/** The row that a membership becomes. `revision` counts changes of rights, for the change feed. */
+export function withTerms(before, { role, active, endsOn }, timeZone) {
+  const isChanged = role !== before.role || Number(active) !== before.active;
+  return {
+    ...before,
+    role,
+    active: Number(active),
+    endsOn,
+    endsAt: endsOn && endOfLocalDay(endsOn, timeZone),
+    revision: before.revision + Number(isChanged),
+  };
+}
+
+const TERM_COLUMNS = ['role', 'active', 'endsOn', 'endsAt', 'revision'];
+
+export const writeMemberships = ({ db }, rows) =>
+  db
+    .insertInto('memberships')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'gymId'])
+        .doUpdateSet((eb) =>
+          Object.fromEntries(TERM_COLUMNS.map((name) => [name, eb.ref(`excluded.${name}`)])),
+        ),
+    )
+    .execute();
+
+/** Terms that are left out stay as they were. `pending` applies only to someone new. */
+export async function saveMembership(context, { gymId, userId, pending = false, ...terms }) {
+  const gym = await lockGym(context, gymId);
+  const before = (await findMembership(context, { gymId, userId })) ?? {
+    ...DEFAULT_TERMS,
+    gymId,
+    userId,
+    pending: Number(pending),
+    revision: 0,
+    joinedAt: context.now(),
+  };
+  const after = withTerms(before, { ...before, ...terms }, gym.timeZone);
+  if (isLastingAdmin(before) && !isLastingAdmin(after)) {
+    await requireAnotherAdmin(context, gym, userId);
+  }
+  await writeMemberships(context, [after]);
+  await refreshSearchText(context, userId);
+}
+
+export async function markAccepted(context, key) {
+  await context.db.updateTable('memberships').set({ pending: 0 }).where(isRowOf(key)).execute();
+  await refreshSearchText(context, key.userId);
+}
+
+export async function acceptMembership(outer, key) {
+  if (!(await findMembership(outer, key))?.pending) return;
+  await inTransaction(outer, (context) => markAccepted(context, key));
+}
+
+/** The person's roster entry goes with it. Their sessions stay. */
+export const removeMembership = (outer, key) =>
   inTransaction(outer, async (context) => {
-    const { gymId, userId } = membership;
-    await keepingAnAdmin(context, [gymId], () => saveMembership(context, membership));
-    return presentMember(await findMember(context.db, gymId, userId));
+    const gym = await lockGym(context, key.gymId);
+    const membership = await findMembership(context, key);
+    if (!membership) throw notFound('membership');
+    if (isLastingAdmin(membership)) await requireAnotherAdmin(context, gym, key.userId);
+    await context.db.deleteFrom('memberships').where(isRowOf(key)).execute();
   });
-
-/**
- * Makes a change inside a transaction, and fails it if one of the gyms is left with no admin.
- * The gyms are locked first, or two admins could each step down counting on the other.
- */
-export async function keepingAnAdmin({ db, engine }, gymIds, change) {
-  const gyms = [];
-  for (const gymId of gymIds.toSorted()) {
-    const gym = db.selectFrom('gyms').select(['id', 'name']).where('id', '=', gymId);
-    gyms.push(await engine.lockRows(gym).executeTakeFirstOrThrow());
-  }
-
-  await change();
-
-  for (const { id, name } of gyms) {
-    const admins = members(db, id).where('role', '=', 'admin').where('active', '=', 1);
-    if (!(await admins.executeTakeFirst())) {
-      throw new ApiError(409, 'last_admin', `${name} needs another active admin first.`);
-    }
-  }
-}

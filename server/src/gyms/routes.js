@@ -1,12 +1,15 @@
 import { requireRole, ROLES } from '../access.js';
 import { Person } from '../accounts/schemas.js';
 import { findUser } from '../accounts/users.js';
+import { inTransaction } from '../database/transaction.js';
 import { notFound } from '../http/errors.js';
+import { Forbidden, NotFound } from '../http/refusals.js';
 import {
   boolean,
+  described,
   Id,
   IdParams,
-  Name,
+  NoContent,
   object,
   pageOf,
   PageQuery,
@@ -14,21 +17,36 @@ import {
   UserRef,
 } from '../http/schemas.js';
 import { findGymByCode } from './gyms.js';
-import { changeMembership, listMembers } from './memberships.js';
-import { Role } from './roles.js';
-import { Gym, Member } from './schemas.js';
+import { findMember, listMembers } from './members.js';
+import { removeMembership, saveMembership } from './memberships.js';
+import { Gym, GymLookup, LastAdmin, Member, MemberChange, Role, Search } from './schemas.js';
 
 const tags = ['Gyms'];
-const membershipFields = { role: Role, active: boolean };
+const MemberParams = object({ id: Id, user: UserRef });
+const memberFilters = {
+  q: Search,
+  role: Role,
+  active: described(boolean, 'Whether the membership is active and has not ended'),
+  pending: boolean,
+};
 
 export async function gymRoutes(app, { context }) {
+  /** The membership that an admin's request speaks of, which need not exist yet. */
+  async function membershipIn({ caller, params }) {
+    await requireRole(context, caller, params.id, ['admin']);
+    const user = await findUser(context, params.user);
+    if (!user) throw notFound('user');
+    return { gymId: params.id, userId: user.id };
+  }
+
   app.post('/gyms/lookup', {
     config: { caller: 'anyone' },
     schema: {
+      operationId: 'findGym',
       tags,
       summary: 'Find a gym by its code',
-      body: object({ code: Name }),
-      response: { 200: Gym },
+      body: GymLookup,
+      response: { 200: Gym, 404: NotFound },
     },
     async handler({ body }) {
       const gym = await findGymByCode(context, body.code);
@@ -40,11 +58,12 @@ export async function gymRoutes(app, { context }) {
   app.get('/gyms/:id/members', {
     config: { caller: 'account' },
     schema: {
+      operationId: 'listMembers',
       tags,
       summary: 'A gym’s members, for its admins',
       params: IdParams,
-      querystring: object({}, { ...membershipFields, ...pagingParameters }),
-      response: { 200: pageOf(Member) },
+      querystring: object({}, { ...memberFilters, ...pagingParameters }),
+      response: { 200: pageOf(Member), 403: Forbidden },
     },
     async handler({ caller, params, query }) {
       await requireRole(context, caller, params.id, ['admin']);
@@ -55,31 +74,49 @@ export async function gymRoutes(app, { context }) {
   app.put('/gyms/:id/members/:user', {
     config: { caller: 'account' },
     schema: {
+      operationId: 'setMember',
       tags,
       summary: 'Add or change a member, as an admin',
       description:
-        'A new member is an active student unless the body says otherwise. ' +
-        'A change that leaves no active admin is 409 `last_admin`.',
-      params: object({ id: Id, user: UserRef }),
-      body: object({}, membershipFields),
-      response: { 200: Member },
+        'Someone new is an active student unless the body says otherwise. They have the role’s ' +
+        'rights at once, but are `pending`, with no `name`, until they accept or train there.',
+      params: MemberParams,
+      body: MemberChange,
+      response: { 200: Member, 403: Forbidden, 404: NotFound, 409: LastAdmin },
     },
-    async handler({ caller, params, body }) {
-      await requireRole(context, caller, params.id, ['admin']);
-      const user = await findUser(context, params.user);
-      if (!user) throw notFound('user');
-      return changeMembership(context, { ...body, gymId: params.id, userId: user.id });
+    async handler(request) {
+      const key = await membershipIn(request);
+      return inTransaction(context, async (transaction) => {
+        await saveMembership(transaction, { ...key, ...request.body, pending: true });
+        return findMember(transaction, key);
+      });
+    },
+  });
+
+  app.delete('/gyms/:id/members/:user', {
+    config: { caller: 'account' },
+    schema: {
+      operationId: 'removeMember',
+      tags,
+      summary: 'Remove a member and their roster entry, as an admin. They keep their history',
+      params: MemberParams,
+      response: { 204: NoContent, 403: Forbidden, 404: NotFound, 409: LastAdmin },
+    },
+    async handler(request, reply) {
+      await removeMembership(context, await membershipIn(request));
+      reply.code(204);
     },
   });
 
   app.get('/gyms/:id/trainers', {
     config: { caller: 'account' },
     schema: {
+      operationId: 'listGymTrainers',
       tags,
       summary: 'A gym’s active trainers, for its members to choose from',
       params: IdParams,
       querystring: PageQuery,
-      response: { 200: pageOf(Person) },
+      response: { 200: pageOf(Person), 403: Forbidden },
     },
     async handler({ caller, params, query }) {
       await requireRole(context, caller, params.id, ROLES);

@@ -1,5 +1,3 @@
-import { authenticateAccount } from '../accounts/accountTokens.js';
-import { authenticateTablet, authenticateUploader } from '../tablets/tabletTokens.js';
 import { forbidden } from './errors.js';
 
 /** A header that is present and malformed gives '', which fails as a token rather than vanishing. */
@@ -7,6 +5,7 @@ const bearerOf = ({ authorization }) =>
   authorization === undefined ? undefined : (/^Bearer +(\S+)$/i.exec(authorization)?.[1] ?? '');
 
 export const credentialsOf = ({ headers }) => ({
+  headers,
   bearer: bearerOf(headers),
   tabletToken: headers['x-tablet-token'],
   queueLength: /^\d{1,9}$/.test(headers['x-queue-length'])
@@ -14,38 +13,37 @@ export const credentialsOf = ({ headers }) => ({
     : undefined,
 });
 
-const asAccount = async (context, { bearer }) => ({
-  account: await authenticateAccount(context, bearer),
-});
-
-const asTablet = async (context, credentials) => ({
-  tablet: await authenticateTablet(context, credentials),
-});
+const BAD_BEARER = { invalid_token: 'The bearer token is missing or no longer valid' };
+const BAD_TABLET = { tablet_revoked: 'The tablet token is missing, unknown or revoked' };
 
 /** Every route names one of these as `config.caller`. `security` is how OpenAPI describes it. */
 export const CALLERS = {
-  anyone: { security: [], identify: () => ({}) },
-  account: { security: [{ accountToken: [] }], identify: asAccount },
-  tablet: { security: [{ tabletToken: [] }], identify: asTablet },
+  anyone: { security: [] },
+  account: { security: [{ accountToken: [] }], badCredentials: BAD_BEARER },
+  accountOrNobody: { security: [{ accountToken: [] }, {}], badCredentials: BAD_BEARER },
+  accountOrGymKey: { security: [{ accountToken: [] }, { gymKey: [] }], badCredentials: BAD_BEARER },
+  tablet: { security: [{ tabletToken: [] }], badCredentials: BAD_TABLET },
   accountOrTablet: {
     security: [{ accountToken: [] }, { tabletToken: [] }],
-    identify: (context, credentials) =>
-      (credentials.tabletToken ? asTablet : asAccount)(context, credentials),
+    badCredentials: { ...BAD_BEARER, ...BAD_TABLET },
   },
   uploader: {
     security: [{ tabletToken: [] }, { tabletToken: [], workoutToken: [] }],
-    identify: authenticateUploader,
+    badCredentials: { ...BAD_BEARER, ...BAD_TABLET },
   },
 };
 
-/** Identifies each request's caller before its body is read. A route that names none is closed. */
-export function requireCallers(app, context) {
+/**
+ * Finds each request's caller before its body is read, with the function that `identify` has for
+ * that kind of caller. A route that names none is closed.
+ */
+export function requireCallers(app, context, identify) {
   app.decorateRequest('caller', null);
   app.addHook('onRequest', async (request) => {
     if (request.is404) return;
-    const expected = CALLERS[request.routeOptions.config.caller];
-    if (!expected) throw forbidden('This route is open to nobody.');
-    request.caller = await expected.identify(context, credentialsOf(request));
+    const identifyCaller = identify[request.routeOptions.config.caller];
+    if (!identifyCaller) throw forbidden('This route is open to nobody.');
+    request.caller = await identifyCaller(context, credentialsOf(request));
   });
 }
 

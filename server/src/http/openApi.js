@@ -2,20 +2,24 @@ import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import { VERSION } from '../version.js';
 import { CALLERS, openToAnyone } from './callers.js';
-import { ErrorBody } from './schemas.js';
+import { withNamedSchemas } from './namedSchemas.js';
+import { describeRefusal, refusalsOf } from './refusals.js';
 
 const bearer = (description) => ({ type: 'http', scheme: 'bearer', description });
 
 const openapi = {
+  openapi: '3.1.0',
   info: {
     title: 'Gym Station API',
     version: VERSION,
     description: 'Tablets write workouts here. Members’, trainers’ and gyms’ apps read them.',
   },
+  servers: [{ url: '/', description: 'The server that gave out this document' }],
   components: {
     securitySchemes: {
       accountToken: bearer('From POST /auth/login without a tabletId.'),
       workoutToken: bearer('From a login on a tablet. Uploads one session as that user.'),
+      gymKey: bearer('From POST /gyms/{id}/keys. Reads and writes that gym’s roster.'),
       tabletToken: {
         type: 'apiKey',
         in: 'header',
@@ -32,17 +36,21 @@ const docsPage = {
   uiConfig: { layout: 'BaseLayout', tagsSorter: 'alpha' },
 };
 
-const withCallerAndErrors = ({ schema = {}, url, route }) => ({
-  url,
-  schema: {
-    security: CALLERS[route.config?.caller]?.security,
-    ...schema,
-    response: { ...schema.response, '4xx': ErrorBody, '5xx': ErrorBody },
-  },
-});
+function withCallerAndErrors({ schema = {}, url, route }) {
+  const { security, badCredentials } = CALLERS[route.config?.caller] ?? {};
+  const response = { ...schema.response };
+  for (const [status, meanings] of Object.entries(refusalsOf(route, badCredentials))) {
+    response[status] = describeRefusal(meanings);
+  }
+  return { url, schema: { security, ...schema, response } };
+}
 
 /** Describes the routes added after it, at /openapi.json and, for people, at /docs. */
 export function publishOpenApi(app) {
-  app.register(swagger, { openapi, transform: withCallerAndErrors });
+  app.register(swagger, {
+    openapi,
+    transform: withCallerAndErrors,
+    transformObject: ({ openapiObject }) => withNamedSchemas(openapiObject),
+  });
   app.register(openToAnyone(swaggerUi, docsPage));
 }

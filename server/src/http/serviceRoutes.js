@@ -1,5 +1,10 @@
 import { sql } from 'kysely';
-import { object, oneOf } from './schemas.js';
+import { VERSION } from '../version.js';
+import { extensible, named, object, oneOf, string } from './schemas.js';
+
+const HEALTHY = { status: 'ok', version: VERSION };
+const Health = named('Health', object({ status: oneOf(['ok']), version: string }), HEALTHY);
+const OpenApiDocument = named('OpenApiDocument', extensible(object({})), { openapi: '3.1.0' });
 
 export async function serviceRoutes(app, { context }) {
   app.get(
@@ -8,13 +13,14 @@ export async function serviceRoutes(app, { context }) {
       config: { caller: 'anyone' },
       schema: {
         tags: ['Service'],
+        operationId: 'checkHealth',
         summary: 'Check that the server reaches its database',
-        response: { 200: object({ status: oneOf(['ok']) }) },
+        response: { 200: Health },
       },
     },
     async () => {
       await sql`select 1`.execute(context.db);
-      return { status: 'ok' };
+      return HEALTHY;
     },
   );
 
@@ -24,8 +30,9 @@ export async function serviceRoutes(app, { context }) {
       config: { caller: 'anyone' },
       schema: {
         tags: ['Service'],
-        summary: 'This description, as OpenAPI 3',
-        response: { 200: { type: 'object', additionalProperties: true } },
+        operationId: 'getOpenApiDocument',
+        summary: 'This description, as OpenAPI 3.1',
+        response: { 200: OpenApiDocument },
       },
     },
     async () => app.swagger(),

@@ -24,9 +24,20 @@ const calendarKeyword = {
   },
 };
 
+const ignoredKeyword = {
+  keyword: 'x-ignored',
+  type: 'object',
+  modifying: true,
+  validate(names, fields) {
+    for (const name of names) delete fields[name];
+    return true;
+  },
+};
+
 function compilerWith(options) {
-  const keywords = [trimKeyword, calendarKeyword, 'x-rule'];
-  return AjvCompiler()({}, { customOptions: { keywords, verbose: true, ...options } });
+  const keywords = [trimKeyword, calendarKeyword, ignoredKeyword, 'x-rule', 'example'];
+  const customOptions = { keywords, verbose: true, removeAdditional: false, ...options };
+  return AjvCompiler()({}, { customOptions });
 }
 
 // JSON has types of its own, so a null or a "3" in a body is a mistake and not a number.
@@ -34,12 +45,19 @@ const compileForJson = compilerWith({ coerceTypes: false });
 // With strictNumbers, "1e999" would be coerced to Infinity and then skip its maximum.
 const compileForText = compilerWith({ coerceTypes: true, strictNumbers: false });
 
-export const validatorCompiler = (route) =>
-  route.httpPart === 'body' ? compileForJson(route) : compileForText(route);
+const compileForOptions = compilerWith({ coerceTypes: false, removeAdditional: true });
+
+export function validatorCompiler(route) {
+  if (route.httpPart !== 'body') return compileForText(route);
+  return route.url === '/sessions' ? compileForOptions(route) : compileForJson(route);
+}
+
+export const UNKNOWN = 'is not known to this route';
 
 function problemOf({ keyword, params, message, parentSchema }) {
   if (keyword === 'required') return 'is required';
-  if (keyword === 'enum') return `must be one of ${params.allowedValues.join(', ')}`;
+  if (keyword === 'additionalProperties') return UNKNOWN;
+  if (keyword === 'enum') return `must be one of ${params.allowedValues.map(String).join(', ')}`;
   if (keyword === 'minLength' && params.limit === 1) return 'must not be empty';
   if (['pattern', 'not', 'format'].includes(keyword)) return parentSchema['x-rule'] ?? message;
   return message.replace('NOT', 'not');
@@ -47,9 +65,10 @@ function problemOf({ keyword, params, message, parentSchema }) {
 
 /** Turns a schema's complaint into an error that names the field, as in `sets[0].loadKg`. */
 export function validationError([complaint], part) {
-  const steps = [...complaint.instancePath.split('/'), complaint.params.missingProperty];
-  const path = steps.filter(Boolean).join('.');
-  return invalidField(path.replace(/\.(\d+)/g, '[$1]') || part, problemOf(complaint));
+  const { missingProperty, additionalProperty } = complaint.params;
+  const parent = complaint.instancePath.replace(/\/(\d+)/g, '[$1]').split('/');
+  const path = [...parent, missingProperty ?? additionalProperty].filter(Boolean).join('.');
+  return invalidField(path || part, problemOf(complaint));
 }
 
 /** Holds input that arrives outside a request, such as a command's options, to the same rules. */

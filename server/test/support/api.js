@@ -1,6 +1,7 @@
 import { after } from 'node:test';
 import { buildApp } from '../../src/app.js';
 import { openDatabase } from '../../src/database/open.js';
+import { watchRefusals } from './contract.js';
 import { emptyDatabase } from './database.js';
 import { worldAt } from './world.js';
 
@@ -12,12 +13,14 @@ export async function startApi({ beforeListen, ...appOptions } = {}) {
   const now = () => Date.now() + skippedMs;
 
   const app = buildApp({ database, now, ...appOptions });
+  const assertRefusalsDocumented = watchRefusals(app);
   beforeListen?.(app);
   const origin = await app.listen({ port: 0, host: '127.0.0.1' });
   after(async () => {
     await app.close();
     await database.close();
     await location.remove();
+    assertRefusalsDocumented();
   });
 
   return {

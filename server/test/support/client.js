@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 /**
  * Calls the API over HTTP with fixed headers. `send` gives `{ status, headers, text, body }`, and
- * `get`, `post`, `put` and `delete` give the body of an answer that must be a success.
+ * `get`, `post`, `put`, `patch` and `delete` give the body of an answer that must be a success.
  */
 export function clientFor(origin, fixedHeaders = {}) {
   async function send(method, path, body, headers) {
@@ -29,6 +29,7 @@ export function clientFor(origin, fixedHeaders = {}) {
     get: succeeding('GET'),
     post: succeeding('POST'),
     put: succeeding('PUT'),
+    patch: succeeding('PATCH'),
     delete: succeeding('DELETE'),
   };
 }

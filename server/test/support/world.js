@@ -61,16 +61,22 @@ export function worldAt(origin, database) {
     const { gym } = await createGym({ ...database, now: Date.now }, details);
     const admin = { ...(await signIn(adminEmail)), email: adminEmail };
 
-    async function setMember(person, membership) {
-      await admin.put(`/gyms/${gym.id}/members/${person.id}`, { active: true, ...membership });
+    async function invite(person, terms) {
+      await admin.put(`/gyms/${gym.id}/members/${person.id}`, { active: true, ...terms });
       return person;
     }
-    const newMachine = (machineName = 'Press 01') =>
+    async function setMember(person, terms) {
+      await (await invite(person, terms)).put(`/me/gyms/${gym.id}`);
+      return person;
+    }
+    let machineCount = 0;
+    const newMachine = (machineName = `Press ${String(++machineCount).padStart(2, '0')}`) =>
       admin.post('/machines', { gymId: gym.id, name: machineName, functions: FUNCTIONS });
 
     return {
       ...gym,
       admin,
+      invite,
       setMember,
       newMachine,
       newMember: async (role = 'student') => setMember(await newPerson(), { role }),

@@ -1,0 +1,44 @@
+import { isActive, nameAtGym } from '../access.js';
+import { readPage } from '../http/pages.js';
+import { presentStanding } from './memberships.js';
+import { matchesSearch } from './search.js';
+
+// Subqueries, so that a search reads other tables only for the rows that it finds.
+const members = (db, gymId) =>
+  db
+    .selectFrom('memberships')
+    .selectAll()
+    .select((eb) => [
+      'userId as id',
+      nameAtGym('memberships.userId', 'memberships.gymId').as('name'),
+      eb
+        .selectFrom('users')
+        .select('loginId')
+        .whereRef('users.id', '=', 'memberships.userId')
+        .as('loginId'),
+      eb
+        .selectFrom('rosterEntries as entry')
+        .select('externalId')
+        .whereRef('entry.userId', '=', 'memberships.userId')
+        .whereRef('entry.gymId', '=', 'memberships.gymId')
+        .as('externalId'),
+    ])
+    .where('gymId', '=', gymId);
+
+export async function findMember(context, { gymId, userId }) {
+  const row = await members(context.db, gymId).where('userId', '=', userId).executeTakeFirst();
+  return row && presentStanding(context, row);
+}
+
+export const listMembers = (context, gymId, { role, active, pending, q, ...paging }) =>
+  readPage(context, {
+    query: members(context.db, gymId)
+      .$if(role !== undefined, (query) => query.where('role', '=', role))
+      .$if(active === true, (query) => query.where(isActive(context)))
+      .$if(active === false, (query) => query.where((eb) => eb.not(isActive(context))))
+      .$if(pending !== undefined, (query) => query.where('pending', '=', Number(pending)))
+      .$if(Boolean(q), (query) => query.where(matchesSearch('memberships', q))),
+    keys: ['memberships.joinedAt', 'memberships.userId'],
+    paging,
+    present: (rows) => rows.map((row) => presentStanding(context, row)),
+  });

@@ -1,0 +1,111 @@
+import { SIGN_UPS_PER_SOURCE } from '@gym-station/core/limits';
+import { NewUser } from '../accounts/schemas.js';
+import { sourceOf, throttle } from '../accounts/throttle.js';
+import { createUser } from '../accounts/users.js';
+import { acceptMembership, membershipsOf, removeMembership } from '../gyms/memberships.js';
+import { LastAdmin, Membership } from '../gyms/schemas.js';
+import { notFound } from '../http/errors.js';
+import { NotFound, refusal, TooManyAttempts } from '../http/refusals.js';
+import { IdParams, NoContent } from '../http/schemas.js';
+import { changeAccount, readAccount } from './account.js';
+import { deleteAccount } from './deleteAccount.js';
+import { Account, AccountChange } from './schemas.js';
+
+const tags = ['Accounts'];
+
+export async function meRoutes(app, { context }) {
+  app.post('/users', {
+    config: { caller: 'anyone' },
+    schema: {
+      operationId: 'createAccount',
+      tags,
+      summary: 'Create an account',
+      body: NewUser,
+      response: {
+        201: Account,
+        409: refusal({
+          login_id_taken: 'That login ID, or one that looks like it, is in use',
+          email_taken: 'That email has an account',
+        }),
+        429: TooManyAttempts,
+      },
+    },
+    async handler(request, reply) {
+      await throttle(context, ['sign-up', sourceOf(request)], SIGN_UPS_PER_SOURCE).spend();
+      const user = await createUser(context, request.body);
+      reply.code(201);
+      return { ...user, memberships: [] };
+    },
+  });
+
+  app.get('/me', {
+    config: { caller: 'account' },
+    schema: {
+      operationId: 'getAccount',
+      tags,
+      summary: 'Your account and memberships',
+      response: { 200: Account },
+    },
+    handler: ({ caller }) => readAccount(context, caller.account.userId),
+  });
+
+  app.patch('/me', {
+    config: { caller: 'account' },
+    schema: {
+      operationId: 'changeAccount',
+      tags,
+      summary: 'Change your name, language or weight unit',
+      body: AccountChange,
+      response: { 200: Account },
+    },
+    handler: ({ caller, body }) => changeAccount(context, caller.account.userId, body),
+  });
+
+  app.delete('/me', {
+    config: { caller: 'account' },
+    schema: {
+      operationId: 'deleteAccount',
+      tags,
+      summary: 'Delete your account and all that is held about you',
+      response: { 204: NoContent, 409: LastAdmin },
+    },
+    async handler({ caller }, reply) {
+      await deleteAccount(context, caller.account.userId);
+      reply.code(204);
+    },
+  });
+
+  app.put('/me/gyms/:id', {
+    config: { caller: 'account' },
+    schema: {
+      operationId: 'acceptMembership',
+      tags,
+      summary: 'Accept a gym that has added you, which shows it your name',
+      description: 'A login on one of the gym’s tablets does the same.',
+      params: IdParams,
+      response: { 200: Membership, 404: NotFound },
+    },
+    async handler({ caller: { account }, params }) {
+      await acceptMembership(context, { userId: account.userId, gymId: params.id });
+      const memberships = await membershipsOf(context, account.userId);
+      const membership = memberships.find(({ gymId }) => gymId === params.id);
+      if (!membership) throw notFound('membership');
+      return membership;
+    },
+  });
+
+  app.delete('/me/gyms/:id', {
+    config: { caller: 'account' },
+    schema: {
+      operationId: 'leaveGym',
+      tags,
+      summary: 'Leave a gym, or turn it down. You keep your history',
+      params: IdParams,
+      response: { 204: NoContent, 404: NotFound, 409: LastAdmin },
+    },
+    async handler({ caller, params }, reply) {
+      await removeMembership(context, { userId: caller.account.userId, gymId: params.id });
+      reply.code(204);
+    },
+  });
+}
