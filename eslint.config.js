@@ -27,6 +27,8 @@ const NO_IO = 'Screens send intents to a service, and touch no storage or networ
 const IO_FILES = [
   'api',
   'records.js',
+  'native/fileStorage.js',
+  'native/fileStorage.web.js',
   'native/storage.js',
   'native/secrets.js',
   'native/secrets.web.js',

@@ -2,6 +2,7 @@ import { alerts } from './native/alerts.js';
 import { onForeground } from './native/appState.js';
 import { reportError } from './native/crashReports';
 import { deviceLanguages } from './native/deviceLanguages.js';
+import { fileStorage } from './native/fileStorage';
 import { onNetworkFound } from './native/network.js';
 import { newId, randomHex } from './native/random.js';
 import { secretStorage } from './native/secrets';
@@ -27,12 +28,23 @@ function onProblem(message, error) {
 export function createServices({ sensorLink }) {
   const records = createRecords(storage);
   const secrets = createRecords(secretStorage);
+  const copies = createRecords(fileStorage);
 
   const station = createStation({ records, secrets, sensorLink, newId, randomHex });
   const technician = createTechnician({ records, station, sensorLink });
   const visit = createVisit({ station });
   const locale = createLocale({ translations, deviceLanguages, station, visit });
-  const sessions = createSessions({ records, secrets, station, visit, locale, onProblem });
+  const sessions = createSessions({
+    records,
+    copies,
+    secrets,
+    station,
+    visit,
+    locale,
+    toast,
+    reportError,
+    onProblem,
+  });
   const login = createLogin({ records, station, visit, sessions, locale });
   const coach = createCoach({ records, alerts, visit, locale });
   const training = createTraining({ sensorLink, station, visit, sessions, coach, newId });
