@@ -1,36 +1,69 @@
-import { ENTERED_LOAD_KG, REST_S, TARGET_REPS, TARGET_SETS } from '../limits.js';
-import { clamp, parseDecimal, round } from '../numbers.js';
+// A plan is `{ sets: [{ kind, reps, loadKg, restS }] }`, in which each load is a target. It may also
+// have an `id`, a `tempo`, a `stopAtSpeedLossPercent`, and `enteredKg` if the lifter gave the load.
+import { REST_S, TARGET_REPS, TARGET_SETS, WORKOUT_SETS } from '../limits.js';
+import { clamp } from '../numbers.js';
+import { stepLoad } from '../units.js';
+import { toPlannedSet } from './fields.js';
 
-export const DEFAULT_PLAN = {
+const WARM_UP = { shareOfLoad: 0.5, reps: 10, longestRestS: 45 };
+
+/** Setup's four steppers. */
+export const DEFAULT_SETUP = {
   targetSets: TARGET_SETS.initial,
   targetReps: TARGET_REPS.initial,
   restS: REST_S.initial,
   loadKg: null,
 };
 
-/** Reads a typed load as `{ loadKg }`, where blank means "measure it", or as `{ error }`. */
-export function readLoad(text) {
-  if (text.trim() === '') return { loadKg: null };
-  const loadKg = parseDecimal(text.replace(/kg\s*$/i, ''));
-  const { min, max } = ENTERED_LOAD_KG;
-  if (Number.isNaN(loadKg)) return { error: 'Type a number, such as 12.5' };
-  if (loadKg < min || loadKg > max) return { error: `Type a load from ${min} to ${max} kg` };
-  return { loadKg };
-}
+const isWarmUp = (set) => set.kind === 'warmup';
 
-/** The next plate up (`direction` 1) or down (-1). Below the lightest, the load is measured. */
-export function stepLoad(loadKg, direction) {
-  const { step, max } = ENTERED_LOAD_KG;
-  const plates = (direction > 0 ? Math.floor : Math.ceil)(loadKg / step) + direction;
-  return plates > 0 ? Math.min(plates * step, max) : null;
-}
-
-const within = (value, { min, max, step }) => clamp(Math.round(value / step) * step, min, max);
-
-/** The plan that repeats a person's last session. */
-export const planFrom = ({ targetSets, targetReps, restS, loadKg }) => ({
-  targetSets: within(targetSets, TARGET_SETS),
-  targetReps: within(targetReps, TARGET_REPS),
-  restS: within(restS, REST_S),
-  loadKg: readLoad(String(round(loadKg, 1))).loadKg ?? null,
+export const planFromSetup = ({ targetSets, targetReps: reps, restS, loadKg }) => ({
+  sets: Array.from({ length: targetSets }, () => ({ kind: 'work', reps, loadKg, restS })),
+  enteredKg: loadKg,
 });
+
+/** The plan with every default filled in, and without what a workout has no use for. */
+export const completePlan = ({ id, sets, tempo, stopAtSpeedLossPercent }) => ({
+  id: id ?? null,
+  sets: sets.map((set) => ({
+    kind: 'work',
+    loadKg: null,
+    restS: REST_S.initial,
+    ...toPlannedSet(set),
+  })),
+  tempo: tempo ?? null,
+  stopAtSpeedLossPercent: stopAtSpeedLossPercent ?? null,
+});
+
+const nearestStep = (value, { min, max, step }) => clamp(Math.round(value / step) * step, min, max);
+
+/** The steppers that come nearest to a plan's work sets. */
+export function setupFromPlan(plan) {
+  const { sets } = completePlan(plan);
+  const workSets = sets.filter((set) => set.kind === 'work');
+  const { reps, restS, loadKg } = workSets[0] ?? sets[0];
+  return {
+    targetSets: nearestStep(workSets.length, TARGET_SETS),
+    targetReps: nearestStep(reps, TARGET_REPS),
+    restS: nearestStep(restS, REST_S),
+    loadKg,
+  };
+}
+
+function plateAtOrUnder(loadKg, weightUnit) {
+  const aboveKg = stepLoad(loadKg, 1, weightUnit);
+  return stepLoad(aboveKg, -1, weightUnit);
+}
+
+/** The plan with a light set before its first. */
+export function withWarmUp(plan, weightUnit) {
+  const [first] = completePlan(plan).sets;
+  if (isWarmUp(first) || plan.sets.length >= WORKOUT_SETS.max) return plan;
+  const warmUp = {
+    kind: 'warmup',
+    reps: WARM_UP.reps,
+    loadKg: first.loadKg && plateAtOrUnder(first.loadKg * WARM_UP.shareOfLoad, weightUnit),
+    restS: Math.min(first.restS, WARM_UP.longestRestS),
+  };
+  return { ...plan, sets: [warmUp, ...plan.sets] };
+}

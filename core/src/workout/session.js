@@ -1,7 +1,7 @@
 import { kcalFor } from '../motion/index.js';
 import { mean, median, round, sum } from '../numbers.js';
 
-const averageRangeCm = (reps) => round(mean(reps.map((rep) => rep.rangeCm)), 2);
+export const averageRangeCm = (reps) => round(mean(reps.map((rep) => rep.rangeCm)), 2);
 
 const toRepRecord = (rep) => ({
   index: rep.index,
@@ -58,3 +58,18 @@ export const asInterrupted = (session) => ({
   state: 'aborted',
   endReason: 'interrupted',
 });
+
+/** A session's sets as the lifter saw them: the `parts` of a split set are joined again. */
+export function wholeSets(storedSets) {
+  const sets = [];
+  for (const part of storedSets) {
+    const { setNumber, kind = 'work', targetReps = null, targetLoadKg = null } = part;
+    if (setNumber === undefined || setNumber !== sets.at(-1)?.number) {
+      const number = setNumber ?? sets.length + 1;
+      sets.push({ number, kind, targetReps, targetLoadKg, parts: [], reps: [] });
+    }
+    sets.at(-1).parts.push(part);
+    sets.at(-1).reps.push(...part.reps);
+  }
+  return sets;
+}

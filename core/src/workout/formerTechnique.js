@@ -1,4 +1,4 @@
-import { phaseShares } from './summary.js';
+import { phaseShares } from './advice.js';
 
 // One slip in ten is ordinary. One in five is a habit worth a word.
 const HABIT_SHARE = 0.2;
