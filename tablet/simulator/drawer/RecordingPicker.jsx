@@ -1,4 +1,4 @@
-import { readRecording } from '@gym-station/core/simulation';
+import { readRecording } from '@gym-station/core/tables';
 import { parse } from 'csv-parse/browser/esm/sync';
 import { useRef, useState } from 'react';
 import { Icon } from '../../components/ui/Icon.jsx';
