@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { verifyCredentials } from '../src/accounts/signIn.js';
 import { startApi } from './support/api.js';
 import { assertRefused, countStatuses, times } from './support/client.js';
 import { sessionOn } from './support/sessions.js';
@@ -76,6 +77,25 @@ test('X-Forwarded-For is believed only from a trusted proxy', async () => {
   // The proxy appends the true address to whatever the client claimed.
   const claims = await times(12, (n) => logInFrom(`192.0.2.${n}, 198.51.100.7`, 'ana', 'a guess'));
   assert.deepEqual(countStatuses(claims), { 401: 10, 429: 2 });
+});
+
+test('a flood is hashed only until it is throttled', async () => {
+  const { loginId: id } = await api.newPerson();
+  let hashes = 0;
+  // A password is normalised once on its way into the hash, and nowhere else.
+  const password = { normalize: () => `guess ${(hashes += 1)}` };
+  const guess = () => verifyCredentials(api.context, { id, password }, 'a flood').catch((e) => e);
+
+  assert.deepEqual(countStatuses(await times(60, guess)), { 401: 10, 429: 50 });
+  assert.deepEqual(countStatuses(await times(60, guess)), { 429: 60 });
+  // One more may already be under way when the tenth is counted.
+  assert.ok([10, 11].includes(hashes), `${hashes} hashes`);
+});
+
+test('another spelling of an ID earns no more guesses', async () => {
+  const spellings = ['ipek', 'İpek', 'ıpek', 'ｉpek'];
+  const guesses = await times(12, (n) => logInFrom('192.0.2.10', spellings[n % 4], 'a guess'));
+  assert.deepEqual(countStatuses(guesses), { 401: 10, 429: 2 });
 });
 
 test('right passwords are never throttled', async () => {

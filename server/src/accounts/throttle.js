@@ -1,6 +1,14 @@
+import { setTimeout } from 'node:timers/promises';
 import ipaddr from 'ipaddr.js';
 import { ApiError } from '../http/errors.js';
 import { hashSecret } from '../secrets.js';
+import { createTurns } from './turns.js';
+
+const HASHES_AT_ONCE_PER_SOURCE = 2;
+const PAUSE_PER_REFUSAL_MS = 5;
+
+const inSourcesTurn = createTurns(HASHES_AT_ONCE_PER_SOURCE);
+const inRefusalsTurn = createTurns(1);
 
 /** One IPv6 subscriber holds a whole /64, so its addresses count as one source. */
 export function sourceOf({ ip }) {
@@ -60,4 +68,25 @@ export function throttle({ db, now }, key, { attempts, windowMs }) {
 
     reset: () => db.deleteFrom('attempts').where('keyHash', '=', keyHash).execute(),
   };
+}
+
+/**
+ * Runs `work`, which may hash a password, unless one of the `throttles` is spent. A source's
+ * requests take turns, so that a burst cannot all pass the check before the first is counted, nor
+ * fill the threads that hash. Refusals are paced, since a flood asks again as soon as it is answered.
+ */
+export async function unlessThrottled(source, throttles, work) {
+  try {
+    return await inSourcesTurn(source, async () => {
+      await refuseIfAnySpent(throttles);
+      return work();
+    });
+  } catch (error) {
+    if (error.status === 429) await inRefusalsTurn('all', () => setTimeout(PAUSE_PER_REFUSAL_MS));
+    throw error;
+  }
+}
+
+export async function refuseIfAnySpent(throttles) {
+  for (const each of throttles) await each.refuseIfSpent();
 }

@@ -1,13 +1,11 @@
-import { SIGN_UPS_PER_SOURCE } from '@gym-station/core/limits';
 import { NewUser } from '../accounts/schemas.js';
-import { sourceOf, throttle } from '../accounts/throttle.js';
-import { createUser } from '../accounts/users.js';
+import { sourceOf } from '../accounts/throttle.js';
 import { acceptMembership, membershipsOf, removeMembership } from '../gyms/memberships.js';
 import { LastAdmin, Membership } from '../gyms/schemas.js';
 import { notFound } from '../http/errors.js';
 import { NotFound, refusal, TooManyAttempts } from '../http/refusals.js';
 import { IdParams, NoContent } from '../http/schemas.js';
-import { changeAccount, readAccount } from './account.js';
+import { changeAccount, readAccount, signUp } from './account.js';
 import { deleteAccount } from './deleteAccount.js';
 import { Account, AccountChange } from './schemas.js';
 
@@ -31,8 +29,7 @@ export async function meRoutes(app, { context }) {
       },
     },
     async handler(request, reply) {
-      await throttle(context, ['sign-up', sourceOf(request)], SIGN_UPS_PER_SOURCE).spend();
-      const user = await createUser(context, request.body);
+      const user = await signUp(context, request.body, sourceOf(request));
       reply.code(201);
       return { ...user, memberships: [] };
     },

@@ -1,11 +1,16 @@
 import { sql } from 'kysely';
-import { searchTextOf } from '../../spelling.js';
+import { loginKeyOf, searchTextOf } from '../../spelling.js';
 
 const STATEMENTS = [
   `alter table gyms add column language text not null default 'en'`,
   `alter table gyms add column "weightUnit" text not null default 'kg'`,
   `alter table users add column language text`,
   `alter table users add column "weightUnit" text`,
+
+  // Look-alike IDs made before there were keys share one, and "twin" numbers them from 0.
+  `alter table users add column "loginKey" text`,
+  `alter table users add column twin integer not null default 0`,
+  `create unique index "usersByLoginKey" on users ("loginKey", twin)`,
 
   // "endsOn" is the last day at the gym, and "endsAt" the instant at which that day is over.
   `alter table memberships add column pending smallint not null default 0`,
@@ -59,8 +64,14 @@ const STATEMENTS = [
 export async function up(db) {
   for (const statement of STATEMENTS) await sql.raw(statement).execute(db);
 
-  const users = await db.selectFrom('users').select(['id', 'loginId', 'name']).execute();
-  for (const { id, loginId, name } of users) {
+  const users = db.selectFrom('users').select(['id', 'loginId', 'name']).orderBy('createdAt');
+  const holdersOfKey = new Map();
+  for (const { id, loginId, name } of await users.execute()) {
+    const loginKey = loginKeyOf(loginId);
+    const twin = holdersOfKey.get(loginKey) ?? 0;
+    holdersOfKey.set(loginKey, twin + 1);
+    await db.updateTable('users').set({ loginKey, twin }).where('id', '=', id).execute();
+
     const searchText = searchTextOf(name, loginId);
     await db.updateTable('memberships').set({ searchText }).where('userId', '=', id).execute();
   }
