@@ -14,3 +14,8 @@ export const SENSOR_SILENCE_MS = 1_500;
 export const PIN_DIGITS = { min: 4, max: 6 };
 export const PIN_LOCKOUT = { failures: 3, lockMs: 300_000 };
 export const UNTOUCHED_TECHNICIAN_MS = 300_000;
+
+export const CHECK_IN_EVERY_MS = 30_000;
+// Many check-ins and retries long, so that a restart or a Wi-Fi hiccup sends nobody to the machine.
+export const TABLET_SILENT_AFTER_MS = 300_000;
+export const UPLOADS_STUCK_AFTER_MS = 300_000;

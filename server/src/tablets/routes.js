@@ -1,7 +1,9 @@
-import { holdsRole, requireMachine } from '../access.js';
-import { notFound } from '../http/errors.js';
-import { described, Id, IdParams, NoContent, object, string } from '../http/schemas.js';
-import { enrolTablet, findTablet, revokeTablet } from './tablets.js';
+import { requireMachine, requireTablet } from '../access.js';
+import { Forbidden, NotFound, refusal } from '../http/refusals.js';
+import { IdParams, NoContent } from '../http/schemas.js';
+import { Enrolment, NewTablet, TabletReport, TabletStanding } from './schemas.js';
+import { enrolTablet, revokeTablet, takeReport } from './tablets.js';
+import { requireOwnTablet } from './tabletTokens.js';
 
 const tags = ['Tablets'];
 
@@ -9,31 +11,50 @@ export async function tabletRoutes(app, { context }) {
   app.post('/tablets', {
     config: { caller: 'account' },
     schema: {
+      operationId: 'enrolTablet',
       tags,
       summary: 'Enrol a tablet on a machine, as an admin',
-      body: object({ machineId: Id }),
-      response: { 201: object({ id: string, token: described(string, 'Shown only this once') }) },
+      body: NewTablet,
+      response: {
+        201: Enrolment,
+        404: NotFound,
+        409: refusal({ machine_retired: 'The machine is retired', conflict: 'The id is in use' }),
+      },
     },
     async handler({ caller, body }, reply) {
       await requireMachine(context, caller, body.machineId);
       reply.code(201);
-      return enrolTablet(context, body.machineId);
+      return enrolTablet(context, body);
+    },
+  });
+
+  app.put('/tablets/:id/report', {
+    config: { caller: 'tablet' },
+    schema: {
+      operationId: 'sendTabletReport',
+      tags,
+      summary: 'Report a tablet’s health, as that tablet',
+      params: IdParams,
+      body: TabletReport,
+      response: { 200: TabletStanding, 403: Forbidden },
+    },
+    async handler({ caller: { tablet }, params, body }) {
+      requireOwnTablet(tablet, params.id);
+      return takeReport(context, tablet, body);
     },
   });
 
   app.delete('/tablets/:id', {
-    config: { caller: 'account' },
+    config: { caller: 'accountOrTablet' },
     schema: {
+      operationId: 'revokeTablet',
       tags,
-      summary: 'Revoke a tablet and close its socket, as an admin',
+      summary: 'Revoke a tablet and close its socket, as an admin or that tablet',
       params: IdParams,
-      response: { 204: NoContent },
+      response: { 204: NoContent, 404: NotFound },
     },
-    async handler({ caller: { account }, params }, reply) {
-      const tablet = await findTablet(context, params.id);
-      if (!tablet || !(await holdsRole(context, account.userId, tablet.gymId, ['admin']))) {
-        throw notFound('tablet');
-      }
+    async handler({ caller, params }, reply) {
+      await requireTablet(context, caller, params.id);
       await revokeTablet(context, params.id);
       reply.code(204);
     },

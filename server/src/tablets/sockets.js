@@ -1,17 +1,22 @@
 import websocket from '@fastify/websocket';
 import { REQUEST_TIMEOUT_MS, SOCKET_MESSAGE_BYTES } from '@gym-station/core/limits';
 import { ApiError } from '../http/errors.js';
+import { refusal } from '../http/refusals.js';
 import { CLOSE, createSocketHub, send } from './socketHub.js';
 import { authenticateTablet } from './tabletTokens.js';
 
 const schema = {
+  operationId: 'openTabletSocket',
   tags: ['Tablets'],
-  summary: 'The WebSocket on which a tablet hears of its challenges',
+  summary: 'The WebSocket on which a tablet hears of its challenges and its machine',
   description:
     'Send `{ "type": "auth", "token" }` first. The server answers `ready`, then sends ' +
-    '`challenge.confirmed` and `challenge.refused`, and `pong` for each `ping`. ' +
+    '`challenge.confirmed`, `challenge.refused` and `machine.changed`, and `pong` for each `ping`. ' +
     'It closes with 4401 for a bad or revoked token.',
-  response: { 101: { type: 'null', description: 'Switched to a WebSocket' } },
+  response: {
+    101: { type: 'null', description: 'Switched to a WebSocket' },
+    426: refusal({ upgrade_required: 'It was not opened as a WebSocket' }),
+  },
 };
 
 function parse(data) {

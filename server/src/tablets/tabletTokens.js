@@ -9,7 +9,7 @@ const NOTE_CONTACT_EVERY_MS = 60_000;
 const tabletByToken = (db, slot) =>
   enrolledTablets(db)
     .select(['tablets.id', 'tablets.machineId', 'machines.gymId', 'gyms.timeZone'])
-    .select(['lastSeenAt', 'queueLength'])
+    .select(['lastSeenAt', 'queueLength', 'replacedAt'])
     .where('tablets.tokenHash', '=', slot('tabletHash'));
 
 const findTablet = preparedQuery(({ db }, slot) => tabletByToken(db, slot));

@@ -1,15 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { lockMachineInService } from '../access.js';
+import { inTransaction } from '../database/transaction.js';
+import { ApiError } from '../http/errors.js';
 import { hashSecret, newSecret } from '../secrets.js';
-import { toIso } from '../time.js';
-
-export async function enrolTablet({ db, now }, machineId) {
-  const [id, token] = [randomUUID(), newSecret()];
-  await db
-    .insertInto('tablets')
-    .values({ id, machineId, tokenHash: hashSecret(token), enrolledAt: now() })
-    .execute();
-  return { id, token };
-}
 
 /** Tablets that are not revoked, joined to their machine and gym. */
 export const enrolledTablets = (db) =>
@@ -19,23 +12,82 @@ export const enrolledTablets = (db) =>
     .innerJoin('gyms', 'gyms.id', 'machines.gymId')
     .where('tablets.revokedAt', 'is', null);
 
-export const findTablet = ({ db }, id) =>
-  enrolledTablets(db).select('machines.gymId').where('tablets.id', '=', id).executeTakeFirst();
-
 export async function tabletsOf({ db }, machineIds) {
   const rows = await enrolledTablets(db)
-    .select(['tablets.id', 'machineId', 'enrolledAt', 'lastSeenAt', 'queueLength'])
+    .select(['tablets.id', 'machineId', 'enrolledAt', 'replacedAt'])
+    .select(['lastSeenAt', 'queueLength', 'report'])
     .where('machineId', 'in', machineIds)
     .orderBy('enrolledAt', 'desc')
     .execute();
-  return rows.map((row) => ({
-    ...row,
-    enrolledAt: toIso(row.enrolledAt),
-    lastSeenAt: toIso(row.lastSeenAt),
-  }));
+  return rows.map((row) => ({ ...row, report: JSON.parse(row.report) }));
+}
+
+/** Cues a machine's tablets to read it again. Call it once the change is committed. */
+export async function announceChange(context, machineId) {
+  for (const { id } of await tabletsOf(context, [machineId])) {
+    await context.engine.publish({ tabletId: id, message: { type: 'machine.changed' } });
+  }
+}
+
+/** A repeat under the id of one of the gym's tablets that never called starts that one afresh. */
+async function writeTablet({ db, now }, { id, machineId, gymId, token }) {
+  const enrolment = { machineId, tokenHash: hashSecret(token), enrolledAt: now() };
+  const gymMachines = db.selectFrom('machines').select('id').where('gymId', '=', gymId);
+  const written = await db
+    .insertInto('tablets')
+    .values({ id, ...enrolment })
+    .onConflict((conflict) =>
+      conflict
+        .column('id')
+        .doUpdateSet({ ...enrolment, replacedAt: null, revokedAt: null })
+        .where('tablets.lastSeenAt', 'is', null)
+        .where('tablets.machineId', 'in', gymMachines),
+    )
+    .returning('id')
+    .executeTakeFirst();
+  if (!written) throw new ApiError(409, 'conflict', 'Another tablet has that id.', { field: 'id' });
+}
+
+const replaceOthers = ({ db, now }, { id, machineId }) =>
+  db
+    .updateTable('tablets')
+    .set({ replacedAt: now() })
+    .where('machineId', '=', machineId)
+    .where('id', '!=', id)
+    .where('replacedAt', 'is', null)
+    .execute();
+
+export async function enrolTablet(outer, { id = randomUUID(), machineId, replace }) {
+  const token = newSecret();
+  await inTransaction(outer, async (context) => {
+    const { gymId } = await lockMachineInService(context, machineId);
+    await writeTablet(context, { id, machineId, gymId, token });
+    if (replace) await replaceOthers(context, { id, machineId });
+  });
+  if (replace) await announceChange(outer, machineId);
+  return { id, token };
 }
 
 export async function revokeTablet({ db, engine, now }, id) {
   await db.updateTable('tablets').set({ revokedAt: now() }).where('id', '=', id).execute();
   await engine.publish({ tabletId: id, isRevoked: true });
+}
+
+/**
+ * Keeps a tablet's report, and tells it whether to retire. The server cannot do that for it: only
+ * the tablet knows that no workout is under way or still to come.
+ */
+export async function takeReport({ db }, { id, replacedAt }, sent) {
+  const report = JSON.stringify(sent);
+  const { queueLength } = sent;
+  const stored = await enrolledTablets(db)
+    .select(['report', 'queueLength', 'retiredAt'])
+    .where('tablets.id', '=', id)
+    .executeTakeFirst();
+
+  if (report !== stored?.report || queueLength !== stored.queueLength) {
+    await db.updateTable('tablets').set({ report, queueLength }).where('id', '=', id).execute();
+  }
+  if (stored?.retiredAt) return { id, retirement: 'machine_retired' };
+  return { id, retirement: replacedAt ? 'replaced' : null };
 }
