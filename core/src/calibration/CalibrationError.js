@@ -1,13 +1,12 @@
-/** A reading that cannot be used. The message names the cause and says what to do about it. */
+/** A reading that cannot be used. Its `code` names the cause. */
 export class CalibrationError extends Error {
-  constructor(code, message) {
-    super(message);
+  constructor(code) {
+    super(code);
     this.name = 'CalibrationError';
     this.code = code;
   }
 }
 
-export function requireWithin(value, { min, max }, what, unit) {
-  if (value >= min && value <= max) return;
-  throw new CalibrationError('out_of_range', `${what} must be between ${min} and ${max} ${unit}.`);
+export function requireWithin(value, { min, max }) {
+  if (!(value >= min && value <= max)) throw new CalibrationError('out_of_range');
 }

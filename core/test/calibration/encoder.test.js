@@ -49,8 +49,8 @@ test('flicker at rest is steady, and is no movement', () => {
 
 test('a machine that is moving gives no reading', () => {
   const rising = at((s) => 1_500 + 400 * s);
-  assert.throws(() => measureStart(rising), { code: 'unsteady' });
-  assert.throws(() => travel(rising, 50), { code: 'unsteady' });
+  assert.throws(() => measureStart(rising), { code: 'unsteady_position' });
+  assert.throws(() => travel(rising, 50), { code: 'unsteady_position' });
 });
 
 test('a start that swung is found out once the distance is known', () => {
@@ -113,7 +113,7 @@ test('a distance typed in metres or millimetres is refused', () => {
           at(() => 2_000),
           distance,
         ),
-      /between 5 and 300 cm/,
+      { code: 'out_of_range' },
     );
   }
 });

@@ -28,8 +28,10 @@ test('a noisy load cell of any scale then weighs 100 kg to within half a percent
 });
 
 test('a tare is refused while the weight is still coming off', () => {
-  assert.throws(() => measureTare(load((s) => 200_000 - 80_000 * s)), { code: 'unsteady' });
-  assert.throws(() => measureTare(load((s) => (s < 0.4 ? 200_000 : 80_000))), { code: 'unsteady' });
+  assert.throws(() => measureTare(load((s) => 200_000 - 80_000 * s)), { code: 'unsteady_load' });
+  assert.throws(() => measureTare(load((s) => (s < 0.4 ? 200_000 : 80_000))), {
+    code: 'unsteady_load',
+  });
 });
 
 test('a slow wander that is smaller than the noise does not spoil a tare', () => {
@@ -56,7 +58,7 @@ test('noise is not taken for a weight', () => {
 
 test('a swinging weight is refused', () => {
   const swinging = load((s) => 280_000 + 30_000 * Math.sin(2 * Math.PI * s));
-  assert.throws(() => measureScale(tare, swinging, 20), { code: 'unsteady' });
+  assert.throws(() => measureScale(tare, swinging, 20), { code: 'unsteady_load' });
 });
 
 test('a tare that swung is found out once the scale is known', () => {
@@ -89,6 +91,6 @@ test('the known weight is 1 to 200 kg', () => {
   assert.equal(measureScale(tare, loaded, 1).kgPerRaw, 1 / 200_000);
   assert.equal(measureScale(tare, loaded, 200).kgPerRaw, 200 / 200_000);
   for (const kg of [0.99, 200.01, -20, NaN]) {
-    assert.throws(() => measureScale(tare, loaded, kg), /between 1 and 200 kg/);
+    assert.throws(() => measureScale(tare, loaded, kg), { code: 'out_of_range' });
   }
 });
