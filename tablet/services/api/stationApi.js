@@ -15,20 +15,47 @@ export async function listMachines(connection, gymId, cursor) {
   return [...page.items, ...later];
 }
 
+/** A gym that has named no language or unit has English and kilograms. */
+export const withGym = (machine) => ({
+  ...machine,
+  gym: machine.gym ?? { name: machine.gymName, language: 'en', weightUnit: 'kg' },
+});
+
+const requestMachine = (...call) => having('functions', request(...call)).then(withGym);
+
+// A gym's own app may choose these ids.
+const machinePath = (id) => `/machines/${encodeURIComponent(id)}`;
+const functionPath = (machineId, id) =>
+  `${machinePath(machineId)}/functions/${encodeURIComponent(id)}`;
+
 export const createMachine = (connection, machine) =>
-  having('functions', request(connection, 'POST', '/machines', machine));
+  requestMachine(connection, 'POST', '/machines', machine);
 
-export const readMachine = (connection, id) =>
-  having('functions', request(connection, 'GET', `/machines/${id}`));
+export const readMachine = (connection, id) => requestMachine(connection, 'GET', machinePath(id));
 
-export const updateMachine = (connection, { id, name, functions }) =>
-  having('functions', request(connection, 'PUT', `/machines/${id}`, { name, functions }));
+export const renameMachine = (connection, id, name) =>
+  requestMachine(connection, 'PATCH', machinePath(id), { name });
 
-export const uploadCalibration = (connection, calibration) =>
-  having(
-    'machineId',
-    request(connection, 'PUT', `/calibrations/${calibration.machineId}`, calibration),
-  );
+export const addFunction = (connection, machineId, machineFunction) =>
+  requestMachine(connection, 'POST', `${machinePath(machineId)}/functions`, machineFunction);
 
-export const createTablet = (connection, machineId) =>
-  having('token', request(connection, 'POST', '/tablets', { machineId }));
+export const changeFunction = (connection, machineId, { id, ...changes }) =>
+  requestMachine(connection, 'PATCH', functionPath(machineId, id), changes);
+
+export const removeFunction = (connection, machineId, id) =>
+  requestMachine(connection, 'DELETE', functionPath(machineId, id));
+
+export function uploadCalibration(connection, { machineId, ...calibration }) {
+  const path = `/calibrations/${encodeURIComponent(machineId)}`;
+  const sentAt = new Date().toISOString();
+  return having('machineId', request(connection, 'PUT', path, { ...calibration, sentAt }));
+}
+
+export const createTablet = (connection, tablet) =>
+  having('token', request(connection, 'POST', '/tablets', tablet));
+
+export const sendReport = (connection, report) =>
+  having('id', request(connection, 'PUT', `/tablets/${connection.tabletId}/report`, report));
+
+export const retireTablet = (connection) =>
+  request(connection, 'DELETE', `/tablets/${connection.tabletId}`);

@@ -1,101 +1,86 @@
-import { createTablet, readMachine } from '../api/stationApi.js';
-import { calibrationFor, createMachineSync } from './machineSync.js';
-import { addMachine, forgetNewMachine } from './newMachine.js';
+import { isSameName } from '@gym-station/core/names';
+import { createMachine, readMachine } from '../api/stationApi.js';
+import { createMachineSync, takeUp } from './machineSync.js';
 import { createPin } from './pin.js';
+import { createServerLink } from './serverLink.js';
 import { createStationRecord, UNBOXED } from './stationRecord.js';
 
-const TOKEN_KEY = 'station.tabletToken';
-
-/**
- * This tablet's place in a gym: its machine, sensor, calibration and credentials.
- * `calibration` is only ever one that was made for the paired sensor.
- */
+/** This tablet's place in a gym: its machine, sensor, calibration and credentials. */
 export function createStation({ records, secrets, newId, randomHex }) {
   const record = createStationRecord(records);
+  const link = createServerLink({ record, secrets, newId });
   const pin = createPin({ secrets, randomHex });
-  let credential = null;
+  const sync = createMachineSync({ record, link });
+  const forgetSecrets = () => Promise.all([link.forget(), pin.forget()]);
+  let unfinishedMachines = [];
 
-  function connection() {
-    const { config } = record.getState();
-    if (!config) return null;
-    const { serverUrl, tabletId, gymId } = config;
-    // With no token of its own the server refuses the tablet, and an admin can enrol it again.
-    const tabletToken = credential?.id === tabletId ? credential.token : undefined;
-    return { serverUrl, tabletId, tabletToken, gymId };
-  }
-
-  const sync = createMachineSync({ record, connection });
-
-  async function registerTablet(admin, machineId) {
-    const { id, token } = await createTablet(admin.connection, machineId);
-    await secrets.write(TOKEN_KEY, { id, token });
-    credential = { id, token };
-    return id;
-  }
-
-  async function forgetSecrets() {
-    credential = null;
-    await Promise.all([secrets.remove(TOKEN_KEY), pin.forget()]);
+  /** A second try under the same name finishes the first one's machine; another name leaves it. */
+  function addMachine({ connection, gym }, { name, functions }) {
+    const isThis = (tried) => tried.gymId === gym.id && isSameName(tried.name, name);
+    const { id = newId() } = unfinishedMachines.find(isThis) ?? {};
+    const machine = { id, gymId: gym.id, name, functions };
+    unfinishedMachines.push(machine);
+    return createMachine(connection, machine);
   }
 
   return {
     getState: record.getState,
     subscribe: record.subscribe,
-    connection,
+    connection: link.connection,
+    call: link.call,
     ...sync,
     setPin: pin.set,
     matchesPin: pin.matches,
 
     async load() {
       await record.load();
-      if (record.getState().config) credential = await secrets.read(TOKEN_KEY);
       // The iOS keychain outlives a reinstall, and a new owner must not inherit what it holds.
-      else await forgetSecrets();
+      await (record.getState().config ? link.load() : forgetSecrets());
     },
 
-    /** Takes over `machine` if it has an id, or else makes it. Safe to repeat after a failure. */
-    async enrol({ admin, machine: chosen, sensor, pin: newPin }) {
+    /**
+     * Takes over `machine` if it has an id, or else makes it. With `replace`, the machine's other
+     * tablets retire. Safe to repeat after a failure.
+     */
+    async enrol({ admin, machine: chosen, sensor, pin: newPin, replace = false }) {
       const machine = chosen.id
         ? await readMachine(admin.connection, chosen.id)
-        : await addMachine({ records, newId }, admin, chosen);
-      const tabletId = await registerTablet(admin, machine.id);
+        : await addMachine(admin, chosen);
       await pin.set(newPin);
+      const config = {
+        serverUrl: admin.connection.serverUrl,
+        tabletId: await link.enrol(admin, { machineId: machine.id, replace }),
+        gymId: admin.gym.id,
+        gymName: admin.gym.name,
+        machineId: machine.id,
+        sensorDeviceId: sensor.id,
+        sensorName: sensor.name,
+        onboardedAt: new Date().toISOString(),
+      };
+      const calibrations = takeUp(machine.calibration, { ...UNBOXED, config });
       // The config is written last: until it exists, the tablet counts as new.
-      await record.change(() => ({
-        ...UNBOXED,
-        machine,
-        calibration: calibrationFor(machine, sensor.name),
-        config: {
-          serverUrl: admin.connection.serverUrl,
-          tabletId,
-          gymId: admin.gym.id,
-          gymName: admin.gym.name,
-          machineId: machine.id,
-          sensorDeviceId: sensor.id,
-          sensorName: sensor.name,
-          onboardedAt: new Date().toISOString(),
-        },
-      }));
-      await Promise.all([forgetNewMachine(records, admin.gym.id), admin.signOut()]);
+      await record.change(() => ({ ...UNBOXED, config, machine, calibrations }));
+      unfinishedMachines = [];
+      await admin.signOut();
     },
 
-    /** Gives a revoked tablet a new token. Its machine, sensor, calibration and PIN stay. */
+    /** Puts the tablet back in service. Its machine, sensor, calibration and PIN stay. */
     async enrolAgain(admin) {
-      const tabletId = await registerTablet(admin, record.getState().config.machineId);
-      await record.change(({ config }) => ({ config: { ...config, tabletId }, revoked: false }));
+      const { machineId } = record.getState().config;
+      const tabletId = await link.enrol(admin, { machineId, replace: true });
+      await record.change(({ config }) => ({
+        config: { ...config, tabletId },
+        revoked: false,
+        retirement: null,
+      }));
       sync.refresh();
     },
 
-    /** Never rejects: if the mark cannot be stored, the server's next refusal brings it back. */
     markRevoked: () => record.change(({ config }) => config && { revoked: true }).catch(() => {}),
 
     pairSensor: ({ id, name }) =>
-      record.change(({ config, machine }) => ({
+      record.change(({ config }) => ({
         config: { ...config, sensorDeviceId: id, sensorName: name },
-        ...(name !== config.sensorName && {
-          calibration: calibrationFor(machine, name),
-          isCalibrationUnsent: false,
-        }),
       })),
 
     /** Forgets the station. Unsent workouts and their tokens are the queue's, and stay. */

@@ -1,90 +1,105 @@
-import { readMachine, updateMachine, uploadCalibration } from '../api/stationApi.js';
+import {
+  addFunction,
+  changeFunction,
+  readMachine,
+  removeFunction,
+  renameMachine,
+  uploadCalibration,
+} from '../api/stationApi.js';
+import { createTurns, joined } from './turns.js';
 
-const UPLOAD_RETRY_MS = 30_000;
+const withCalibration = (calibrations, added) => [
+  ...calibrations.filter(({ sensorName }) => sensorName !== added.sensorName),
+  added,
+];
 
-const madeAtMs = (calibration) => (calibration ? Date.parse(calibration.updatedAt) : -Infinity);
+/** The tablet's `calibrations` once it has heard of the server's current one. */
+export function takeUp(offered, { calibrations, config }) {
+  if (!offered) return calibrations;
+  // One that names no sensor is for the one that is paired when it first arrives.
+  const known = calibrations.find(({ updatedAt }) => updatedAt === offered.updatedAt);
+  const sensorName = offered.sensorName ?? known?.sensorName ?? config.sensorName;
+  // A server that was restored from a backup may have gone back to an older one.
+  const held = calibrations.find((each) => each.sensorName === sensorName);
+  if (offered.madeAt < held?.madeAt) return calibrations;
+  return withCalibration(calibrations, { ...offered, sensorName });
+}
 
-/** The server's calibration for `machine`, if it was made for this sensor. */
-export const calibrationFor = (machine, sensorName) =>
-  machine.calibration?.sensorName === sensorName ? machine.calibration : null;
+/** Keeps the cached machine and calibrations in step with a server that may be away for days. */
+export function createMachineSync({ record, link }) {
+  const inTurn = createTurns();
 
-/** Keeps the cached machine and calibration in step with the server, which may be away for days. */
-export function createMachineSync({ record, connection }) {
-  let retryTimer;
+  const pushCalibration = (unsent) =>
+    link.call(
+      (connection) => uploadCalibration(connection, unsent),
+      (accepted, { calibrations, unsentCalibrations }) => ({
+        calibrations: withCalibration(calibrations, accepted),
+        unsentCalibrations: unsentCalibrations.filter((each) => each !== unsent),
+      }),
+    );
 
-  async function pushCalibration() {
-    const { calibration, isCalibrationUnsent } = record.getState();
-    if (!isCalibrationUnsent) return;
-    await uploadCalibration(connection(), calibration);
-    await record.change((now) => now.calibration === calibration && { isCalibrationUnsent: false });
+  async function pushCalibrations() {
+    const next = () => record.getStored().unsentCalibrations[0];
+    while (next()) await pushCalibration(next());
   }
 
-  async function pullMachine() {
-    const before = record.getState();
-    const machine = await readMachine(connection(), before.config.machineId);
-    await record.change((now) => {
-      // An edit, an enrolment or a reset since we asked makes this answer the older news.
-      if (now.machine !== before.machine) return null;
-      const offered = calibrationFor(machine, now.config.sensorName);
-      const isNewer = !now.isCalibrationUnsent && madeAtMs(offered) > madeAtMs(now.calibration);
-      return { machine, revoked: false, calibration: isNewer ? offered : now.calibration };
-    });
-  }
-
-  /** Runs a call made with the tablet's token, noting when the server has revoked that token. */
-  async function asTablet(call) {
-    const { tabletId } = connection();
-    try {
-      await call();
-    } catch (error) {
-      if (error.status === 401 && !error.isOffline) {
-        await record.change(({ config }) => config?.tabletId === tabletId && { revoked: true });
-      }
-      throw error;
-    }
+  function pullMachine() {
+    const { machine: cached, revoked: wasRevoked } = record.getState();
+    return link.call(
+      (connection) => readMachine(connection, cached.id),
+      (machine, stored) => ({
+        // An edit since we asked makes this answer the older news.
+        machine: stored.machine === cached ? machine : stored.machine,
+        calibrations: takeUp(machine.calibration, stored),
+        revoked: stored.revoked && !wasRevoked,
+      }),
+    );
   }
 
   /** Never rejects: on any failure the station carries on with what it has cached. */
-  async function refresh() {
-    for (const step of [pushCalibration, pullMachine]) {
-      if (connection()) await asTablet(step).catch(() => {});
+  const refresh = joined(async () => {
+    for (const step of [pushCalibrations, pullMachine]) {
+      if (link.connection()) await step().catch(() => {});
     }
-    clearTimeout(retryTimer);
-    const { isCalibrationUnsent, revoked } = record.getState();
-    if (isCalibrationUnsent && !revoked) retryTimer = setTimeout(refresh, UPLOAD_RETRY_MS);
-  }
+  });
 
   /** Resolves once it is stored on the tablet. The upload follows when the server can be reached. */
   async function saveCalibration({ tareRaw, kgPerRaw, cmPerCount, direction }) {
-    await record.change(({ config, machine, calibration }) => {
-      // Dated after every copy we know, so that a slow clock cannot make it look the older one.
-      const knownMs = Math.max(madeAtMs(calibration), madeAtMs(machine.calibration));
-      return {
-        isCalibrationUnsent: true,
-        calibration: {
-          machineId: config.machineId,
-          tareRaw,
-          kgPerRaw,
-          cmPerCount,
-          direction,
-          sensorName: config.sensorName,
-          updatedAt: new Date(Math.max(Date.now(), knownMs + 1)).toISOString(),
-          byTabletId: config.tabletId,
-        },
-      };
-    });
+    await record.change(({ config, machine, unsentCalibrations }) => ({
+      unsentCalibrations: withCalibration(unsentCalibrations, {
+        machineId: config.machineId,
+        tareRaw,
+        kgPerRaw,
+        cmPerCount,
+        direction,
+        sensorName: config.sensorName,
+        updatedAt: new Date().toISOString(),
+        byTabletId: config.tabletId,
+        replaces: machine.calibration?.updatedAt,
+      }),
+    }));
     refresh();
   }
 
-  /** Needs the server, which gives each new function the id that workouts are filed under. */
-  const saveFunctions = (functions) =>
-    asTablet(async () => {
-      const machine = await updateMachine(connection(), {
-        ...record.getState().machine,
-        functions,
-      });
-      await record.change(({ config }) => config?.machineId === machine.id && { machine });
+  /** An edit needs the server, and sends only what it changes, so it undoes nobody else's. */
+  const editing = (send) => (change) =>
+    inTurn(() =>
+      link.call(
+        (connection) => send(connection, record.getState().machine.id, change),
+        (machine) => ({ machine }),
+      ),
+    ).catch((error) => {
+      // The cached machine may be why it failed, or the edit may have arrived after all.
+      refresh();
+      throw error;
     });
 
-  return { refresh, saveCalibration, saveFunctions };
+  return {
+    refresh,
+    saveCalibration,
+    renameMachine: editing(renameMachine),
+    addFunction: editing(addFunction),
+    changeFunction: editing(changeFunction),
+    removeFunction: editing(removeFunction),
+  };
 }

@@ -1,6 +1,5 @@
 import pbkdf2 from 'crypto-js/pbkdf2.js';
 
-const KEY = 'station.pinHash';
 const SALT_BYTES = 16;
 // Hashing blocks the screen, and no count of rounds protects six digits from someone who holds the
 // hash. The real guards are secure storage and the lockout.
@@ -11,17 +10,18 @@ const hashOf = (pin, { salt, rounds }) =>
 
 /** The technician PIN, kept only as a salted hash. */
 export function createPin({ secrets, randomHex }) {
+  const record = secrets.single('station.pinHash');
   return {
     set(pin) {
       const recipe = { salt: randomHex(SALT_BYTES), rounds: ROUNDS };
-      return secrets.write(KEY, { ...recipe, hash: hashOf(pin, recipe) });
+      return record.write({ ...recipe, hash: hashOf(pin, recipe) });
     },
 
     async matches(pin) {
-      const stored = await secrets.read(KEY);
+      const stored = await record.read();
       return stored !== null && hashOf(pin, stored) === stored.hash;
     },
 
-    forget: () => secrets.remove(KEY),
+    forget: record.remove,
   };
 }

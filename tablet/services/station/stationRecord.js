@@ -1,40 +1,64 @@
+import { withGym } from '../api/stationApi.js';
 import { createStore } from '../store.js';
-
-const KEY = 'station';
+import { createTurns } from './turns.js';
 
 export const UNBOXED = {
   config: null,
   machine: null,
-  calibration: null,
-  isCalibrationUnsent: false,
+  // Each holds one for each sensor at most, so that pairing the wrong sensor loses nothing.
+  calibrations: [],
+  unsentCalibrations: [],
   revoked: false,
+  retirement: null,
 };
+
+const fromFormat1 = ({ config, machine, calibration, isCalibrationUnsent, revoked }) => ({
+  ...UNBOXED,
+  config,
+  revoked,
+  machine: machine && withGym(machine),
+  [isCalibrationUnsent ? 'unsentCalibrations' : 'calibrations']: calibration ? [calibration] : [],
+});
+
+/** What screens see. `calibration` is only ever one that was made for the paired sensor. */
+function stateOf({ calibrations, unsentCalibrations, ...shown }) {
+  const isForPairedSensor = ({ sensorName }) => sensorName === shown.config.sensorName;
+  return {
+    ...shown,
+    calibration: [...unsentCalibrations, ...calibrations].find(isForPairedSensor) ?? null,
+    isCalibrationUnsent: unsentCalibrations.length > 0,
+  };
+}
 
 /** What the tablet knows of its station. It is one record, so a power cut leaves no half of it. */
 export function createStationRecord(records) {
-  const { getState, setState, subscribe } = createStore(UNBOXED);
-  let lastChange = Promise.resolve();
+  const record = records.single('station', [fromFormat1]);
+  const { getState, setState, subscribe } = createStore(stateOf(UNBOXED));
+  const inTurn = createTurns();
+  let stored = UNBOXED;
+
+  function show(value) {
+    stored = value;
+    setState(stateOf(stored));
+  }
 
   async function apply(patchFor) {
-    const patch = patchFor(getState());
-    if (!patch) return;
-    await records.write(KEY, { ...getState(), ...patch });
-    setState(patch);
+    // Most check-ins bring no news, and must neither write nor redraw.
+    const changes = Object.entries(patchFor(stored) || {}).filter(
+      ([field, value]) => JSON.stringify(value) !== JSON.stringify(stored[field]),
+    );
+    if (changes.length === 0) return;
+    const changed = { ...stored, ...Object.fromEntries(changes) };
+    await record.write(changed);
+    show(changed);
   }
 
   return {
     getState,
     subscribe,
-
-    async load() {
-      setState((await records.read(KEY)) ?? UNBOXED);
-    },
-
-    /** Stores `patchFor(state)`, if any, after earlier changes. A failed write changes nothing. */
-    change(patchFor) {
-      const change = lastChange.then(() => apply(patchFor));
-      lastChange = change.catch(() => {});
-      return change;
-    },
+    getStored: () => stored,
+    load: async () => show((await record.read()) ?? UNBOXED),
+    /** Stores `patchFor(stored)`, if any, after earlier changes. A failed write changes nothing. */
+    change: (patchFor) => inTurn(() => apply(patchFor)),
   };
 }
