@@ -8,6 +8,9 @@ import { scan } from './support/world.js';
 
 const api = await startApi();
 const poll = (tablet, { id }) => tablet.send('GET', `/challenges/${id}`);
+const preview = ({ id, nonce }) => api.anyone.send('POST', `/challenges/${id}/preview`, { nonce });
+const ask = (person, { id, nonce }) => person.send('POST', `/challenges/${id}/outcome`, { nonce });
+const outcome = async (person, code) => (await ask(person, code)).body.outcome;
 
 test('a scanned code logs the scanner in, with one token however often it is polled', async () => {
   const { gym, ana, tablet } = await api.newStation();
@@ -53,18 +56,75 @@ test('a wrong nonce neither confirms a code nor uses it up', async () => {
   assert.equal((await scan(ana, code)).status, 200);
 });
 
-test('a code lives 75 s, and its answer 30 s from the confirmation', async () => {
+test('a code lives 75 s, and its first scan alone adds two minutes', async () => {
   const { ana, tablet } = await api.newStation();
-  const [scanned, ignored] = await times(2, tablet.showCode);
+  const [typedFor, lingeredOver, ignored] = await times(3, tablet.showCode);
 
-  api.skipTime(65_000);
-  assert.equal((await scan(ana, scanned)).status, 200);
-  api.skipTime(20_000);
+  api.skipTime(60_000);
+  await times(3, () => Promise.all([typedFor, lingeredOver].map(preview)));
+  const { expiresAt } = (await preview(typedFor)).body;
+  assert.equal(Date.parse(expiresAt) - Date.parse(typedFor.expiresAt), 120_000);
+
+  api.skipTime(15_000);
+  await assertRefused(preview(ignored), 410, 'challenge_expired');
   await assertRefused(scan(ana, ignored), 410, 'challenge_expired');
   await assertRefused(poll(tablet, ignored), 410, 'challenge_expired');
-  assert.equal((await poll(tablet, scanned)).status, 200);
-  api.skipTime(10_000);
-  await assertRefused(poll(tablet, scanned), 410, 'challenge_expired');
+  api.skipTime(105_000);
+  assert.equal((await scan(ana, typedFor)).status, 200);
+  api.skipTime(15_000);
+  await assertRefused(scan(ana, lingeredOver), 410, 'challenge_expired');
+});
+
+test('the phone learns what the tablet did, and a stale confirmation gives no login', async () => {
+  const { gym, ana, tablet } = await api.newStation();
+  const codes = await times(4, () =>
+    tablet.post('/challenges', { tabletId: tablet.id, reportsOpening: true }),
+  );
+  const [opened, withdrawn, unknown, missed] = codes;
+  const outcomes = () => Promise.all(codes.map((code) => outcome(ana, code)));
+  assert.equal(await outcome(ana, opened), 'unconfirmed');
+
+  await Promise.all(codes.map((code) => scan(ana, code)));
+  await Promise.all([opened, withdrawn, unknown].map((code) => poll(tablet, code)));
+  assert.deepEqual(await outcomes(), ['waiting', 'waiting', 'waiting', 'waiting']);
+
+  await tablet.put(`/challenges/${opened.id}/opened`);
+  await tablet.delete(`/challenges/${opened.id}`);
+  await tablet.delete(`/challenges/${withdrawn.id}`);
+  api.skipTime(12_000);
+  assert.deepEqual(await outcomes(), ['opened', 'withdrawn', 'unknown', 'missed']);
+  await assertRefused(poll(tablet, missed), 410, 'challenge_expired');
+  await assertRefused(ask(gym.admin, opened), 410, 'challenge_expired');
+});
+
+test('on a tablet that reports no opening, reading the login counts as one', async () => {
+  const { ana, tablet } = await api.newStation();
+  const code = await tablet.showCode();
+  await scan(ana, code);
+  await poll(tablet, code);
+  assert.equal(await outcome(ana, code), 'opened');
+});
+
+test('a code dies when its tablet withdraws it', async () => {
+  const { ana, tablet } = await api.newStation();
+  const code = await tablet.showCode();
+  await tablet.delete(`/challenges/${code.id}`);
+  await assertRefused(preview(code), 410, 'challenge_expired');
+  await assertRefused(scan(ana, code), 410, 'challenge_expired');
+});
+
+test('a non-member’s scan uses the code up, but for them once they have joined', async () => {
+  const { gym, ana, tablet } = await api.newStation();
+  const newcomer = await api.newPerson();
+  const code = await tablet.showCode();
+  await assertRefused(scan(newcomer, code), 403, 'not_registered');
+  await assertRefused(ask(newcomer, code), 403, 'not_registered');
+  await assertRefused(scan(newcomer, code), 410, 'challenge_expired');
+  await assertRefused(scan(ana, code), 410, 'challenge_expired');
+
+  await gym.setMember(newcomer, {});
+  assert.equal((await scan(newcomer, code)).status, 200);
+  assert.equal((await poll(tablet, code)).body.userId, newcomer.id);
 });
 
 test('a non-member’s scan is refused on the phone, the poll and the socket', async () => {

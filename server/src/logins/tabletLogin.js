@@ -1,40 +1,56 @@
 import { WORKOUT_TOKEN_LIFETIME_MS } from '@gym-station/core/limits';
+import { toLastSession } from '@gym-station/core/workout';
 import { holdsRole } from '../access.js';
+import { acceptMembership } from '../gyms/memberships.js';
 import { notRegistered } from '../http/errors.js';
 import { functionsOf } from '../machines/functions.js';
 import { hashSecret, newSecret } from '../secrets.js';
 import { latestFirst } from '../sessions/history.js';
+import { toIso } from '../time.js';
 
-async function lastFigures(context, userId, { machineId, id: functionId }) {
-  const row = await context.db
+/** Passes over a session whose every set is unconfirmed, since someone else may have lifted it. */
+async function lastSessionOn(context, userId, { machineId, id: functionId }) {
+  const theirs = context.db
     .selectFrom('sessions')
-    .select('recorded')
+    .select(['id', 'startedAt', 'recorded'])
     .where((eb) => eb.and({ userId, machineId, functionId }))
-    .$call(latestFirst(context))
-    .limit(1)
-    .executeTakeFirst();
-  if (!row) return [];
+    .$call(latestFirst(context));
 
-  const { sets, ...session } = JSON.parse(row.recorded);
-  return [{ ...session, totalSets: sets.length, loadKg: sets.at(-1).loadKg }];
+  for (let skipped = 0; ; skipped += 1) {
+    const row = await theirs.limit(1).offset(skipped).executeTakeFirst();
+    if (!row) return null;
+    const last = toLastSession(JSON.parse(row.recorded));
+    if (last) return { ...last, id: row.id, startedAt: toIso(row.startedAt) };
+  }
 }
 
-/** Lets an active member in: a workout token, and how they last did on this machine. */
-export async function logInOnTablet(context, tablet, user, token = newSecret()) {
-  if (!(await holdsRole(context, user.id, tablet.gymId))) throw notRegistered();
+async function lastSessionsOn(context, userId, machineId) {
+  const functions = await functionsOf(context, [machineId]);
+  const found = await Promise.all(functions.map((each) => lastSessionOn(context, userId, each)));
+  return found.filter(Boolean);
+}
 
-  await context.db
+const storeWorkoutToken = ({ db, now }, token, { userId, gymId }) =>
+  db
     .insertInto('workoutTokens')
     .values({
       tokenHash: hashSecret(token),
-      userId: user.id,
-      gymId: tablet.gymId,
-      expiresAt: context.now() + WORKOUT_TOKEN_LIFETIME_MS,
+      userId,
+      gymId,
+      expiresAt: now() + WORKOUT_TOKEN_LIFETIME_MS,
     })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 
-  const functions = await functionsOf(context, [tablet.machineId]);
-  const figures = await Promise.all(functions.map((each) => lastFigures(context, user.id, each)));
-  return { token, user, lastSessions: figures.flat() };
+/** Lets an active member in, with all that their workout needs should the network then fail. */
+export async function logInOnTablet(context, { gymId, machineId }, user, token = newSecret()) {
+  const member = { userId: user.id, gymId };
+  if (!(await holdsRole(context, user.id, gymId))) throw notRegistered();
+
+  await acceptMembership(context, member);
+  const [lastSessions] = await Promise.all([
+    lastSessionsOn(context, user.id, machineId),
+    storeWorkoutToken(context, token, member),
+  ]);
+  return { token, user, lastSessions };
 }
