@@ -15,8 +15,17 @@ const BURST_MS = 15;
 // A tab that the browser froze for longer than this skips ahead, and does not replay the wait.
 const LONGEST_CATCH_UP_MS = 600_000;
 
+/** A machine for each `hardware` given. They share one timer, as they would one radio. */
+export function createMachines(hardwareOfEach) {
+  const machines = hardwareOfEach.map(buildMachine);
+  setInterval(() => machines.forEach(({ catchUp }) => catchUp()), BURST_MS);
+  return machines;
+}
+
+export const createMachine = () => createMachines([FACTORY_HARDWARE])[0];
+
 /** A stack that has mass, with a sensor on it. While it has power it gives frames at 100 Hz. */
-export function createMachine(builtWith = FACTORY_HARDWARE) {
+function buildMachine(builtWith) {
   const store = createStore({
     weightKg: 20,
     hasPower: true,
@@ -50,14 +59,14 @@ export function createMachine(builtWith = FACTORY_HARDWARE) {
     frameListeners.forEach((listener) => listener(frames));
   }
 
-  setInterval(() => {
+  function catchUp() {
     const nowMs = performance.now();
     steppedToMs = Math.max(steppedToMs, nowMs - LONGEST_CATCH_UP_MS);
     while (steppedToMs + ENCODER_STEP_MS <= nowMs) {
       steppedToMs += ENCODER_STEP_MS;
       step();
     }
-  }, BURST_MS);
+  }
 
   function setPower(hasPower) {
     powerBackAtMs = Infinity;
@@ -86,6 +95,7 @@ export function createMachine(builtWith = FACTORY_HARDWARE) {
     getState: store.getState,
     subscribe: store.subscribe,
     handle,
+    catchUp,
     onFrames,
     setPower,
     dropOut,

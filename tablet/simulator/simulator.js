@@ -14,16 +14,14 @@ const SETTINGS_KEY = 'simulator.settings';
  * Its state is the `machine` that the controls work, and that machine's `sensor`.
  */
 export function createSimulator() {
-  const machines = {
-    [DEMO_SENSOR.id]: createMachine(),
-    // Another scale, so that a calibration used with the wrong sensor shows.
-    [NEXT_SENSOR.id]: createMachine({ ...FACTORY_HARDWARE, cmPerCount: 0.05 }),
-  };
-  const radio = createSimulatedRadio(machines);
+  // The next one has another scale, so that a calibration used with the wrong sensor shows.
+  const machines = createMachines([FACTORY_HARDWARE, { ...FACTORY_HARDWARE, cmPerCount: 0.05 }]);
+  const bySensorId = Object.fromEntries(SENSORS.map(({ id }, at) => [id, machines[at]]));
+  const radio = createSimulatedRadio(bySensorId);
   const network = installNetworkSwitch();
-  keepAcrossReloads({ machines: Object.values(machines), radio, network });
+  keepAcrossReloads({ machines, radio, network });
 
-  const standingAt = (sensor) => ({ sensor, machine: machines[sensor.id] });
+  const standingAt = (sensor) => ({ sensor, machine: bySensorId[sensor.id] });
   const store = createStore(standingAt(DEMO_SENSOR));
   const machine = () => store.getState().machine;
 
