@@ -5,6 +5,8 @@ export const ENTERED_LOAD_KG = { min: 0.5, max: 1000, step: 2.5 };
 
 // A plan's sets, with a warm-up and whatever is added on the day.
 export const WORKOUT_SETS = { min: 1, max: 20 };
+// More changes of load than this in one set come from a faulty load cell.
+export const LOADS_PER_SET = 10;
 export const EXTRA_REST_S = 30;
 export const IDLE_SET_MS = 180_000;
 
@@ -38,8 +40,9 @@ export const END_REASONS = ['completed', 'ended', 'idle', 'sensor_lost', 'interr
 
 // Far beyond any real workout, so that a badly calibrated machine's upload is still kept.
 export const UPLOAD = {
-  sets: { min: 1, max: 50 },
+  sets: { min: 1, max: 250 },
   repsPerSet: { min: 0, max: 200 },
+  totalReps: { min: 1, max: 10_000 },
   // Holds that many reps with every field, each number written in full.
   bodyBytes: 5 * 1_048_576,
   rangeCm: { min: 0, max: 100_000 },
