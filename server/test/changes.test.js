@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { inTransaction } from '../src/database/transaction.js';
-import { eraseOwnSession } from '../src/sessions/erase.js';
+import { eraseSession } from '../src/sessions/erase.js';
 import { startApi } from './support/api.js';
 import { assertRefused, idsOf, times } from './support/client.js';
 import { POSTGRES_URL } from './support/database.js';
@@ -93,6 +93,8 @@ const skip = !POSTGRES_URL && 'SQLite commits one at a time';
 
 test('a change that commits after a later one is not passed over', { skip }, async () => {
   const { ana, tablet } = await api.newStation();
+  const elsewhere = await api.newStation();
+  await elsewhere.gym.setMember(ana, {});
   const first = await tablet.train(ana);
   const catchUp = followerFor(ana);
   await catchUp();
@@ -101,8 +103,8 @@ test('a change that commits after a later one is not passed over', { skip }, asy
 
   let second, reading, hasAnswered;
   await inTransaction(api.context, async (uncommitted) => {
-    await eraseOwnSession(uncommitted, first.id, ana.id);
-    second = await tablet.train(ana);
+    await eraseSession(uncommitted, ana.id, first.id);
+    second = await elsewhere.tablet.train(ana);
     reading = catchUp().finally(() => (hasAnswered = true));
     while (!hasAnswered && (await waiters.execute(api.context.db)).rows.length === 0)
       await sleep(5);

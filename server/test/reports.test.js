@@ -105,6 +105,7 @@ test('usage counts everyone by machine, day and hour', async () => {
     reps: 20,
     workJ: 1023,
     activeMs: 40_000,
+    members: 1,
   });
 
   const oneDay = await gym.admin.get(`/gyms/${gym.id}/usage?from=2025-03-09&to=2025-03-09`);

@@ -13,6 +13,14 @@ async function migrationsFor(engine) {
   return migrations;
 }
 
-/** Runs the migrations that have not run, in the order of their names. A released one is never edited. */
-export const migrate = (db, engine) =>
-  new Migrator({ db, provider: { getMigrations: () => migrationsFor(engine) } }).migrateToLatest();
+/**
+ * Runs the migrations that have not run, in the order of their names, up to the one named `last`
+ * or else to the end. A released one is never edited.
+ */
+export async function migrate({ db, engine, description }, last) {
+  const migrator = new Migrator({ db, provider: { getMigrations: () => migrationsFor(engine) } });
+  const { error } = await (last ? migrator.migrateTo(last) : migrator.migrateToLatest());
+  if (error) {
+    throw new Error(`Cannot open ${description}: ${error.message || error.code}`, { cause: error });
+  }
+}

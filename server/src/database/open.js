@@ -1,20 +1,28 @@
+import { connect, using } from './connect.js';
 import { beginEpochIfRestored } from './feedEpoch.js';
+import { createHealthCheck } from './health.js';
 import { migrate } from './migrate.js';
+import { createReaders } from './readers.js';
 
-/**
- * Opens PostgreSQL at `url`, or else SQLite in `folder`, and brings its schema up to date.
- * Queries go through `db` and are the same for both. All that differs is on `engine`.
- */
-export async function openDatabase({ url, folder }) {
-  const { db, engine, description } = url
-    ? (await import('./postgres.js')).openPostgres(url)
-    : (await import('./sqlite.js')).openSqlite(folder);
+/** Opens the database at `{ url, folder }` for serving, and brings its schema up to date. */
+export async function openDatabase(location) {
+  const withoutTimeLimit = (work) => using(connect(location, 'maintenance'), work);
+  await withoutTimeLimit(async (database) => {
+    await migrate(database);
+    await beginEpochIfRestored(database.db);
+  });
 
-  const { error } = await migrate(db, engine);
-  if (error) {
-    await db.destroy();
-    throw new Error(`Cannot open ${description}: ${error.message || error.code}`, { cause: error });
-  }
-  await beginEpochIfRestored(db);
-  return { db, engine, description, close: () => db.destroy() };
+  const health = createHealthCheck();
+  const database = await connect(location, 'requests', health.noteFailure);
+  const readers = createReaders(location, database.engine);
+  return {
+    ...database,
+    readers,
+    withoutTimeLimit,
+    checkHealth: () => health.check(database),
+    async close() {
+      await readers.close();
+      await database.db.destroy();
+    },
+  };
 }

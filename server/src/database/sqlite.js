@@ -1,42 +1,57 @@
 import { EventEmitter } from 'node:events';
-import { appendFileSync, existsSync, mkdirSync } from 'node:fs';
+import { appendFileSync, existsSync, mkdirSync, statfsSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, sql, SqliteAdapter, SqliteDialect } from 'kysely';
 
+const MIN_FREE_BYTES = 1_048_576;
+const MAX_KEPT_STATEMENTS = 1_000;
+
 export const sqliteFileIn = (folder) => path.resolve(folder, 'gym-station.sqlite');
 
-export function openSqlite(folder) {
-  mkdirSync(folder, { recursive: true, mode: 0o700 });
-  const file = sqliteFileIn(folder);
+export function connectSqlite(file, purpose, log) {
+  const database = () => (purpose === 'longReads' ? openToRead(file) : openToWrite(file));
+  const db = new Kysely({ dialect: new Dialect({ database }), log });
+  return { db, engine: createEngine(file), description: `SQLite at ${file}` };
+}
+
+const openToRead = (file) => new Connection(file, { readonly: true });
+
+function openToWrite(file) {
+  mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
   // It holds password hashes, and a folder that was already there may be open to all.
   if (!existsSync(file)) appendFileSync(file, '', { mode: 0o600 });
-  const connection = new Database(file);
+  const connection = new Connection(file);
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL'); // An upload is on disk before it is acknowledged.
   connection.pragma('foreign_keys = ON');
   connection.pragma('secure_delete = ON');
-
-  const db = new Kysely({ dialect: new Dialect({ database: reusingStatements(connection) }) });
-  return { db, engine: createEngine(db), description: `SQLite at ${file}` };
+  return connection;
 }
 
-function createEngine(db) {
+function createEngine(file) {
   const events = new EventEmitter();
   const lastPosition = sql`(select coalesce(max(position), 0) from sessions)`;
 
   return {
     serialType: 'integer',
+    storedByKey: 'without rowid',
     isTransient: (error) => /^SQLITE_(BUSY|FULL|IOERR|CONSTRAINT_FOREIGNKEY)/.test(error.code),
+    isSilent: () => false,
 
-    prepare: (query) => async (parameters) =>
-      (await db.executeQuery({ ...query, parameters })).rows,
+    // The log is written over and over in place, so writes succeed for a while on a full disk.
+    requireSpace() {
+      const { bavail, bsize } = statfsSync(file);
+      if (bavail * bsize < MIN_FREE_BYTES) {
+        throw new Database.SqliteError('the disk is full', 'SQLITE_FULL');
+      }
+    },
 
     // A transaction here already excludes every other writer.
     lockRows: (query) => query,
 
     // SQLite itself stops reading a scope's index once the limit is out of its reach.
-    firstRowsOfEach: (scopes, table, narrow) => narrow(db.selectFrom(scopes).crossJoin(table)),
+    firstRowsOfEach: (db, scopes, table, narrow) => narrow(db.selectFrom(scopes).crossJoin(table)),
 
     // With one writer at a time, positions commit in order.
     feed: {
@@ -54,32 +69,19 @@ function createEngine(db) {
   };
 }
 
-function reusingStatements(connection) {
-  const statements = new Map();
-  return {
-    prepare(text) {
-      if (!statements.has(text)) {
-        // A plain BEGIN fails, rather than waits, if an operator's command writes meanwhile.
-        const statement = connection.prepare(text === 'begin' ? 'begin immediate' : text);
-        statements.set(text, statement.reader ? withCheapRows(statement) : statement);
-      }
-      return statements.get(text);
-    },
-    close: () => connection.close(),
-  };
-}
+/** Keeps its statements, which Kysely would prepare anew for each query. */
+class Connection extends Database {
+  #statements = new Map();
 
-/** The driver takes twice as long to build a row's object as JavaScript does from its array. */
-function withCheapRows(statement) {
-  const names = statement.columns().map(({ name }) => name);
-  const blank = Object.fromEntries(names.map((name) => [name, null]));
-  function toRow(values) {
-    const row = { ...blank };
-    for (let column = 0; column < names.length; column += 1) row[names[column]] = values[column];
-    return row;
+  prepare(text) {
+    if (!this.#statements.has(text)) {
+      if (this.#statements.size === MAX_KEPT_STATEMENTS) this.#statements.clear();
+      // A plain BEGIN fails, rather than waits, if an operator's command writes meanwhile.
+      const isWriteBeginning = text === 'begin' && !this.readonly;
+      this.#statements.set(text, super.prepare(isWriteBeginning ? 'begin immediate' : text));
+    }
+    return this.#statements.get(text);
   }
-  statement.raw();
-  return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
 }
 
 /** Migrates inside a transaction, so that a crash or a second process never sees half a schema. */

@@ -1,3 +1,19 @@
-/** Runs `work` with a context whose queries commit together or not at all. */
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const GIVE_WAY_MS = 5;
+
+/** Runs `work` with a context whose queries commit together or not at all, or joins such a one. */
 export const inTransaction = (context, work) =>
-  context.db.transaction().execute((db) => work({ ...context, db }));
+  context.db.isTransaction
+    ? work(context)
+    : context.db.transaction().execute((db) => work({ ...context, db }));
+
+/** Runs `work` with a context whose queries all see the database as it was at one moment. */
+export const inSnapshot = (context, work) =>
+  context.db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute((db) => work({ ...context, db }));
+
+/** A pause between the short transactions of a long job, in which waiting requests are served. */
+export const giveWay = () => sleep(GIVE_WAY_MS);

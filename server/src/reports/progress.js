@@ -1,8 +1,15 @@
 import { kcalFor } from '@gym-station/core/motion';
 import { round } from '@gym-station/core/numbers';
-import { readableBy } from '../access.js';
-import { matching } from '../sessions/filters.js';
-import { groupedBy, totalsBy } from './totals.js';
+import { mayFollow } from '../access.js';
+import { findUser } from '../accounts/users.js';
+import { notFound } from '../http/errors.js';
+import { longAnswer } from '../http/longRead.js';
+import { loadNames } from '../machines/names.js';
+import { readableSessionsOf } from '../sessions/history.js';
+import { beganIn } from '../sessions/period.js';
+import { localTime } from '../time.js';
+import { timeZonesOf } from '../totals/calendar.js';
+import { groupedBy } from './groupedBy.js';
 
 function trainingIn(sessions) {
   let [sets, reps, fullRangeReps, workJ] = [0, 0, 0, 0];
@@ -33,49 +40,54 @@ function trainingIn(sessions) {
   };
 }
 
-const functionKey = ({ machineId, functionId }) => `${machineId}\n${functionId}`;
-const itemKey = (session) => `${session.period} ${session.muscleGroup} ${functionKey(session)}`;
+/** One `{ [column]: value, ...totals }` for each value of `column`. */
+const totalsBy = (rows, column) =>
+  Array.from(
+    groupedBy(rows, (row) => row[column]),
+    ([value, group]) => ({ [column]: value, ...trainingIn(group) }),
+  );
 
-/** A year has a thousand items and few machines, so names are fetched once and not joined. */
-async function itemsOf(db, sessions) {
-  if (sessions.length === 0) return [];
-  const functions = await db
-    .selectFrom('functions')
-    .innerJoin('machines', 'machines.id', 'functions.machineId')
-    .select(['gymId', 'machineId', 'machines.name as machineName'])
-    .select(['functions.id as functionId', 'functions.name as functionName'])
-    .where('machineId', 'in', [...new Set(sessions.map(({ machineId }) => machineId))])
-    .execute();
-  const names = new Map(functions.map((each) => [functionKey(each), each]));
+const itemKey = ({ period, muscleGroup, machineId, functionId }) =>
+  `${period} ${muscleGroup} ${machineId}\n${functionId}`;
 
+async function itemsOf(context, sessions) {
+  const namesOf = await loadNames(context, sessions);
   return Array.from(groupedBy(sessions, itemKey).values(), (group) => {
-    const { period, muscleGroup } = group[0];
-    const named = names.get(functionKey(group[0]));
-    return Object.assign(trainingIn(group), { period, muscleGroup }, named);
+    const { period, muscleGroup, gymId, machineId, functionId } = group[0];
+    const place = { period, muscleGroup, gymId, machineId, functionId };
+    return Object.assign(place, namesOf(group[0]), trainingIn(group));
   });
 }
 
 /**
  * A person's training over time, from those of their sessions that the reader may see. Few use one
- * function twice in a day, so grouping in the database would cost a sort and save hardly a row.
+ * function twice in a day, so keeping daily totals of it would save hardly a row.
  */
-export async function readProgress({ db }, readerId, { by, ...filters }) {
-  const sessions = await db
-    .selectFrom('sessions')
-    .select([`${by} as period`, 'machineId', 'functionId', 'muscleGroup', 'maxLoadKg', 'workJ'])
-    .select(['sets', 'reps', 'fullRangeReps', 'loadKgSum', 'rangeCmSum', 'speedMpsSum'])
-    .where(matching(filters))
-    .where(readableBy(db, readerId))
+async function readProgress(context, readerId, { user, by, ...filters }) {
+  const { id: userId } = (await findUser(context, user)) ?? {};
+  if (!userId || !(await mayFollow(context, readerId, userId))) throw notFound('user');
+
+  const sessions = await readableSessionsOf(context, readerId, { ...filters, userId })
+    .select(['gymId', 'machineId', 'functionId', 'muscleGroup', 'startedAt', 'receivedAt'])
+    .select(['sets', 'reps', 'fullRangeReps', 'workJ'])
+    .select(['maxLoadKg', 'loadKgSum', 'rangeCmSum', 'speedMpsSum'])
+    .where(await beganIn(context, filters))
     .orderBy('startedAt', 'desc')
     .execute();
+  const timeZones = await timeZonesOf(context, sessions);
+  for (const session of sessions) {
+    session.period = localTime(session.startedAt, timeZones.get(session.gymId))[by];
+  }
   // Between gyms in different time zones, a later start can fall on an earlier day.
   sessions.sort((a, b) => (a.period < b.period) - (a.period > b.period));
 
   return {
-    items: await itemsOf(db, sessions),
-    byPeriod: totalsBy(sessions, 'period', trainingIn),
-    byMuscleGroup: totalsBy(sessions, 'muscleGroup', trainingIn).sort((a, b) => b.reps - a.reps),
+    items: await itemsOf(context, sessions),
+    byPeriod: totalsBy(sessions, 'period'),
+    byMuscleGroup: totalsBy(sessions, 'muscleGroup').sort((a, b) => b.reps - a.reps),
     totals: trainingIn(sessions),
     nextCursor: null,
   };
 }
+
+export const answerProgress = longAnswer(import.meta, readProgress);

@@ -1,11 +1,9 @@
-import { mayFollow, requireRole, STAFF_ROLES } from '../access.js';
-import { findUser } from '../accounts/users.js';
-import { notFound } from '../http/errors.js';
+import { Forbidden, NotFound } from '../http/refusals.js';
 import { IdParams, object, oneOf, UserRef } from '../http/schemas.js';
 import { periodFilters, workoutFilters } from '../sessions/schemas.js';
-import { readProgress } from './progress.js';
+import { answerProgress } from './progress.js';
 import { Progress, Usage } from './schemas.js';
-import { readUsage } from './usage.js';
+import { answerUsage } from './usage.js';
 
 const tags = ['Reports'];
 const by = { ...oneOf(['day', 'week']), default: 'day' };
@@ -14,32 +12,27 @@ export async function reportRoutes(app, { context }) {
   app.get('/users/:user/progress', {
     config: { caller: 'account' },
     schema: {
+      operationId: 'getProgress',
       tags,
       summary: 'A person’s training by day or week, muscle group and function',
       description: 'Counts only the sessions that you may read.',
       params: object({ user: UserRef }),
       querystring: object({}, { by, ...workoutFilters }),
-      response: { 200: Progress },
+      response: { 200: Progress, 404: NotFound },
     },
-    async handler({ caller: { account }, params, query }) {
-      const user = await findUser(context, params.user);
-      if (!user || !(await mayFollow(context, account.userId, user.id))) throw notFound('user');
-      return readProgress(context, account.userId, { ...query, userId: user.id });
-    },
+    handler: answerProgress(context),
   });
 
   app.get('/gyms/:id/usage', {
     config: { caller: 'account' },
     schema: {
+      operationId: 'getUsage',
       tags,
       summary: 'A gym’s use by machine, day and hour, for its instructors and admins',
       params: IdParams,
       querystring: object({}, periodFilters),
-      response: { 200: Usage },
+      response: { 200: Usage, 403: Forbidden },
     },
-    async handler({ caller, params, query }) {
-      await requireRole(context, caller, params.id, STAFF_ROLES);
-      return readUsage(context, { ...query, gymId: params.id });
-    },
+    handler: answerUsage(context),
   });
 }

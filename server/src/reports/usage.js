@@ -1,71 +1,63 @@
+import { UPLOAD } from '@gym-station/core/limits';
 import { round, sum } from '@gym-station/core/numbers';
-import { sql } from 'kysely';
-import { matching } from '../sessions/filters.js';
-import { groupedBy, totalsBy } from './totals.js';
+import { requireRole, STAFF_ROLES } from '../access.js';
+import { inSnapshot } from '../database/transaction.js';
+import { longAnswer } from '../http/longRead.js';
+import { countMembers } from '../totals/attendance.js';
+import { firstInstant, lastInstant, timeZonesOf } from '../totals/calendar.js';
+import { usageBetween } from '../totals/usage.js';
+import { groupedBy } from './groupedBy.js';
 
-const KEYS = ['day', 'hour', 'machineId'];
-const SUMMED = ['sets', 'reps', 'workJ', 'activeMs'];
+const ALL_TIME = { from: `${UPLOAD.year.min}-01-01`, to: `${UPLOAD.year.max}-12-31` };
 
-function usageIn(subtotals) {
-  const total = (name) => sum(subtotals.map((subtotal) => subtotal[name]));
+function usageIn(rows = []) {
+  const total = (name) => sum(rows.map((row) => row[name]));
   return {
     sessions: total('sessions'),
-    anonymousSessions: total('sessions') - total('identified'),
+    anonymousSessions: total('anonymousSessions'),
     sets: total('sets'),
     reps: total('reps'),
-    workJ: round(total('workJ'), 1),
-    activeMs: round(total('activeMs')),
+    workJ: round(total('workMilliJ') / 1_000, 1),
+    activeMs: total('activeMs'),
   };
-}
-
-/** A row for each hour of each day, then one for each machine. The keys of the other are null. */
-function readSubtotals(db, filters) {
-  const subtotalsBy = (keys) =>
-    db
-      .selectFrom('chosen')
-      .select(KEYS.map((key) => (keys.includes(key) ? key : sql.lit(null).as(key))))
-      .select([db.fn.countAll().as('sessions'), db.fn.count('userId').as('identified')])
-      .select(SUMMED.map((column) => db.fn.sum(column).as(column)))
-      .groupBy(keys);
-
-  // One statement, so that both see the same sessions and the table is read once.
-  return db
-    .with('chosen', (query) =>
-      query
-        .selectFrom('sessions')
-        .select([...KEYS, ...SUMMED, 'userId'])
-        .where(matching(filters)),
-    )
-    .selectFrom(
-      subtotalsBy(['day', 'hour'])
-        .unionAll(subtotalsBy(['machineId']))
-        .as('subtotals'),
-    )
-    .selectAll()
-    .orderBy('day', 'desc')
-    .execute();
 }
 
 /** How a gym's machines were used. Idle machines are listed too; idle days and hours are not. */
-export async function readUsage({ db }, filters) {
-  const [subtotals, machines] = await Promise.all([
-    readSubtotals(db, filters),
-    db
-      .selectFrom('machines')
-      .select(['id', 'name'])
-      .where('gymId', '=', filters.gymId)
-      .orderBy('name')
-      .execute(),
-  ]);
+async function readUsage(context, { id: gymId, from = ALL_TIME.from, to = ALL_TIME.to }) {
+  const timeZone = (await timeZonesOf(context, [{ gymId }])).get(gymId);
+  const range = {
+    gymId,
+    timeZone,
+    fromMs: firstInstant(from, timeZone),
+    toMs: lastInstant(to, timeZone),
+  };
+  const rows = (await usageBetween(context, range)).filter(({ sessions }) => sessions > 0);
+  const machines = await context.db
+    .selectFrom('machines')
+    .select(['id', 'name'])
+    .where('gymId', '=', gymId)
+    .orderBy('name')
+    .execute();
 
-  const used = groupedBy(subtotals, ({ machineId }) => machineId);
-  const hours = used.get(null) ?? [];
+  const facets = groupedBy(rows, ({ facet }) => facet);
+  const partsOf = (facet) => groupedBy(facets.get(facet) ?? [], ({ part }) => part);
+  const used = partsOf('machine');
   return {
     byMachine: machines
-      .map(({ id, name }) => ({ machineId: id, machineName: name, ...usageIn(used.get(id) ?? []) }))
+      .map(({ id, name }) => ({ machineId: id, machineName: name, ...usageIn(used.get(id)) }))
       .sort((a, b) => b.sessions - a.sessions),
-    byDay: totalsBy(hours, 'day', usageIn),
-    byHour: totalsBy(hours, 'hour', usageIn).sort((a, b) => a.hour - b.hour),
-    totals: usageIn(hours),
+    byDay: Array.from(partsOf('day'), ([day, group]) => ({ day, ...usageIn(group) })).sort(
+      (a, b) => (a.day < b.day ? 1 : -1),
+    ),
+    byHour: Array.from(partsOf('hour'), ([hour, group]) => ({
+      hour: Number(hour),
+      ...usageIn(group),
+    })).sort((a, b) => a.hour - b.hour),
+    totals: { ...usageIn(facets.get('hour')), members: await countMembers(context, range) },
   };
 }
+
+export const answerUsage = longAnswer(import.meta, async (outer, userId, parameters) => {
+  await requireRole(outer, { account: { userId } }, parameters.id, STAFF_ROLES);
+  return inSnapshot(outer, (context) => readUsage(context, parameters));
+});

@@ -1,11 +1,13 @@
-import { firstReadable, readingScopes } from '../access.js';
+import { readingScopes } from '../access.js';
 import { ApiError } from '../http/errors.js';
+import { longAnswer } from '../http/longRead.js';
 import { hashSecret } from '../secrets.js';
-import { mergedJson, namedSessions, pageJson, sessionJson } from './present.js';
+import { pageLength, sessionsAt, sizesAt } from './present.js';
+import { firstReadable } from './search.js';
 
 /** Differs whenever the reader's access has changed, even if it has since changed back. */
-async function describeAccess({ db }, readerId) {
-  const scopes = Object.values(readingScopes(db, readerId));
+async function describeAccess(context, readerId) {
+  const scopes = Object.values(readingScopes(context, readerId));
   const rows = await Promise.all(scopes.map((scope) => scope.rows.execute()));
   return rows
     .flat()
@@ -14,13 +16,8 @@ async function describeAccess({ db }, readerId) {
     .join();
 }
 
-const changeJson = (row) =>
-  row.recorded === null
-    ? JSON.stringify({ id: row.id, deleted: true })
-    : mergedJson({ id: row.id, deleted: false }, `{"session":${sessionJson(row)}}`);
-
 /** What was stored or deleted since the cursor, in that order and whatever its own date. */
-export async function listChanges(context, readerId, { limit, cursor }) {
+async function listChanges(context, readerId, { limit, cursor }) {
   const { db, engine, cursors } = context;
   const access = await describeAccess(context, readerId);
   const { epoch, settled } = await db
@@ -42,13 +39,21 @@ export async function listChanges(context, readerId, { limit, cursor }) {
     keys: ['sessions.position'],
     narrow: (sessions) => sessions.orderBy('sessions.position').limit(limit + 1),
   });
-  const rows = await namedSessions(db)
-    .where('position', 'in', positions)
-    .orderBy('position')
-    .execute();
+  const found = await sizesAt(db, positions).orderBy('position').execute();
+  const rows = found.slice(0, pageLength(found, limit));
+  const stored = await sessionsAt(
+    context,
+    readerId,
+    rows.map(({ position }) => position),
+  );
+  const sessions = new Map(stored.map((session) => [session.id, session]));
 
-  const hasMore = rows.length > limit;
-  const reached = hasMore ? rows[limit - 1].position : settled;
-  const nextCursor = cursors.write('changes', [reached, view]);
-  return pageJson(rows.slice(0, limit).map(changeJson), { nextCursor, hasMore });
+  const hasMore = found.length > rows.length;
+  return {
+    items: rows.map(({ id }) => ({ id, deleted: !sessions.has(id), session: sessions.get(id) })),
+    nextCursor: cursors.write('changes', [hasMore ? rows.at(-1).position : settled, view]),
+    hasMore,
+  };
 }
+
+export const answerChanges = longAnswer(import.meta, listChanges);

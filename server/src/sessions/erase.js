@@ -1,15 +1,19 @@
+import { erasableBy } from '../access.js';
+import { giveWay, inTransaction } from '../database/transaction.js';
 import { notFound } from '../http/errors.js';
+import { removeFromTotals } from '../totals/totals.js';
+
+const ERASED_AT_ONCE = 50;
+const DISOWNED_AT_ONCE = 500;
 
 /** A session's content. Its id, gym and owner outlive it, so that a retry cannot bring it back. */
 export const NO_CONTENT = {
   receivedAt: null,
   startedAt: null,
+  wrongClock: null,
   machineId: null,
   functionId: null,
   muscleGroup: null,
-  day: null,
-  week: null,
-  hour: null,
   sets: null,
   reps: null,
   fullRangeReps: null,
@@ -22,29 +26,67 @@ export const NO_CONTENT = {
   recorded: null,
 };
 
-/** Empties the sessions with these column values, and moves them to the end of the feed. */
-function erase({ db, engine }, values) {
-  const moved = db
+// Only sessions that release 1.1.0 stored have these.
+const NO_LOCAL_TIME = { day: null, week: null, hour: null };
+
+const FIGURES = Object.keys(NO_CONTENT).filter((column) => column !== 'recorded');
+
+/** Empties the sessions that `choose` selects, moves them to the end of the feed, and counts them. */
+const erase = (outer, choose) =>
+  inTransaction(outer, async (context) => {
+    const { db, engine } = context;
+    const sessions = db
+      .selectFrom('sessions')
+      .select(['id', 'position', 'gymId', 'userId', ...FIGURES]);
+    const rows = await engine
+      .lockRows(choose(sessions.where('startedAt', 'is not', null)))
+      .execute();
+    if (rows.length === 0) return 0;
+
+    const moved = db
+      .selectFrom('sessions')
+      .select(['id as movedId', engine.feed.nextPositions.as('newPosition')])
+      .where(
+        'position',
+        'in',
+        rows.map(({ position }) => position),
+      );
+    await db
+      .updateTable('sessions')
+      .from(moved.as('moved'))
+      .set((eb) => ({ ...NO_CONTENT, ...NO_LOCAL_TIME, position: eb.ref('newPosition') }))
+      .whereRef('id', '=', 'movedId')
+      .execute();
+    await removeFromTotals(context, rows);
+    return rows.length;
+  });
+
+export async function eraseSession(context, userId, id) {
+  const count = await erase(context, (sessions) =>
+    sessions.where('id', '=', id).where(erasableBy(context, userId)),
+  );
+  if (count === 0) throw notFound('session');
+}
+
+async function disownErased({ db }, userId) {
+  const erased = db
     .selectFrom('sessions')
-    .select(['id as movedId', engine.feed.nextPositions.as('newPosition')])
-    .where((eb) => eb.and(values));
-  return db
+    .select('position')
+    .where('userId', '=', userId)
+    .where('startedAt', 'is', null)
+    .limit(DISOWNED_AT_ONCE);
+  const { numUpdatedRows } = await db
     .updateTable('sessions')
-    .from(moved.as('moved'))
-    .set((eb) => ({ ...NO_CONTENT, position: eb.ref('newPosition') }))
-    .whereRef('id', '=', 'movedId')
-    .where('recorded', 'is not', null)
+    .set({ userId: null })
+    .where('position', 'in', erased)
     .executeTakeFirst();
+  return numUpdatedRows;
 }
 
-export async function eraseOwnSession(context, id, userId) {
-  const { numUpdatedRows } = await erase(context, { id, userId });
-  if (numUpdatedRows === 0n) throw notFound('session');
-}
-
-/** Erases all of a person's sessions, and then that they were theirs. */
+/** Erases all of a person's sessions, and then that they were theirs, a few at a time. */
 export async function eraseSessionsOf(context, userId) {
-  const { db } = context;
-  await erase(context, { userId });
-  await db.updateTable('sessions').set({ userId: null }).where('userId', '=', userId).execute();
+  const newest = (sessions) =>
+    sessions.where('userId', '=', userId).orderBy('startedAt', 'desc').limit(ERASED_AT_ONCE);
+  while ((await erase(context, newest)) > 0) await giveWay();
+  while ((await disownErased(context, userId)) > 0) await giveWay();
 }

@@ -1,6 +1,5 @@
 import { feedbackFor } from '@gym-station/core/motion';
 import { sum } from '@gym-station/core/numbers';
-import { localTime } from '../time.js';
 
 // A rep may come with the six basic fields only. The rest follows from them.
 const speedMpsOf = ({ meanSpeedMps, rangeCm, concentricMs }) =>
@@ -13,12 +12,9 @@ const isFullRange = (rep, index, reps) =>
  * What reports need from a session, worked out once on arrival. Averages are kept as sums over
  * the reps, so that any group of sessions can be added up and divided by its reps.
  */
-export function figuresOf({ sets, startedAt, totalReps, totalWorkJ }, timeZone) {
-  const startedAtMs = Date.parse(startedAt);
+export function figuresOf({ sets, totalReps, totalWorkJ }) {
   const overSets = (figure) => sum(sets.map(figure));
   return {
-    startedAt: startedAtMs,
-    ...localTime(startedAtMs, timeZone),
     sets: sets.length,
     reps: totalReps,
     fullRangeReps: overSets(({ reps }) => reps.filter(isFullRange).length),

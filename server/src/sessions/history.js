@@ -1,51 +1,73 @@
-import { millisecondsInDay } from 'date-fns/constants';
-import { firstReadable, readableBy } from '../access.js';
+import { PAGE_SIZE } from '@gym-station/core/limits';
+import { readableBy } from '../access.js';
 import { findUser } from '../accounts/users.js';
 import { notFound } from '../http/errors.js';
+import { longAnswer, longRead } from '../http/longRead.js';
 import { pager } from '../http/pages.js';
-import { matching } from './filters.js';
-import { namedSessions, pageJson, sessionJson } from './present.js';
+import { beganIn } from './period.js';
+import { pageLength, sessionsAt, sizesAt } from './present.js';
+import { firstReadable, having } from './search.js';
 
 const NEWEST_KEYS = ['sessions.startedAt', 'sessions.position'];
 
-/** For finding someone's last session. One that a wrong clock dated in the future is not it. */
-export const latestFirst =
-  ({ now }) =>
-  (sessions) =>
-    sessions
-      .where('sessions.startedAt', '<', now() + millisecondsInDay)
-      .orderBy('sessions.startedAt', 'desc')
-      .orderBy('sessions.position', 'desc');
+/** For finding someone's last session. */
+export const latestFirst = () => (sessions) =>
+  sessions
+    .where('sessions.startedAt', 'is not', null)
+    .orderBy('sessions.startedAt', 'desc')
+    .orderBy('sessions.position', 'desc');
 
-export async function readSession({ db }, readerId, id) {
-  const row = await namedSessions(db)
-    .where(matching({}))
-    .where('sessions.id', '=', id)
-    .where(readableBy(db, readerId))
+async function readSession(context, readerId, { id }) {
+  const found = await context.db
+    .selectFrom('sessions')
+    .select('position')
+    .where('id', '=', id)
+    .where(readableBy(context, readerId))
     .executeTakeFirst();
-  if (!row) throw notFound('session');
-  return sessionJson(row);
+  const [session] = await sessionsAt(context, readerId, found ? [found.position] : []);
+  if (!session) throw notFound('session');
+  return session;
 }
 
-export async function listSessions(context, readerId, { limit, cursor, ...filters }) {
-  const { db } = context;
-  const { narrow, finish } = pager(context, NEWEST_KEYS, { limit, cursor });
+/** A query for one person's sessions that pass the filters and that the reader may see. */
+export const readableSessionsOf = (context, readerId, filters) =>
+  context.db
+    .selectFrom('sessions')
+    .where(having(filters, ['userId']))
+    .where(readableBy(context, readerId));
+
+async function listSessions(context, readerId, { limit, cursor, ...filters }) {
+  const { narrow } = pager(context, NEWEST_KEYS, { limit, cursor });
   if (filters.userId) filters.userId = (await findUser(context, filters.userId))?.id ?? '';
-  const condition = matching(filters);
+  const condition = await beganIn(context, filters);
 
   // One person's sessions are few, so checking each is cheaper than searching every scope.
   const positions =
     filters.userId === undefined
-      ? firstReadable(context, readerId, { condition, keys: NEWEST_KEYS, narrow })
-      : narrow(
-          db
-            .selectFrom('sessions')
-            .select('position')
-            .where(condition)
-            .where(readableBy(db, readerId)),
-        );
+      ? firstReadable(context, readerId, { filters, condition, keys: NEWEST_KEYS, narrow })
+      : narrow(readableSessionsOf(context, readerId, filters).select('position').where(condition));
 
-  const rows = await narrow(namedSessions(db).where('position', 'in', positions)).execute();
-  const { items, nextCursor } = finish(rows);
-  return pageJson(items.map(sessionJson), { nextCursor });
+  const rows = await narrow(sizesAt(context.db, positions)).execute();
+  const { items, nextCursor } = pager(context, NEWEST_KEYS, {
+    limit: pageLength(rows, limit),
+  }).finish(rows);
+  const onPage = items.map(({ position }) => position);
+  return { items: await sessionsAt(context, readerId, onPage), nextCursor };
+}
+
+export const answerSession = longAnswer(import.meta, readSession);
+export const answerSessions = longAnswer(import.meta, listSessions);
+
+const readOwnPage = longRead(import.meta, (context, userId, cursor) =>
+  listSessions(context, userId, { userId, limit: PAGE_SIZE.initial, cursor }),
+);
+
+/** All of a person's sessions, newest first, with one page of them in memory at a time. */
+export async function* sessionsOf(context, userId) {
+  let cursor;
+  do {
+    const page = await readOwnPage(context, userId, cursor);
+    yield* page.items;
+    cursor = page.nextCursor;
+  } while (cursor);
 }

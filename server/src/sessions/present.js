@@ -1,45 +1,84 @@
-/*
- * An upload is validated once and stored as JSON, and that text goes into answers as it is.
- * Parsing a page of sessions only to write it out again would take longer than finding it.
- */
-import { toIso } from '../time.js';
+import { sql } from 'kysely';
+import { nameAtGym } from '../access.js';
+import { loadNames } from '../machines/names.js';
+import { localTime, toIso } from '../time.js';
 
-// Subqueries, since PostgreSQL takes longer to weigh the orders of four joins than to run them.
+const PAGE_BYTES = 4 * 1_048_576;
+
+/** What a page is cut from: the places and sizes of sessions, without their content. */
+export const sizesAt = (db, positions) =>
+  db
+    .selectFrom('sessions')
+    .select(['id', 'position', 'startedAt', sql`octet_length(recorded)`.as('bytes')])
+    .where('position', 'in', positions);
+
+/** How many of those rows make a page. The first always does, however large it is. */
+export function pageLength(rows, limit) {
+  let total = 0;
+  const tooMany = rows.findIndex(({ bytes }, n) => (total += bytes) > PAGE_BYTES && n > 0);
+  return tooMany === -1 ? limit : Math.min(limit, tooMany);
+}
+
+/** The sessions at these positions as the API shows them to the reader, in that order. */
+export async function sessionsAt(context, readerId, positions) {
+  if (positions.length === 0) return [];
+  const { db } = context;
+  const ownName = db.selectFrom('users').select('name').where('id', '=', readerId);
+  const userName = sql`case when sessions."userId" = ${readerId}
+    then ${ownName} else ${nameAtGym('sessions.userId', 'sessions.gymId')} end`;
+  const rows = await db
+    .selectFrom('sessions')
+    .innerJoin('gyms', 'gyms.id', 'sessions.gymId')
+    .select(['position', 'userId', 'machineId', 'functionId', 'muscleGroup'])
+    .select(['startedAt', 'receivedAt', 'wrongClock', 'recorded'])
+    .select([userName.as('userName'), 'gyms.name as gymName', 'timeZone'])
+    .where('position', 'in', positions)
+    .where('receivedAt', 'is not', null)
+    .execute();
+
+  const namesOf = await loadNames(context, rows);
+  const byPosition = new Map(rows.map((row) => [row.position, row]));
+  // One that was deleted since its position was found is left out.
+  return positions
+    .flatMap((position) => byPosition.get(position) ?? [])
+    .map((row) =>
+      Object.assign(JSON.parse(row.recorded), namesOf(row), {
+        userId: row.userId,
+        userName: row.userName,
+        anonymous: row.userId === null,
+        gymName: row.gymName,
+        day: localTime(row.startedAt, row.timeZone).day,
+        receivedAt: toIso(row.receivedAt),
+        syncState: 'synced',
+        ...(row.wrongClock && { wrongClock: true }),
+      }),
+    );
+}
+
+// The two below go once the trainer's roster calls sessionsAt.
 const nameFrom = (db, table, idColumn) =>
   db.selectFrom(table).select('name').whereRef(`${table}.id`, '=', `sessions.${idColumn}`);
 
-/** Sessions with the present names of their user, gym, machine and function. */
 export const namedSessions = (db) =>
   db
     .selectFrom('sessions')
-    .select(['id', 'position', 'startedAt', 'userId', 'day', 'receivedAt', 'recorded'])
+    .select(['id', 'position', 'startedAt', 'userId', 'receivedAt', 'recorded'])
     .select([
-      nameFrom(db, 'users', 'userId').as('userName'),
+      nameAtGym('sessions.userId', 'sessions.gymId').as('userName'),
       nameFrom(db, 'gyms', 'gymId').as('gymName'),
+      nameFrom(db, 'gyms', 'gymId').clearSelect().select('timeZone').as('timeZone'),
       nameFrom(db, 'machines', 'machineId').as('machineName'),
       nameFrom(db, 'functions', 'functionId')
         .whereRef('functions.machineId', '=', 'sessions.machineId')
         .as('functionName'),
     ]);
 
-/** One JSON object with the members of both `fields` and the JSON object `json`. */
-export const mergedJson = (fields, json) =>
-  `${JSON.stringify(fields).slice(0, -1)},${json.slice(1)}`;
-
-export const pageJson = (itemJsons, fields) =>
-  mergedJson(fields, `{"items":[${itemJsons.join()}]}`);
-
-export function sessionJson(row) {
-  const added = {
-    userId: row.userId,
-    userName: row.userName,
+export const sessionJson = (row) =>
+  JSON.stringify({
+    ...row,
+    ...JSON.parse(row.recorded),
     anonymous: row.userId === null,
-    gymName: row.gymName,
-    machineName: row.machineName,
-    functionName: row.functionName,
-    day: row.day,
+    day: localTime(row.startedAt, row.timeZone).day,
     receivedAt: toIso(row.receivedAt),
     syncState: 'synced',
-  };
-  return mergedJson(added, row.recorded);
-}
+  });

@@ -1,43 +1,39 @@
+import { UPLOAD } from '@gym-station/core/limits';
+import { NotFound, refusal } from '../http/refusals.js';
 import {
+  described,
   IdParams,
   NoContent,
   object,
   pageOf,
   PageQuery,
   pagingParameters,
-  described,
-  string,
 } from '../http/schemas.js';
-import { listChanges } from './changes.js';
-import { eraseOwnSession } from './erase.js';
-import { listSessions, readSession } from './history.js';
-import { Changes, Session, sessionFilters, Upload } from './schemas.js';
+import { answerChanges } from './changes.js';
+import { eraseSession } from './erase.js';
+import { answerSession, answerSessions } from './history.js';
+import { Changes, Receipt, Session, sessionFilters, Upload } from './schemas.js';
 import { createSessionStore } from './upload.js';
 
 const tags = ['Sessions'];
-const Receipt = object({ id: string });
-
-/** For a handler that gives finished JSON text. The response schema then only describes it. */
-const answeringJson = (handler) => (request, reply) => {
-  reply.type('application/json');
-  return handler(request);
-};
 
 export async function sessionRoutes(app, { context }) {
   const storeSession = createSessionStore(context);
 
   app.post('/sessions', {
     config: { caller: 'uploader' },
+    bodyLimit: UPLOAD.bodyBytes,
     schema: {
+      operationId: 'uploadSession',
       tags,
       summary: 'Upload a workout, as a tablet',
-      description:
-        'It is the workout token’s user’s, or anonymous if no token is sent. ' +
-        'Another owner or content under a known id is 409.',
+      description: 'It is the workout token’s user’s, or anonymous if no token is sent.',
       body: Upload,
       response: {
         200: described(Receipt, 'Already stored, or since deleted'),
         201: described(Receipt, 'Stored on disk'),
+        403: refusal({ wrong_gym: 'The gym or machine is not this tablet’s gym’s' }),
+        409: refusal({ conflict: 'A session with another owner or content has that id' }),
       },
     },
     async handler({ caller, body }, reply) {
@@ -50,48 +46,55 @@ export async function sessionRoutes(app, { context }) {
   app.get('/sessions', {
     config: { caller: 'account' },
     schema: {
+      operationId: 'listSessions',
       tags,
       summary: 'The sessions that you may read, newest first',
+      description:
+        'A page of very large sessions has fewer than `limit`, and a cursor to go on with.',
       querystring: object({}, { ...sessionFilters, ...pagingParameters }),
       response: { 200: pageOf(Session) },
     },
-    handler: answeringJson(({ caller, query }) =>
-      listSessions(context, caller.account.userId, query),
-    ),
+    handler: answerSessions(context),
   });
 
   app.get('/sessions/changes', {
     config: { caller: 'account' },
     schema: {
+      operationId: 'listSessionChanges',
       tags,
       summary: 'New and deleted sessions since a cursor, oldest first',
-      description: 'Once what you may read changes, an older cursor is 410 `resync`.',
       querystring: PageQuery,
-      response: { 200: Changes },
+      response: {
+        200: Changes,
+        410: refusal({ resync: 'What you may read has changed, so start without a cursor' }),
+      },
     },
-    handler: answeringJson(({ caller, query }) =>
-      listChanges(context, caller.account.userId, query),
-    ),
+    handler: answerChanges(context),
   });
 
   app.get('/sessions/:id', {
     config: { caller: 'account' },
-    schema: { tags, summary: 'One session', params: IdParams, response: { 200: Session } },
-    handler: answeringJson(({ caller, params }) =>
-      readSession(context, caller.account.userId, params.id),
-    ),
+    schema: {
+      operationId: 'getSession',
+      tags,
+      summary: 'One session',
+      params: IdParams,
+      response: { 200: Session, 404: NotFound },
+    },
+    handler: answerSession(context),
   });
 
   app.delete('/sessions/:id', {
     config: { caller: 'account' },
     schema: {
+      operationId: 'deleteSession',
       tags,
-      summary: 'Erase one of your own sessions',
+      summary: 'Erase a session of your own, or as its gym’s admin an anonymous one',
       params: IdParams,
-      response: { 204: NoContent },
+      response: { 204: NoContent, 404: NotFound },
     },
     async handler({ caller, params }, reply) {
-      await eraseOwnSession(context, params.id, caller.account.userId);
+      await eraseSession(context, caller.account.userId, params.id);
       reply.code(204);
     },
   });

@@ -1,25 +1,57 @@
-import { isDeepStrictEqual } from 'node:util';
 import { sum } from '@gym-station/core/numbers';
-import { batchedInsert } from '../database/batchedInsert.js';
+import { millisecondsInDay } from 'date-fns/constants';
+import { groupCommit } from '../database/groupCommit.js';
+import { preparedForRows } from '../database/prepared.js';
 import { ApiError, invalidField } from '../http/errors.js';
 import { invalidWorkoutToken } from '../tablets/tabletTokens.js';
+import { addToTotals } from '../totals/totals.js';
 import { NO_CONTENT } from './erase.js';
 import { figuresOf } from './figures.js';
 
-const COLUMNS = ['id', 'gymId', 'userId', 'workoutTokenHash', ...Object.keys(NO_CONTENT)];
+const EARLIEST_TRUE_START_MS = Date.parse('2020-01-01');
+// Unknown fields are kept, and every app that reads the session must be able to parse them.
+const MAX_DEPTH = 16;
+
+const insertUnlessKnown = preparedForRows(({ db }, rows) =>
+  db
+    .insertInto('sessions')
+    .values(rows)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning(['id', 'workoutTokenHash', 'position']),
+);
+
+const keyOf = ({ id, workoutTokenHash }) => `${workoutTokenHash} ${id}`;
+
+/** Says of each upload whether its row went in. */
+async function insertAll(context, uploads) {
+  const rows = await insertUnlessKnown(
+    context,
+    uploads.map(({ row }) => row),
+  );
+  const positions = new Map(rows.map((row) => [keyOf(row), row.position]));
+  const stored = [];
+  const wentIn = uploads.map(({ row, session }) => {
+    const position = positions.get(keyOf(row));
+    if (position && row.recorded) stored.push({ ...row, position, session });
+    return positions.delete(keyOf(row)); // Of several rows with one key, the first went in.
+  });
+  await addToTotals(context, stored);
+  return wentIn;
+}
 
 /**
- * Gives `store(caller, session)`, which resolves once the session is on disk: to true, or to false
- * for a harmless repeat. The whole write is one row, and unique indexes turn away a known id or a
- * spent token, so no race can double a session or leave half of one.
+ * Gives `store(caller, session)`, which resolves once the session and its share of the totals are on
+ * disk: to true, or to false for a harmless repeat. Unique indexes turn away a known id or a spent
+ * token, so no race can double a session.
  */
 export function createSessionStore(context) {
-  const key = ['id', 'workoutTokenHash'];
-  const insert = batchedInsert(context, { table: 'sessions', columns: COLUMNS, key });
+  const insert = groupCommit(context, insertAll);
   const requireKnownPlace = placeChecker(context);
 
   return async function store({ tablet, workout }, session) {
     requireTrueRepCount(session);
+    if (isDeeperThan(MAX_DEPTH, session))
+      throw invalidField('body', `is nested over ${MAX_DEPTH} deep`);
     if (session.gymId !== tablet.gymId) throw wrongGym('gymId');
     await requireKnownPlace(session);
 
@@ -29,9 +61,9 @@ export function createSessionStore(context) {
       gymId: tablet.gymId,
       userId: workout?.userId ?? null,
       workoutTokenHash: workout?.tokenHash ?? null,
-      ...(isOwnerDeleted ? NO_CONTENT : contentOf(session, tablet.timeZone, context.now())),
+      ...(isOwnerDeleted ? NO_CONTENT : contentOf(session, context.now())),
     };
-    if (await insert(row)) return !isOwnerDeleted;
+    if (await insert({ row, session })) return !isOwnerDeleted;
 
     await refuseUnlessRepeat(context, row);
     return false;
@@ -43,6 +75,13 @@ function requireTrueRepCount({ sets, totalReps }) {
   if (totalReps !== repCount) {
     throw invalidField('totalReps', `is ${totalReps}, but the sets hold ${repCount} reps`);
   }
+}
+
+function isDeeperThan(depth, value) {
+  if (depth === 0) return true;
+  return Object.values(value).some(
+    (inner) => typeof inner === 'object' && inner !== null && isDeeperThan(depth - 1, inner),
+  );
 }
 
 const wrongGym = (field) =>
@@ -70,16 +109,20 @@ function placeChecker({ db }) {
   };
 }
 
-function contentOf(session, timeZone, receivedAt) {
+function contentOf(session, receivedAt) {
   const { machineId, functionId, muscleGroup } = session;
-  const recorded = JSON.stringify(session);
+  const claimedMs = Date.parse(session.startedAt);
+  const isClockWrong =
+    claimedMs < EARLIEST_TRUE_START_MS || claimedMs > receivedAt + millisecondsInDay;
   return {
     receivedAt,
+    startedAt: isClockWrong ? receivedAt : claimedMs,
+    wrongClock: isClockWrong ? 1 : null,
     machineId,
     functionId,
     muscleGroup,
-    recorded,
-    ...figuresOf(session, timeZone),
+    recorded: JSON.stringify(session),
+    ...figuresOf(session),
   };
 }
 
@@ -96,8 +139,19 @@ async function refuseUnlessRepeat({ db }, row) {
   }
 }
 
-const isRepeat = (stored, row) =>
-  stored.gymId === row.gymId &&
-  stored.userId === row.userId &&
-  (stored.recorded === null ||
-    isDeepStrictEqual(JSON.parse(stored.recorded), JSON.parse(row.recorded)));
+function isRepeat(stored, row) {
+  if (stored.gymId !== row.gymId) return false;
+  // An erased session loses its owner's id when their account is deleted.
+  if (stored.recorded === null) return [row.userId, null].includes(stored.userId);
+  return (
+    stored.userId === row.userId &&
+    holdsAllOf(JSON.parse(row.recorded), JSON.parse(stored.recorded))
+  );
+}
+
+/** A repeat may have more fields, since an older server kept only those that it knew. */
+function holdsAllOf(sent, kept) {
+  if (typeof kept !== 'object' || kept === null) return sent === kept;
+  if (Array.isArray(kept) && sent?.length !== kept.length) return false;
+  return Object.entries(kept).every(([name, value]) => holdsAllOf(sent?.[name], value));
+}

@@ -8,10 +8,3 @@ export function groupedBy(rows, keyOf) {
   }
   return groups;
 }
-
-/** One `{ [column]: value, ...totals }` for each value of `column`. */
-export const totalsBy = (rows, column, totalsOf) =>
-  Array.from(
-    groupedBy(rows, (row) => row[column]),
-    ([value, group]) => ({ [column]: value, ...totalsOf(group) }),
-  );

@@ -1,0 +1,22 @@
+/*
+ * All that is worked out from the sessions and kept: a gym's use, who attended, and their records.
+ * Each call belongs in the transaction that stores or erases those sessions' rows.
+ */
+import { addAttendance, recountAttendance } from './attendance.js';
+import { addUsage, removeUsage } from './usage.js';
+
+const identified = (sessions) => sessions.filter(({ userId }) => userId !== null);
+
+/** The rows come in order of arrival, each with its upload as `session`. */
+export async function addToTotals(context, sessions) {
+  await addUsage(context, sessions);
+  await addAttendance(context, identified(sessions));
+}
+
+/** The rows are as they were before they were erased. */
+export async function removeFromTotals(context, sessions) {
+  await removeUsage(context, sessions);
+  const visitors = new Map(identified(sessions).map((row) => [`${row.gymId} ${row.userId}`, row]));
+  for (const key of [...visitors.keys()].sort())
+    await recountAttendance(context, visitors.get(key));
+}
