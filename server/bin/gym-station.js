@@ -3,6 +3,7 @@ import { program } from 'commander';
 import { backupCommand } from '../src/cli/backup.js';
 import { demoCommand } from '../src/cli/demo.js';
 import { gymCommand } from '../src/cli/gym.js';
+import { membersCommand } from '../src/cli/members.js';
 import { replayCommand } from '../src/cli/replay.js';
 import { serveCommand } from '../src/cli/serve.js';
 import { userCommand } from '../src/cli/user.js';
@@ -15,6 +16,7 @@ program
   .addCommand(serveCommand)
   .addCommand(demoCommand)
   .addCommand(gymCommand)
+  .addCommand(membersCommand)
   .addCommand(userCommand)
   .addCommand(backupCommand)
   .addCommand(replayCommand);

@@ -4,6 +4,7 @@ import Fastify, { LogController } from 'fastify';
 import { accountRoutes } from './accounts/routes.js';
 import { confirmPageRoutes } from './challenges/confirmPage.js';
 import { challengeRoutes } from './challenges/routes.js';
+import { resetRoutes } from './gyms/resetRoutes.js';
 import { gymRoutes } from './gyms/routes.js';
 import { keepHouse } from './housekeeping.js';
 import { requireCallers } from './http/callers.js';
@@ -19,6 +20,8 @@ import { loginRoutes } from './logins/routes.js';
 import { machineRoutes } from './machines/routes.js';
 import { meRoutes } from './me/routes.js';
 import { reportRoutes } from './reports/routes.js';
+import { gymKeyRoutes } from './roster/gymKeyRoutes.js';
+import { rosterRoutes } from './roster/routes.js';
 import { sessionRoutes } from './sessions/routes.js';
 import { tabletRoutes } from './tablets/routes.js';
 import { tabletSockets } from './tablets/sockets.js';
@@ -29,6 +32,9 @@ const ROUTES = [
   meRoutes,
   loginRoutes,
   gymRoutes,
+  resetRoutes,
+  rosterRoutes,
+  gymKeyRoutes,
   trainerRoutes,
   machineRoutes,
   tabletRoutes,

@@ -1,4 +1,5 @@
 import { authenticateAccount } from './accounts/accountTokens.js';
+import { findGymKey } from './roster/gymKeys.js';
 import { authenticateTablet, authenticateUploader } from './tablets/tabletTokens.js';
 
 const account = async (context, { bearer }) => ({
@@ -15,6 +16,10 @@ export const IDENTIFY = {
   account,
   accountOrNobody: (context, credentials) =>
     credentials.bearer === undefined ? {} : account(context, credentials),
+  async accountOrGymKey(context, credentials) {
+    const gymKey = await findGymKey(context, credentials.bearer);
+    return gymKey ? { gymKey } : account(context, credentials);
+  },
   tablet,
   accountOrTablet: (context, credentials) =>
     (credentials.tabletToken ? tablet : account)(context, credentials),

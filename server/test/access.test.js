@@ -4,6 +4,7 @@ import { EVERYONE } from './support/accessRules.js';
 import { accessFixture, accessTable, addressOf } from './support/accessTable.js';
 import { startApi } from './support/api.js';
 import { assertRefused, bearer } from './support/client.js';
+import { rosterOf } from './support/roster.js';
 
 const PREFLIGHT = { origin: 'https://app.example', 'access-control-request-method': 'PUT' };
 const PENDING_NAME = 'Not For This Gym';
@@ -29,6 +30,8 @@ async function everyKindOfCaller({ gym, owner, coach, student, tablet }) {
   await signedOut.post('/auth/logout');
   const revokedTablet = await gym.newTablet(tablet.machine);
   await gym.admin.delete(`/tablets/${revokedTablet.id}`);
+  const revokedGymKey = await rosterOf(api, gym).newKey();
+  await gym.admin.delete(`/gyms/${gym.id}/keys/${revokedGymKey.id}`);
   const workoutToken = bearer((await tablet.logIn(gym.admin)).token);
 
   return {
@@ -55,6 +58,9 @@ async function everyKindOfCaller({ gym, owner, coach, student, tablet }) {
     neighbourTablet: await gym.newTablet(),
     tabletWithWorkoutToken: { headers: { ...tablet.headers, ...workoutToken } },
     otherTablet: await other.newTablet(),
+    gymKey: await rosterOf(api, gym).newKey(),
+    otherGymKey: await rosterOf(api, other).newKey(),
+    revokedGymKey,
     nobody: api.anyone,
     signedOut,
     revokedTablet,

@@ -32,6 +32,12 @@ export async function requireRole(context, { account }, gymId, roles) {
   }
 }
 
+/** A roster is open to its gym's admins and keys. */
+export async function requireRosterKeeper(context, caller, gymId) {
+  if (!caller.gymKey) await requireRole(context, caller, gymId, ['admin']);
+  else if (caller.gymKey.gymId !== gymId) throw forbidden('That key is another gym’s.');
+}
+
 /** Rows of `trainer` and `student` memberships: both active, at the same gym. */
 export const trainersAndStudents = (context) =>
   contextOf(context)

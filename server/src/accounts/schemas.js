@@ -1,5 +1,6 @@
 import { EMAIL_LENGTH, LOGIN_ID_LENGTH, PASSWORD_LENGTH } from '@gym-station/core/limits';
 import { WEIGHT_UNITS } from '@gym-station/core/units';
+import { refusal } from '../http/refusals.js';
 import {
   described,
   EXAMPLE_IDS,
@@ -51,6 +52,12 @@ export const Login = named(
   ),
   { id: 'ana', password: 'her own secret' },
 );
+
+export const Code = {
+  ...described(trimmed(Id), 'Case, spaces and dashes are ignored'),
+  example: '7KQ2-M9XD-04TB-HZ6R',
+};
+export const CodeExpired = refusal({ code_expired: 'The code is wrong, used or expired' });
 
 export const PasswordChange = named(
   'PasswordChange',

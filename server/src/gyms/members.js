@@ -1,4 +1,6 @@
-import { isActive, nameAtGym } from '../access.js';
+import { isActive, nameAtGym, requireRole } from '../access.js';
+import { findUser } from '../accounts/users.js';
+import { notFound } from '../http/errors.js';
 import { readPage } from '../http/pages.js';
 import { presentStanding } from './memberships.js';
 import { matchesSearch } from './search.js';
@@ -24,6 +26,14 @@ const members = (db, gymId) =>
         .as('externalId'),
     ])
     .where('gymId', '=', gymId);
+
+/** The key of the membership that an admin's request speaks of, which need not exist yet. */
+export async function membershipIn(context, { caller, params }) {
+  await requireRole(context, caller, params.id, ['admin']);
+  const user = await findUser(context, params.user);
+  if (!user) throw notFound('user');
+  return { gymId: params.id, userId: user.id };
+}
 
 export async function findMember(context, { gymId, userId }) {
   const row = await members(context.db, gymId).where('userId', '=', userId).executeTakeFirst();

@@ -1,3 +1,4 @@
+import { preparedForRows } from '../database/prepared.js';
 import { inTransaction } from '../database/transaction.js';
 import { notFound } from '../http/errors.js';
 import { searchTextOf } from '../spelling.js';
@@ -64,10 +65,14 @@ export async function refreshSearchText({ db }, userId) {
 }
 
 /** The row that a membership becomes. `revision` counts changes of rights, for the change feed. */
-export function withTerms(before, { role, active, endsOn }, timeZone) {
+function withTerms(before, { role, active, endsOn }, timeZone) {
   const isChanged = role !== before.role || Number(active) !== before.active;
+  const { userId, gymId, pending, joinedAt } = before;
   return {
-    ...before,
+    userId,
+    gymId,
+    pending,
+    joinedAt,
     role,
     active: Number(active),
     endsOn,
@@ -76,20 +81,20 @@ export function withTerms(before, { role, active, endsOn }, timeZone) {
   };
 }
 
-const TERM_COLUMNS = ['role', 'active', 'endsOn', 'endsAt', 'revision'];
+/** For an insert's `onConflict`: a row with the same `key` takes these `columns` from the new. */
+export const replacing = (key, columns) => (conflict) =>
+  conflict
+    .columns(key)
+    .doUpdateSet((eb) =>
+      Object.fromEntries(columns.map((name) => [name, eb.ref(`excluded.${name}`)])),
+    );
 
-export const writeMemberships = ({ db }, rows) =>
+const writeMemberships = preparedForRows(({ db }, rows) =>
   db
     .insertInto('memberships')
     .values(rows)
-    .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'gymId'])
-        .doUpdateSet((eb) =>
-          Object.fromEntries(TERM_COLUMNS.map((name) => [name, eb.ref(`excluded.${name}`)])),
-        ),
-    )
-    .execute();
+    .onConflict(replacing(['userId', 'gymId'], ['role', 'active', 'endsOn', 'endsAt', 'revision'])),
+);
 
 /** Terms that are left out stay as they were. `pending` applies only to someone new. */
 export async function saveMembership(context, { gymId, userId, pending = false, ...terms }) {
@@ -108,6 +113,21 @@ export async function saveMembership(context, { gymId, userId, pending = false, 
   }
   await writeMemberships(context, [after]);
   await refreshSearchText(context, userId);
+}
+
+/** Sets the terms of many members of a locked gym, none of whom is an admin. */
+export async function changeTerms(context, gym, members) {
+  const termsOf = new Map(members.map((member) => [member.userId, member]));
+  const rows = await context.db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('userId', 'in', [...termsOf.keys()])
+    .where('gymId', '=', gym.id)
+    .execute();
+  await writeMemberships(
+    context,
+    rows.map((row) => withTerms(row, termsOf.get(row.userId), gym.timeZone)),
+  );
 }
 
 export async function markAccepted(context, key) {

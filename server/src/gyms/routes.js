@@ -1,28 +1,33 @@
 import { requireRole, ROLES } from '../access.js';
 import { Person } from '../accounts/schemas.js';
-import { findUser } from '../accounts/users.js';
 import { inTransaction } from '../database/transaction.js';
 import { notFound } from '../http/errors.js';
 import { Forbidden, NotFound } from '../http/refusals.js';
 import {
   boolean,
   described,
-  Id,
   IdParams,
   NoContent,
   object,
   pageOf,
   PageQuery,
   pagingParameters,
-  UserRef,
 } from '../http/schemas.js';
 import { findGymByCode } from './gyms.js';
-import { findMember, listMembers } from './members.js';
+import { findMember, listMembers, membershipIn } from './members.js';
 import { removeMembership, saveMembership } from './memberships.js';
-import { Gym, GymLookup, LastAdmin, Member, MemberChange, Role, Search } from './schemas.js';
+import {
+  Gym,
+  GymLookup,
+  LastAdmin,
+  Member,
+  MemberChange,
+  MemberParams,
+  Role,
+  Search,
+} from './schemas.js';
 
 const tags = ['Gyms'];
-const MemberParams = object({ id: Id, user: UserRef });
 const memberFilters = {
   q: Search,
   role: Role,
@@ -31,14 +36,6 @@ const memberFilters = {
 };
 
 export async function gymRoutes(app, { context }) {
-  /** The membership that an admin's request speaks of, which need not exist yet. */
-  async function membershipIn({ caller, params }) {
-    await requireRole(context, caller, params.id, ['admin']);
-    const user = await findUser(context, params.user);
-    if (!user) throw notFound('user');
-    return { gymId: params.id, userId: user.id };
-  }
-
   app.post('/gyms/lookup', {
     config: { caller: 'anyone' },
     schema: {
@@ -85,7 +82,7 @@ export async function gymRoutes(app, { context }) {
       response: { 200: Member, 403: Forbidden, 404: NotFound, 409: LastAdmin },
     },
     async handler(request) {
-      const key = await membershipIn(request);
+      const key = await membershipIn(context, request);
       return inTransaction(context, async (transaction) => {
         await saveMembership(transaction, { ...key, ...request.body, pending: true });
         return findMember(transaction, key);
@@ -103,7 +100,7 @@ export async function gymRoutes(app, { context }) {
       response: { 204: NoContent, 403: Forbidden, 404: NotFound, 409: LastAdmin },
     },
     async handler(request, reply) {
-      await removeMembership(context, await membershipIn(request));
+      await removeMembership(context, await membershipIn(context, request));
       reply.code(204);
     },
   });

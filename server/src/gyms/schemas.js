@@ -7,6 +7,7 @@ import {
   Day,
   described,
   EXAMPLE_IDS,
+  Id,
   Name,
   named,
   object,
@@ -16,6 +17,7 @@ import {
   text,
   Time,
   trimmed,
+  UserRef,
 } from '../http/schemas.js';
 
 const TimeZone = described(Name, 'An IANA name. It decides the gym’s days');
@@ -83,6 +85,8 @@ export const Member = named(
     ...EXAMPLE_STANDING,
   },
 );
+
+export const MemberParams = object({ id: Id, user: UserRef });
 
 export const MemberChange = named('MemberChange', object({}, terms), {
   role: 'trainer',

@@ -2,6 +2,8 @@ import { AjvCompiler } from '@fastify/ajv-compiler';
 import { UPLOAD } from '@gym-station/core/limits';
 import { invalidField } from './errors.js';
 
+const MOST_PROBLEMS_PER_INPUT = 10;
+
 const trimKeyword = {
   keyword: 'x-trim',
   type: 'string',
@@ -63,12 +65,22 @@ function problemOf({ keyword, params, message, parentSchema }) {
   return message.replace('NOT', 'not');
 }
 
-/** Turns a schema's complaint into an error that names the field, as in `sets[0].loadKg`. */
-export function validationError([complaint], part) {
-  const { missingProperty, additionalProperty } = complaint.params;
-  const parent = complaint.instancePath.replace(/\/(\d+)/g, '[$1]').split('/');
-  const path = [...parent, missingProperty ?? additionalProperty].filter(Boolean).join('.');
-  return invalidField(path || part, problemOf(complaint));
+/** As in `sets[0].loadKg`, or '' for the input as a whole. */
+function fieldOf({ instancePath, params: { missingProperty, additionalProperty } }) {
+  const parent = instancePath.replace(/\/(\d+)/g, '[$1]').split('/');
+  return [...parent, missingProperty ?? additionalProperty].filter(Boolean).join('.');
+}
+
+export const validationError = ([complaint], part) =>
+  invalidField(fieldOf(complaint) || part, problemOf(complaint));
+
+/** Gives a function that lists a `{ field, problem }` for each bad field of a small, flat input. */
+export function problemFinder(schema) {
+  const validate = compilerWith({ coerceTypes: false, allErrors: true })({ schema });
+  return (input) =>
+    (validate(input) ? [] : validate.errors.slice(0, MOST_PROBLEMS_PER_INPUT))
+      .map((complaint) => ({ field: fieldOf(complaint), problem: problemOf(complaint) }))
+      .filter(({ field }, index, all) => field !== all[index - 1]?.field);
 }
 
 /** Holds input that arrives outside a request, such as a command's options, to the same rules. */

@@ -19,8 +19,10 @@ export const OWN_TABLET = ['tablet', 'tabletWithWorkoutToken'];
 export const TABLETS_HERE = [...OWN_TABLET, 'neighbourTablet'];
 export const TABLETS = [...TABLETS_HERE, 'otherTablet'];
 
-const UNKNOWN = ['nobody', 'signedOut', 'revokedTablet', 'workoutTokenAlone'];
-export const EVERYONE = [...ACCOUNTS, ...TABLETS, ...UNKNOWN];
+export const GYM_KEYS = ['gymKey', 'otherGymKey'];
+
+const UNKNOWN = ['nobody', 'signedOut', 'revokedGymKey', 'revokedTablet', 'workoutTokenAlone'];
+export const EVERYONE = [...ACCOUNTS, ...TABLETS, ...GYM_KEYS, ...UNKNOWN];
 
 export const STAFF = ['instructor', 'admin'];
 export const READERS = ['owner', 'coach', ...STAFF];

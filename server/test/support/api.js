@@ -25,6 +25,7 @@ export async function startApi({ beforeListen, ...appOptions } = {}) {
 
   return {
     ...worldAt(origin, database),
+    location,
     context: { ...database, now },
     skipTime: (ms) => void (skippedMs += ms),
   };
