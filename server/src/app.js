@@ -46,7 +46,7 @@ const ROUTES = [
 ];
 
 /** The whole API, not yet listening. Its parts share a `context`: the database and the clock. */
-export function buildApp({ database, now = Date.now, trustProxy, log = false }) {
+export function buildApp({ database, now = Date.now, trustProxy, https, log = false }) {
   const { db, engine } = database;
   const context = { ...database, now };
   const handleError = errorHandlerFor(engine);
@@ -54,6 +54,7 @@ export function buildApp({ database, now = Date.now, trustProxy, log = false }) 
     logger: log,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy,
+    https,
     bodyLimit: REQUEST_BODY_BYTES,
     requestTimeout: 60_000,
     routerOptions: { maxParamLength: ID_LENGTH.max },

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { UPLOAD } from '@gym-station/core/limits';
 import { accessFixture, accessTable, addressOf } from './support/accessTable.js';
 import { startApi } from './support/api.js';
 import { assertRefused } from './support/client.js';
@@ -91,7 +92,12 @@ test('a body that is not a JSON object of a sane size is refused', async () => {
   }
   const asText = { 'content-type': 'text/plain' };
   await assertRefused(upload('{}', asText), 415, 'unsupported_media_type', 'body');
-  await assertRefused(upload({ id: 'x'.repeat(1_048_576) }), 413, 'payload_too_large', 'body');
+  await assertRefused(
+    upload({ id: 'x'.repeat(UPLOAD.bodyBytes) }),
+    413,
+    'payload_too_large',
+    'body',
+  );
 });
 
 test('an impossible session is refused by field, and spends and stores nothing', async () => {

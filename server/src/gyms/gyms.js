@@ -3,7 +3,8 @@ import { hashPassword, isPasswordOf } from '../accounts/passwords.js';
 import { canonical, findAccount, insertUser } from '../accounts/users.js';
 import { inTransaction } from '../database/transaction.js';
 import { invalidField } from '../http/errors.js';
-import { saveMembership } from './memberships.js';
+import { markTotalsStale, refreshTotals } from '../totals/rebuild.js';
+import { lockGym, moveEndsTo, saveMembership } from './memberships.js';
 
 const canonicalCode = (code) => canonical(code).toUpperCase();
 
@@ -52,4 +53,21 @@ export async function createGym(outer, { name, code, timeZone, adminEmail: email
     await saveMembership(context, { gymId: gym.id, userId: admin.id, role: 'admin' });
     return { gym, admin };
   });
+}
+
+export async function changeGym(outer, gymId, change) {
+  const timeZone = change.timeZone && canonicalTimeZone(change.timeZone);
+
+  const changed = await inTransaction(outer, async (context) => {
+    const before = await lockGym(context, gymId);
+    const fields = { ...change, timeZone: timeZone ?? before.timeZone };
+    await context.db.updateTable('gyms').set(fields).where('id', '=', gymId).execute();
+    if (fields.timeZone !== before.timeZone) {
+      await moveEndsTo(context, gymId, timeZone);
+      await markTotalsStale(context, gymId);
+    }
+    return { ...before, ...fields };
+  });
+  if (timeZone) await refreshTotals(outer);
+  return changed;
 }

@@ -130,6 +130,24 @@ export async function changeTerms(context, gym, members) {
   );
 }
 
+/** Each of the gym's memberships keeps its last day, which now ends by another clock. */
+export async function moveEndsTo({ db }, gymId, timeZone) {
+  const days = await db
+    .selectFrom('memberships')
+    .select('endsOn')
+    .distinct()
+    .where('gymId', '=', gymId)
+    .where('endsOn', 'is not', null)
+    .execute();
+  for (const { endsOn } of days) {
+    await db
+      .updateTable('memberships')
+      .set({ endsAt: endOfLocalDay(endsOn, timeZone) })
+      .where((eb) => eb.and({ gymId, endsOn }))
+      .execute();
+  }
+}
+
 export async function markAccepted(context, key) {
   await context.db.updateTable('memberships').set({ pending: 0 }).where(isRowOf(key)).execute();
   await refreshSearchText(context, key.userId);

@@ -13,11 +13,12 @@ import {
   PageQuery,
   pagingParameters,
 } from '../http/schemas.js';
-import { findGymByCode } from './gyms.js';
+import { changeGym, findGymByCode } from './gyms.js';
 import { findMember, listMembers, membershipIn } from './members.js';
 import { removeMembership, saveMembership } from './memberships.js';
 import {
   Gym,
+  GymChange,
   GymLookup,
   LastAdmin,
   Member,
@@ -49,6 +50,23 @@ export async function gymRoutes(app, { context }) {
       const gym = await findGymByCode(context, body.code);
       if (!gym) throw notFound('gym');
       return gym;
+    },
+  });
+
+  app.patch('/gyms/:id', {
+    config: { caller: 'account' },
+    schema: {
+      operationId: 'changeGym',
+      tags,
+      summary: 'Change a gym’s name, time zone, language or weight unit, as an admin',
+      description: 'Past workouts, daily totals and end dates all follow a new time zone.',
+      params: IdParams,
+      body: GymChange,
+      response: { 200: Gym, 403: Forbidden },
+    },
+    async handler({ caller, params, body }) {
+      await requireRole(context, caller, params.id, ['admin']);
+      return changeGym(context, params.id, body);
     },
   });
 

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { VERSION } from '../version.js';
 import { extensible, named, object, oneOf, string } from './schemas.js';
 
@@ -14,12 +13,12 @@ export async function serviceRoutes(app, { context }) {
       schema: {
         tags: ['Service'],
         operationId: 'checkHealth',
-        summary: 'Check that the server reaches its database',
+        summary: 'Check that the server can write to its database',
         response: { 200: Health },
       },
     },
     async () => {
-      await sql`select 1`.execute(context.db);
+      await context.checkHealth();
       return HEALTHY;
     },
   );

@@ -49,10 +49,8 @@ const compileForText = compilerWith({ coerceTypes: true, strictNumbers: false })
 
 const compileForOptions = compilerWith({ coerceTypes: false, removeAdditional: true });
 
-export function validatorCompiler(route) {
-  if (route.httpPart !== 'body') return compileForText(route);
-  return route.url === '/sessions' ? compileForOptions(route) : compileForJson(route);
-}
+export const validatorCompiler = (route) =>
+  route.httpPart === 'body' ? compileForJson(route) : compileForText(route);
 
 export const UNKNOWN = 'is not known to this route';
 
@@ -85,7 +83,7 @@ export function problemFinder(schema) {
 
 /** Holds input that arrives outside a request, such as a command's options, to the same rules. */
 export function checked(schema, input) {
-  const validate = compileForJson({ schema });
+  const validate = compileForOptions({ schema });
   if (!validate(input)) throw validationError(validate.errors, 'input');
   return input;
 }

@@ -20,6 +20,7 @@ const STATEMENTS = [
   `drop index "membershipsByGym"`,
   `create index "membershipsByGym" on memberships ("gymId", "joinedAt", "userId", "searchText")`,
   `create index "membershipsByRole" on memberships ("gymId", role, "joinedAt", "userId")`,
+  `create index "membershipsByEnd" on memberships ("gymId", "endsOn") where "endsOn" is not null`,
 
   // Once an entry has a user, its role, "active" and "endsOn" are read from their membership.
   `create table "rosterEntries" (

@@ -18,6 +18,10 @@ export default ({ api, gym, student }) => {
 
   return {
     'POST /gyms/lookup': open(() => ({ body: { code: gym.code } })),
+    'PATCH /gyms/:id': gymRoute(['admin'], () => ({
+      params: [gym.id],
+      body: { name: gym.name, timeZone: gym.timeZone, language: 'en', weightUnit: 'kg' },
+    })),
     'GET /gyms/:id/trainers': gymRoute(ACTIVE_HERE, inGym),
     'GET /gyms/:id/members': gymRoute(['admin'], inGym),
     'PUT /gyms/:id/members/:user': gymRoute(['admin'], () => ({
