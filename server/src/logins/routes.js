@@ -1,6 +1,6 @@
 import { issueAccountToken } from '../accounts/accountTokens.js';
 import { Login } from '../accounts/schemas.js';
-import { deviceKeyOf, verifyCredentials } from '../accounts/signIn.js';
+import { deviceKeyOf, verifyCredentials, verifyOnTablet } from '../accounts/signIn.js';
 import { sourceOf } from '../accounts/throttle.js';
 import { credentialsOf } from '../http/callers.js';
 import { refusal, TooManyAttempts } from '../http/refusals.js';
@@ -44,7 +44,7 @@ export async function loginRoutes(app, { context }) {
       }
       const tablet = await authenticateTablet(context, credentialsOf(request));
       requireOwnTablet(tablet, body.tabletId);
-      return logInOnTablet(context, tablet, await verifyCredentials(context, body, tablet.id));
+      return logInOnTablet(context, tablet, await verifyOnTablet(context, body, tablet));
     },
   });
 }

@@ -26,8 +26,9 @@ export default ({ owner, tablet }) => {
 
   return {
     'GET /confirm': open(),
-    'GET /confirm.css': open(),
-    'GET /confirm.js': open(),
+    'GET /join': open(),
+    'GET /reset': open(),
+    'GET /phone/:file': open(() => ({ params: ['style.css'] })),
     'POST /auth/login': open(() => ({ body: { id: owner.loginId, password: PASSWORD } })),
     'POST /challenges': only(OWN_TABLET, 403, TABLETS, () => ({ body: { tabletId: tablet.id } })),
     'GET /challenges/:id': only(OWN_TABLET, 404, TABLETS, shownCode),
