@@ -1,3 +1,3 @@
-export { GRAVITY_MPS2, joulesToLift, kcalFor } from './energy.js';
-export { feedbackFor } from './feedback.js';
+export { feedbackFor, fullRangeCm } from './feedback.js';
 export { createRepDetector } from './repDetector.js';
+export { GRAVITY_MPS2, joulesToLift, kcalFor } from './work.js';

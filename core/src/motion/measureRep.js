@@ -1,65 +1,76 @@
-import { round } from '../numbers.js';
-import { AVERAGE_LAG } from './movingAverage.js';
-import { findStrokeEnd, predictStrokeEnd } from './strokeEnds.js';
-import { RISING } from './strokes.js';
-import { findIndex, indexOfMax } from './trace.js';
+import { round, sum } from '../numbers.js';
+import { highestForceN, weigh } from './load.js';
+import { LIFT } from './segmenter.js';
+import { predictEnds, predictRest } from './strokeEnds.js';
+import { END_SHARE, NEAR_CM, TURN_CM } from './thresholds.js';
 
-// A pause this near to either end of the range is part of resting or holding, not of the stroke.
-const NEAR_REST_SHARE = 0.1;
-const NEAR_PEAK_SHARE = 0.05;
+// The ends of a gentle stroke are only known to this share of its time, so a shorter hold is a turn.
+const TIMING_SHARE = 0.05;
 
-/** The figures of an excursion, from the unsmoothed trace, on which "away from rest" is up. */
-export function measureRep(trace, excursion, machine) {
-  const { start, lift, peakCm, end } = findLandmarks(trace, excursion, machine);
-  const [restCm, farCm] = [start.cm, peakCm].map((cm) => cm * machine.outward);
-  const startedAtMs = Math.round(start.tMs);
-  const endedAtMs = Math.round(end.tMs);
-  const concentricMs = Math.max(1, Math.round(lift.to.tMs - lift.from.tMs));
-  const liftedM = Math.abs(lift.to.cm - lift.from.cm) / 100;
-  const workJ = Math.max(0, trace.workJAt(end.index) - trace.workJAt(start.index));
+const msOf = ({ start, end }) => end.tMs - start.tMs;
+const cmOf = ({ start, end }) => Math.abs(end.cm - start.cm);
+
+/** The figures of the rep that these strokes make, with its ends measured from `zeroCm`. */
+export function measureRep(trace, strokes, zeroCm) {
+  const { out, hold, back, farCm } = findPhases(trace, strokes);
+  const liftsFirst = strokes[0].direction === LIFT;
+  const [lift, lowering] = liftsFirst ? [out, back] : [back, out];
+
+  const rangeCm = Math.abs(farCm - out.start.cm);
+  const returnedCm = Math.abs(farCm - back.end.cm);
+  const startedAtMs = Math.round(out.start.tMs);
+  const concentricMs = Math.max(1, Math.round(msOf(lift)));
+  const eccentricMs = Math.max(1, Math.round(back.end.tMs) - startedAtMs - concentricMs);
+  const isHeld = msOf(hold) > TIMING_SHARE * (msOf(out) + msOf(back));
+  const workJ = sum(strokes.map((stroke) => stroke.workJ));
+  const unseenCm = Math.max(0, strokes[0].start.cm - out.start.cm);
 
   return {
-    rangeCm: round(peakCm - start.cm, 1),
+    rangeCm: round(rangeCm, 1),
+    sharedCm: round(rangeCm - returnedCm <= NEAR_CM ? rangeCm : returnedCm, 1),
+    loweredCm: round(cmOf(lowering), 1),
     concentricMs,
-    // A hold at the far end falls in this phase, which leaves the concentric one as the lift alone.
-    eccentricMs: Math.max(1, endedAtMs - startedAtMs - concentricMs),
-    peakKg: round(trace.kgAt(indexOfMax(start.index, end.index, trace.kgAt)), 1),
+    eccentricMs,
+    holdMs: isHeld ? Math.round(msOf(hold)) : 0,
+    peakKg: round(weigh(trace, { lift, lowering, isHeld }), 1),
+    peakForceN: round(highestForceN(trace, out.start, back.end), 1),
     workJ: round(workJ, 1),
-    meanSpeedMps: round(liftedM / (concentricMs / 1000), 2),
+    unweighedCm: round(unseenCm + sum(strokes.map((stroke) => stroke.unweighedCm)), 2),
+    unseenCm: round(unseenCm, 2),
+    meanSpeedMps: round(cmOf(lift) / 100 / (concentricMs / 1000), 2),
     meanPowerW: round(workJ / (concentricMs / 1000), 1),
-    lowCm: round(Math.min(restCm, farCm), 1),
-    highCm: round(Math.max(restCm, farCm), 1),
+    lowCm: round(Math.min(out.start.cm, farCm) - zeroCm, 1),
+    highCm: round(Math.max(out.start.cm, farCm) - zeroCm, 1),
     startedAtMs,
-    countedAtMs: excursion.countedAtMs,
-    endedAtMs,
+    endedAtMs: startedAtMs + concentricMs + eccentricMs,
   };
 }
 
-/** Finds each stroke roughly, between near rest and near the peak, and then its true ends. */
-function findLandmarks(trace, excursion, { outward, slackCm }) {
-  const { origin, returnCm, returnedAtMs, hasLanded } = excursion;
-  const { cmAt, msAt, last } = trace;
-  const first = trace.first();
-  const returned = findIndex(last, first, (index) => msAt(index) <= returnedAtMs);
-  const setOff = findIndex(returned, first, (index) => msAt(index) <= origin.leftAtMs);
-  const peak = indexOfMax(setOff, returned - AVERAGE_LAG, cmAt);
-  const peakCm = cmAt(peak);
+/** The way out, the hold at the far end and the way back, each with its `start` and `end`. */
+function findPhases(trace, strokes) {
+  const [first] = strokes;
+  const outward = first.direction;
+  const whole = strokes.map((stroke) =>
+    stroke.end ? stroke : predictEnds(trace, stroke, first.start.cm),
+  );
+  const { end } = whole.at(-1);
+  // What came down must have gone up.
+  const isFromBeyond = first.isCut && (first.start.cm - end.cm) * outward > TURN_CM;
+  const start = isFromBeyond
+    ? predictRest(trace, first.end, first.start.index, end.cm)
+    : first.start;
 
-  const reachCm = peakCm - origin.cm;
-  const nearRestCm = Math.min(slackCm, NEAR_REST_SHARE * reachCm);
-  const isNearPeak = (index) => cmAt(index) >= peakCm - NEAR_PEAK_SHARE * reachCm;
-  const leaves = findIndex(peak, first, (index) => cmAt(index) <= origin.cm + nearRestCm);
-  const returns = findIndex(peak, last, (index) => cmAt(index) <= returnCm + nearRestCm);
-  const arrives = findIndex(leaves, peak, isNearPeak);
-  const turnsBack = findIndex(returns, peak, isNearPeak);
+  const outCm = ({ cm }) => (cm - start.cm) * outward;
+  const ends = whole.flatMap((stroke) => [stroke.start, stroke.end]).slice(1, -1);
+  const reachCm = Math.max(...ends.map(outCm));
+  const isFar = (point) => outCm(point) >= reachCm - END_SHARE * Math.abs(reachCm);
+  const leaves = ends.findLastIndex(isFar);
+  const staysFrom = ends.slice(0, leaves).findLastIndex((point) => !isFar(point)) + 1;
 
-  const start = findStrokeEnd(trace, arrives, leaves, peakCm);
-  const end = hasLanded
-    ? findStrokeEnd(trace, turnsBack, returns, peakCm)
-    : predictStrokeEnd(trace, turnsBack, origin.cm, peakCm);
-  const lift =
-    outward === RISING
-      ? { from: start, to: findStrokeEnd(trace, leaves, arrives, start.cm) }
-      : { from: findStrokeEnd(trace, returns, turnsBack, end.cm), to: end };
-  return { start, lift, peakCm, end };
+  return {
+    out: { start, end: ends.find(isFar) },
+    hold: { start: ends[staysFrom], end: ends[leaves] },
+    back: { start: ends[leaves], end },
+    farCm: start.cm + outward * reachCm,
+  };
 }

@@ -1,96 +1,129 @@
-import { createExcursions } from './excursions.js';
-import { createGlitchFilter } from './glitchFilter.js';
 import { measureRep } from './measureRep.js';
-import { createMovingAverage } from './movingAverage.js';
-import { FALLING, RISING } from './strokes.js';
+import { createRepCounter } from './repCounter.js';
+import { createSampleFilter } from './sampleFilter.js';
+import { createSegmenter, LIFT, LOWER, STILL } from './segmenter.js';
+import { LOAD_READING_MS, MACHINES } from './thresholds.js';
 import { createTrace } from './trace.js';
-import { createWorkMeter } from './workMeter.js';
+import { createWorkMeter } from './work.js';
 
-// By where a machine starts: the way that a rep sets off, the least that it travels, and how far
-// the resting position may give before the load has left it.
-const MACHINES = {
-  bottom: { outward: RISING, minReachCm: 5, slackCm: 3 },
-  // Unracking and racking dip the load by up to 12 cm, and joints give more than a cable does.
-  top: { outward: FALLING, minReachCm: 12, slackCm: 6 },
-};
-// The shortest is a free fall of 5 cm and back: anything quicker is a jolt to the sensor.
-const REP_MS = { min: 200, max: 15_000 };
-// Enough for the last 3 cm of a 6-second lowering.
-const MAX_SETTLING_MS = 1_500;
+const MOVING_PHASES = { [LIFT]: 'lift', [LOWER]: 'lower' };
 
 /**
- * Turns samples into reps and work, live and in constant memory:
+ * Turns samples into reps and work, live and in constant memory, by the sensor's clock alone:
  *
- *   glitch filter ─┬─ moving average ── excursions ── when a rep counts
- *                  ├─ trace ─────────── measureRep ── its range, times and speed
- *                  └─ work meter ──────────────────── joules
+ *   sample filter ── trace ── segmenter ─┬─ REP_STATES ── measureRep ── reps
+ *                                        └─ work meter ──────────────── joules
  *
- * `onCount(rep)` comes as the load returns, with the end of the rep predicted. `onSettle(rep)`
- * follows once the load has landed, before the next count, with the final figures.
+ *   onCount(rep)                              as the load returns, with the rep's end predicted
+ *   onSettle(rep)                             once it has landed, and before the next count
+ *   onDiscard({ reason, startedAtMs, atMs })  a rep will not count: 'too_slow', or cut by a 'gap'
+ *   onFault({ reason, atMs })                 the position made a 'jump', which was taken out
  */
-export function createRepDetector({ startsAt = 'bottom', onCount, onSettle }) {
-  const machine = MACHINES[startsAt];
-  const { outward } = machine;
-  const average = createMovingAverage();
+export function createRepDetector({ startsAt = 'bottom', ...listeners }) {
+  const shared = { machine: MACHINES[startsAt], totals: { workJ: 0, unweighedCm: 0 }, listeners };
+  let stream = followStream({ ...shared, isAfterGap: false });
+
+  return {
+    /** `kg` is null when there is no reading. */
+    push: (tMs, cm, kg) => stream.push(tMs, cm, kg),
+    /** Makes the figures so far final, without waiting for the load to land. */
+    settle: () => stream.settle(),
+
+    /** Samples were missed, and the encoder may have lost its place. */
+    markGap() {
+      stream.breakOff();
+      stream = followStream({ ...shared, isAfterGap: true });
+    },
+
+    startOver() {
+      stream.settle();
+      shared.totals.workJ = 0;
+    },
+
+    get workJ() {
+      return shared.totals.workJ;
+    },
+    /** The height lifted with no load reading, which `workJ` leaves out. */
+    get unweighedCm() {
+      return shared.totals.unweighedCm;
+    },
+    /** From where the load rests, with any jump taken out. */
+    get positionCm() {
+      return stream.positionCm();
+    },
+    get phase() {
+      return (
+        MOVING_PHASES[stream.segment().direction] ??
+        (stream.repStartedAtMs() === null ? 'rest' : 'hold')
+      );
+    },
+    get phaseStartedAtMs() {
+      return Math.round(stream.segment().start.tMs);
+    },
+    /** Null unless a rep is under way. */
+    get repStartedAtMs() {
+      return stream.repStartedAtMs();
+    },
+    get isMoving() {
+      return stream.segment().direction !== STILL;
+    },
+  };
+}
+
+/** Follows one unbroken stream of samples. Nothing but the totals outlives a gap. */
+function followStream({ machine, totals, listeners, isAfterGap }) {
   const trace = createTrace();
-  const meter = createWorkMeter();
-  const excursions = createExcursions({
-    ...machine,
-    onSetOff: meter.resume,
-    onReturn: count,
-  });
-  let nowMs = -Infinity;
-  let startedOver = { atMs: -Infinity, workJ: 0 };
-  let settling = null;
+  const meter = createWorkMeter(trace, totals);
+  const advance = createSegmenter(trace, { isAfterGap, onSegment: beginSegment });
+  const counter = createRepCounter({ machine, measure, ...listeners, onSettle: settleRep });
+  let segment = { direction: STILL, start: { tMs: 0 } };
+  // A stream may begin with the load anywhere. Until it has rested after a rep, its resting place
+  // is taken to be the furthest back that it has been.
+  let zeroCm = Infinity * machine.outward;
+  let isZeroKnown = false;
 
   function takeSample(tMs, cm, kg) {
-    nowMs = tMs;
-    meter.push(tMs, cm, kg);
-    trace.add(tMs, cm * outward, kg, meter.workJ + meter.doubtfulJ);
-    excursions.push(tMs, average(cm * outward), outward === RISING && meter.rebound.isInDoubt);
-    if (settling && (hasLanded() || tMs - settling.countedAtMs >= MAX_SETTLING_MS)) settle();
+    trace.add(tMs, cm, kg);
+    if (!isZeroKnown && (cm - zeroCm) * machine.outward < 0) zeroCm = cm;
+    segment = advance(tMs, cm);
+    meter.payUntil(tMs - LOAD_READING_MS);
+    counter.advance(tMs, segment);
   }
 
-  /** Counts one rep, from the first of these origins that gives one. */
-  function count(origins, arrival) {
-    for (const origin of origins.filter(isOnRecord)) {
-      const excursion = { ...arrival, origin, countedAtMs: nowMs };
-      const rep = measureRep(trace, excursion, machine);
-      const durationMs = rep.endedAtMs - rep.startedAtMs;
-      if (durationMs >= REP_MS.min && durationMs <= REP_MS.max) {
-        settling = excursion;
-        onCount(rep);
-        return;
-      }
-    }
+  function beginSegment(next) {
+    segment = next;
+    meter.follow(segment);
+    counter.follow(segment);
   }
 
-  function isOnRecord({ leftAtMs }) {
-    return leftAtMs > startedOver.atMs && leftAtMs >= trace.msAt(trace.first());
+  function measure(strokes) {
+    meter.payUntil(Infinity);
+    return measureRep(trace, strokes, zeroCm);
+  }
+
+  function settleRep(rep) {
+    isZeroKnown ||= segment.direction === STILL;
+    totals.unweighedCm += rep.unseenCm;
+    listeners.onSettle?.(rep);
   }
 
   function settle() {
-    if (!settling) return;
-    const excursion = { ...settling, hasLanded: settling.hasLanded || hasLanded() };
-    settling = null;
-    onSettle(measureRep(trace, excursion, machine));
+    meter.payUntil(Infinity);
+    counter.settle();
   }
-
-  /** The movement under way earns nothing: work resumes when the load next sets off. */
-  function startOver() {
-    const mayBecomeRep = nowMs - excursions.lastSetOffMs() <= REP_MS.max;
-    if (mayBecomeRep || meter.stroke.direction === RISING) meter.pause();
-    startedOver = { atMs: nowMs, workJ: meter.workJ };
-  }
-
-  const hasLanded = () => excursions.stroke.direction !== FALLING;
 
   return {
-    push: createGlitchFilter(takeSample),
+    push: createSampleFilter({
+      onSample: takeSample,
+      onJump: (atMs) => listeners.onFault?.({ reason: 'jump', atMs }),
+    }),
     settle,
-    startOver,
-    get workJ() {
-      return meter.workJ - startedOver.workJ;
+    breakOff() {
+      settle();
+      counter.breakOff();
     },
+    positionCm: () => (trace.last < 0 ? 0 : trace.cmAt(trace.last) - zeroCm),
+    segment: () => segment,
+    repStartedAtMs: counter.repStartedAtMs,
   };
 }

@@ -1,59 +1,141 @@
+// Where and when a stroke left rest and reached it, each as `{ index, cm, tMs }`. Its first and last
+// millimetres are lost in noise, so the moment is extrapolated from travel that stands clear.
+// The samples from `inner` to `outer` approach an end, forwards or backwards in time.
+
 import { clamp } from '../numbers.js';
-import { extrapolateRestMs, predictRestMs } from './restTime.js';
-import { TURN_CM } from './strokes.js';
-import { findIndex, indexOfMax } from './trace.js';
+import { DRIFT_CM_PER_MS, END_SHARE, NEAR_CM, STOP, TURN_CM } from './thresholds.js';
+import { findIndex } from './trace.js';
 
-// A stroke has stalled once it gains under 1% of its length in 15% of its time. Judged by its own
-// pace, the crawl that ends a slow lift belongs to the stroke, and the sag of a held load does not.
-const STALL = { shareOfLength: 0.01, minCm: 0.08, shareOfTime: 0.15, minMs: 100, maxMs: 1000 };
+const CLEAR_CM = 0.15;
+// Three bands of phase, each twice as far out as the last, and all in the nearer 80% of the stroke.
+const BANDS = { starts: [1, 2, 4], end: 8, maxPhase: 1.1 };
+// The ratio of the gaps between the bands' times: 2 under a steady force, about 1.7 when the force
+// builds gently, as in a minimum-jerk lift, and 4 at constant speed.
+const GAP_RATIO = { min: 1.7, max: 4 };
 
-/**
- * A stroke to or from `farCm` is known roughly, as the samples from `inner` to `outer`, in either
- * order of time. This follows it past `outer` to where it turns or stalls: `{ index, cm, tMs }`.
- */
-export function findStrokeEnd(trace, inner, outer, farCm) {
-  const { furthest, stop, scatterCm } = followStroke(trace, inner, outer);
-  // The furthest reading is the edge of the scatter, and the load itself is in the middle of it.
-  const heading = Math.sign(trace.cmAt(outer) - trace.cmAt(inner));
-  const cm = trace.cmAt(furthest) - (heading * scatterCm) / 2;
-  const restMs = extrapolateRestMs(trace, { inner, outer: furthest, cm, farCm }, scatterCm);
-  const tMs = (outer > inner ? Math.min : Math.max)(restMs, trace.msAt(stop));
-  return { index: furthest, cm, tMs };
+/** A first guess at the start of a stroke that has only just shown itself. */
+export function findFoot(trace, { direction, fromCm, earliestIndex }) {
+  const travelAt = (index) => (trace.cmAt(index) - fromCm) * direction;
+  const speedAt = (index) =>
+    (travelAt(index) - travelAt(index - 1)) / (trace.msAt(index) - trace.msAt(index - 1));
+  const isFoot = (index) => travelAt(index) <= CLEAR_CM && speedAt(index) <= DRIFT_CM_PER_MS;
+  const index = findIndex(trace.last, trace.kept(earliestIndex), isFoot);
+  return { index, cm: travelAt(index) < 0 ? trace.cmAt(index) : fromCm, tMs: trace.msAt(index) };
 }
 
-/** Predicts the end of a stroke that is still on its way down from `inner` to `restCm`. */
-export function predictStrokeEnd(trace, inner, restCm, farCm) {
-  const outer = indexOfMax(inner, trace.last, (index) => -trace.cmAt(index));
-  const cm = Math.min(restCm, trace.cmAt(outer));
-  return { index: outer, cm, tMs: predictRestMs(trace, { inner, outer, cm, farCm }) };
-}
+/** The start is found as a stop is, but backwards in time, so a creep before it is left out. */
+export function findStart(trace, stroke, end) {
+  const { cmAt, msAt } = trace;
+  const earliest = trace.kept(stroke.earliestIndex);
+  const nearCm = Math.min(NEAR_CM, END_SHARE * Math.abs(end.cm - stroke.start.cm));
+  const travelAt = (index) => (cmAt(index) - stroke.start.cm) * stroke.direction;
+  const near = findIndex(trace.kept(stroke.start.index), end.index, (i) => travelAt(i) > nearCm);
 
-/** `scatterCm` is the most ground lost and won again on the way: noise, flicker or tremor. */
-function followStroke({ cmAt, msAt, first, last }, inner, outer) {
-  const travelCm = cmAt(outer) - cmAt(inner);
-  const heading = Math.sign(travelCm);
-  const durationMs = Math.abs(msAt(outer) - msAt(inner));
-  const stallCm = Math.max(STALL.minCm, STALL.shareOfLength * Math.abs(travelCm));
-  const stallMs = clamp(STALL.shareOfTime * durationMs, STALL.minMs, STALL.maxMs);
-
-  let furthest = outer;
-  let furthestCm = cmAt(outer) * heading;
-  let setbackCm = furthestCm;
-  let gainedCm = furthestCm;
-  let gainedMs = msAt(outer);
-  let scatterCm = 0;
-  const stop = findIndex(outer, outer > inner ? last : first(), (index) => {
-    const cm = cmAt(index) * heading;
-    scatterCm = Math.max(scatterCm, Math.min(cm, furthestCm) - setbackCm);
-    if (cm > furthestCm) {
-      furthest = index;
-      furthestCm = setbackCm = cm;
-    } else if (cm < setbackCm) setbackCm = cm;
-    if (cm - gainedCm > stallCm) {
-      gainedCm = cm;
-      gainedMs = msAt(index);
-    }
-    return Math.abs(msAt(index) - gainedMs) > stallMs || furthestCm - cm > TURN_CM;
+  let outer = near;
+  findIndex(near, earliest, (index) => {
+    while (outer > earliest && msAt(index) - msAt(outer) < STOP.ms) outer -= 1;
+    return travelAt(index) - travelAt(outer) <= STOP.shareOfPace * stroke.paceCm;
   });
-  return { furthest, stop, scatterCm };
+  return findRest(trace, { inner: end.index, outer, heading: -stroke.direction, farCm: end.cm });
+}
+
+export function findEnd(trace, { direction, start }) {
+  const inner = trace.kept(start.index);
+  return findRest(trace, { inner, outer: trace.last, heading: direction, farCm: start.cm });
+}
+
+/** The `start` and `end` of a stroke that is still on its way to `restCm`. */
+export function predictEnds(trace, stroke, restCm) {
+  const index = findFurthest(trace, stroke.start.index, trace.last, stroke.direction);
+  const start = findStart(trace, stroke, { index, cm: restCm });
+  return { start, end: predictRest(trace, start, index, restCm) };
+}
+
+/** For an end that was not seen: from `outer`, the stroke runs on to `restCm` at the pace it had. */
+export function predictRest({ cmAt, msAt }, otherEnd, outer, restCm) {
+  const heading = Math.sign(restCm - otherEnd.cm);
+  const cm = (cmAt(outer) - restCm) * heading > 0 ? cmAt(outer) : restCm;
+  const phaseAt = (index) => phaseOf(cmAt(index) - cm, otherEnd.cm - cm);
+  const left = phaseAt(outer);
+  const inner = findIndex(outer, otherEnd.index, (index) => phaseAt(index) > 2 * left);
+  const covered = phaseAt(inner) - left;
+  const leftMs = covered > 0 ? (left * (msAt(outer) - msAt(inner))) / covered : 0;
+  return { index: outer, cm, tMs: msAt(outer) + leftMs, isPredicted: true };
+}
+
+function findRest(trace, { inner, outer, heading, farCm }) {
+  const index = findFurthest(trace, inner, outer, heading);
+  const scatterCm = measureScatterCm(trace, inner, index);
+  // The furthest reading is the edge of the scatter, and the load itself is in the middle of it.
+  const cm = trace.cmAt(index) - (heading * scatterCm) / 2;
+  const restMs = extrapolateRestMs(trace, { inner, outer: index, cm, farCm, scatterCm });
+  const [fromMs, toMs] = [Math.min(inner, outer), Math.max(inner, outer)].map(trace.msAt);
+  return { index, cm, tMs: Number.isNaN(restMs) ? trace.msAt(index) : clamp(restMs, fromMs, toMs) };
+}
+
+function findFurthest({ cmAt }, inner, outer, heading) {
+  const step = outer < inner ? -1 : 1;
+  let furthest = inner;
+  let furthestCm = -Infinity;
+  for (let index = inner; index !== outer + step; index += step) {
+    const cm = cmAt(index) * heading;
+    if (cm <= furthestCm) continue;
+    furthest = index;
+    furthestCm = cm;
+  }
+  return furthest;
+}
+
+/** The most ground lost and won again in a stroke's last centimetre: noise, flicker or tremor. */
+function measureScatterCm({ cmAt }, inner, furthest) {
+  let lostCm = 0;
+  let scatterCm = 0;
+  findIndex(furthest, inner, (index) => {
+    const shortCm = Math.abs(cmAt(index) - cmAt(furthest));
+    lostCm = Math.max(lostCm, shortCm);
+    scatterCm = Math.max(scatterCm, lostCm - shortCm);
+    return shortCm > TURN_CM;
+  });
+  return scatterCm;
+}
+
+/** The phase of a cosine stroke of this length, which grows evenly with time from 0 at rest. */
+const phaseOf = (distanceCm, lengthCm) => Math.asin(Math.sqrt(clamp(distanceCm / lengthCm, 0, 1)));
+
+/** The gaps between the bands' times shrink as a geometric series, whose sum leads to rest. */
+function extrapolateRestMs({ cmAt, msAt }, { inner, outer, cm, farCm, scatterCm }) {
+  const phaseAt = (index) => phaseOf(cmAt(index) - cm, farCm - cm);
+  // A coarse or slow encoder shows nothing finer than its last step.
+  const lastStepCm = Math.abs(cmAt(outer) - cmAt(outer - Math.sign(outer - inner)));
+  const clearPhase = phaseOf(Math.max(CLEAR_CM, scatterCm, lastStepCm), Math.abs(farCm - cm));
+  const unit = Math.min(clearPhase, Math.min(BANDS.maxPhase, phaseAt(inner)) / BANDS.end);
+
+  // From the last sample at rest to the first beyond the bands.
+  const path = [];
+  findIndex(outer, inner, (index) => {
+    const phase = phaseAt(index);
+    if (phase === 0) path.length = 0;
+    path.push({ phase, tMs: msAt(index) });
+    return phase > BANDS.end * unit;
+  });
+  const [nearMs, middleMs, farMs] = BANDS.starts.map((start) =>
+    meanCrossingMs(path, start * unit, 2 * start * unit),
+  );
+  const ratio = clamp((middleMs - farMs) / (nearMs - middleMs), GAP_RATIO.min, GAP_RATIO.max);
+  return middleMs + (middleMs - farMs) / (ratio - 1);
+}
+
+/** The time of crossing, averaged over every phase in a band, which evens out noise and steps. */
+function meanCrossingMs(path, low, high) {
+  let weightedMs = 0;
+  for (let index = 1; index < path.length; index += 1) {
+    const from = path[index - 1];
+    const to = path[index];
+    const enters = clamp(from.phase, low, high);
+    const leaves = clamp(to.phase, low, high);
+    if (enters === leaves) continue;
+    const share = ((enters + leaves) / 2 - from.phase) / (to.phase - from.phase);
+    weightedMs += (leaves - enters) * (from.tMs + share * (to.tMs - from.tMs));
+  }
+  return weightedMs / (high - low);
 }

@@ -1,4 +1,6 @@
-// A power of two. At the fastest rate that the glitch filter passes, it holds over half a minute.
+import { LOAD_READING_MS } from './thresholds.js';
+
+// A power of two. At the fastest rate that the sample filter passes, it holds over half a minute.
 const CAPACITY = 8192;
 const SLOT_MASK = CAPACITY - 1;
 
@@ -7,24 +9,41 @@ export function createTrace() {
   const times = new Float64Array(CAPACITY);
   const positions = new Float64Array(CAPACITY);
   const loads = new Float64Array(CAPACITY);
-  const works = new Float64Array(CAPACITY);
+  const reading = { index: 0, tMs: -Infinity, kg: NaN };
 
   const trace = {
     last: -1,
-    first: () => Math.max(0, trace.last - SLOT_MASK),
+    /** This index, or the oldest one still held. */
+    kept: (index) => Math.max(index, trace.last - SLOT_MASK),
     msAt: (index) => times[index & SLOT_MASK],
     cmAt: (index) => positions[index & SLOT_MASK],
     kgAt: (index) => loads[index & SLOT_MASK],
-    workJAt: (index) => works[index & SLOT_MASK],
-    add(tMs, cm, kg, workJ) {
+    add(tMs, cm, kg) {
       trace.last += 1;
       const slot = trace.last & SLOT_MASK;
       times[slot] = tMs;
       positions[slot] = cm;
       loads[slot] = kg;
-      works[slot] = workJ;
+      if (kg !== reading.kg) joinReading(tMs, kg);
     },
   };
+
+  /**
+   * A slow load cell's reading is repeated until its next, so the force seems to lag the movement,
+   * which inflates the work of a quick lift. A line between the two readings has no lag.
+   */
+  function joinReading(tMs, kg) {
+    const kgPerMs = (kg - reading.kg) / (tMs - reading.tMs);
+    if (tMs - reading.tMs <= LOAD_READING_MS && !Number.isNaN(kgPerMs)) {
+      for (let index = reading.index + 1; index < trace.last; index += 1) {
+        loads[index & SLOT_MASK] = reading.kg + kgPerMs * (trace.msAt(index) - reading.tMs);
+      }
+    }
+    reading.index = trace.last;
+    reading.tMs = tMs;
+    reading.kg = kg;
+  }
+
   return trace;
 }
 
@@ -34,17 +53,4 @@ export function findIndex(from, to, passes) {
   let index = from;
   while (!passes(index) && index !== to) index += step;
   return index;
-}
-
-export function indexOfMax(from, to, valueAt) {
-  let best = from;
-  let max = -Infinity;
-  for (let index = from; index <= to; index += 1) {
-    const value = valueAt(index);
-    if (value > max) {
-      best = index;
-      max = value;
-    }
-  }
-  return best;
 }

@@ -55,9 +55,8 @@ describe('the baseline', () => {
   });
 
   test('moves to where a lifter who never paused turns twice, far below the top', () => {
-    // Until the second turn, the first could be a dip in one long rep.
     const { reps } = lift([repeat(5, rep(55, 30)), move(0, 1000)]);
-    assertRanges(reps, [25, 25, 25, 25]);
+    assertRanges(reps, [55, 25, 25, 25, 25]);
   });
 
   test('is where a lifter waited, though the first rep then goes all the way down', () => {
@@ -104,9 +103,8 @@ test('a real partial lift straight after a dropped stack counts', () => {
 test('quick pulses after a full rep do not die away, so they are not its bounces', () => {
   const pulses = repeat(10, [move(10, 250), move(0, 250)]);
   const { reps, workJ } = lift([rep(40), pulses]);
-  // The first of them is too like a bounce to tell.
-  assertRanges(reps, [40, ...Array(9).fill(10)]);
-  assertNear(workJ, joules(20, 130), 0.5);
+  assertRanges(reps, [40, ...Array(10).fill(10)]);
+  assertNear(workJ, joules(20, 140), 0.5);
 });
 
 describe('a machine that starts at the top', () => {
@@ -122,8 +120,9 @@ describe('a machine that starts at the top', () => {
     assertNear(highCm, 0, 0.05);
   });
 
-  test('takes a dip under 12 cm for unracking or racking', () => {
-    assertRanges(press([rep(-11), hold(500), rep(-13), hold(500), rep(-11)]).reps, [13]);
+  test('takes a lone dip under 12 cm for unracking or racking', () => {
+    assertRanges(press([rep(-11), hold(500), rep(-40), hold(500), rep(-11)]).reps, [40]);
+    assertRanges(press(rep(-13)).reps, [13]);
   });
 
   test('works from where the load is held after unracking', () => {

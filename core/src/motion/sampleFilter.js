@@ -1,0 +1,78 @@
+import { NEAR_CM } from './thresholds.js';
+
+// Closer samples are repeats, or come from a sensor faster than lifting can make use of.
+const MIN_INTERVAL_MS = 4;
+const NOISE_CM = 0.4;
+// About 2 g and 5 m/s: beyond any lifter, and beyond a falling stack.
+const MAX_ACCELERATION_CM_PER_MS2 = 0.002;
+const MAX_SPEED_CM_PER_MS = 0.5;
+
+const middleOf = (a, b, c) => Math.max(Math.min(a, b), Math.min(Math.max(a, b), c));
+
+/**
+ * Passes on the path that a mass could have taken. A single wild reading is dropped, and a jump
+ * that lasts is taken out and reported. Each sample waits for the next, since only that tells the
+ * two from a sudden move. A missing load becomes NaN, and a negative one 0.
+ */
+export function createSampleFilter({ onSample, onJump }) {
+  const passed = { tMs: NaN, cm: NaN, kg: NaN, cmPerMs: 0, earlierCmPerMs: 0 };
+  let waiting = { tMs: -Infinity, cm: NaN, kg: NaN };
+  let next = { ...waiting };
+  let jumpedCm = 0;
+
+  function judgeFirst() {
+    const cmPerMs = (next.cm - waiting.cm) / (next.tMs - waiting.tMs);
+    if (Math.abs(cmPerMs) <= MAX_SPEED_CM_PER_MS) pass(cmPerMs);
+  }
+
+  function judge() {
+    const sinceMs = waiting.tMs - passed.tMs;
+    const stepCm = waiting.cm - passed.cm;
+    const offCourseCm = stepCm - passed.cmPerMs * sinceMs;
+    const leewayCm =
+      NOISE_CM + (MAX_ACCELERATION_CM_PER_MS2 * sinceMs * (next.tMs - waiting.tMs)) / 2;
+
+    if (offCourseCm <= leewayCm && offCourseCm >= -leewayCm) pass(stepCm / sinceMs);
+    else if (Math.abs(stepCm) > reachCm(sinceMs)) {
+      if (Math.abs(next.cm - waiting.cm) < Math.abs(next.cm - passed.cm)) jump(offCourseCm);
+    } else if (Math.abs(waiting.cm - middleOf(passed.cm, waiting.cm, next.cm)) <= leewayCm) {
+      pass(stepCm / sinceMs);
+    }
+  }
+
+  /** A stack can stop dead, or bounce between two samples, but it needs time to gather speed. */
+  function reachCm(ms) {
+    const cmPerMs = Math.max(Math.abs(passed.cmPerMs), Math.abs(passed.earlierCmPerMs));
+    return NEAR_CM + cmPerMs * ms + (MAX_ACCELERATION_CM_PER_MS2 * ms * ms) / 2;
+  }
+
+  function jump(byCm) {
+    const isJumpBack = Math.abs(jumpedCm + byCm) < NEAR_CM;
+    jumpedCm = isJumpBack ? 0 : jumpedCm + byCm;
+    if (!isJumpBack) onJump(waiting.tMs);
+    pass(passed.cmPerMs);
+  }
+
+  function pass(cmPerMs) {
+    const middleKg = waiting.kg === next.kg ? next.kg : middleOf(passed.kg, waiting.kg, next.kg);
+    passed.tMs = waiting.tMs;
+    passed.cm = waiting.cm;
+    passed.kg = middleKg >= 0 ? middleKg : waiting.kg;
+    passed.earlierCmPerMs = passed.cmPerMs;
+    passed.cmPerMs = cmPerMs;
+    onSample(passed.tMs, passed.cm - jumpedCm, passed.kg);
+  }
+
+  return function push(tMs, cm, kg) {
+    if (!(tMs - waiting.tMs >= MIN_INTERVAL_MS && Number.isFinite(cm))) return;
+    next.tMs = tMs;
+    next.cm = cm;
+    next.kg = kg < 0 ? 0 : (kg ?? NaN);
+    if (Number.isNaN(passed.tMs)) judgeFirst();
+    else judge();
+
+    const judged = waiting;
+    waiting = next;
+    next = judged;
+  };
+}
