@@ -1,0 +1,1 @@
+export { joulesToLift } from './work.js';
