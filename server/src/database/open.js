@@ -9,7 +9,7 @@ export async function openDatabase(location) {
   const withoutTimeLimit = (work) => using(connect(location, 'maintenance'), work);
   await withoutTimeLimit(async (database) => {
     await migrate(database);
-    await beginEpochIfRestored(database.db);
+    await beginEpochIfRestored(database);
   });
 
   const health = createHealthCheck();

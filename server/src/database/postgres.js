@@ -89,6 +89,8 @@ function createEngine(db, settings) {
       TRANSIENT_CODES.test(error.code) || TRANSIENT_MESSAGES.test(error.message),
     // A timeout with a code is PostgreSQL's own answer.
     isSilent: ({ code, message }) => !code && /timeout/.test(message),
+    isMissingTable: ({ code }) => code === '42P01',
+    identity: sql`'settings'::regclass::oid::text`,
     requireSpace() {},
 
     lockRows: (query) => query.forUpdate(),
@@ -106,9 +108,39 @@ function createEngine(db, settings) {
       settledPosition: sql`settled_feed_position()`,
     },
 
+    streamTable,
+    finishLoading,
+
     async publish(event) {
       await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(event)})`.execute(db);
     },
     subscribe: (handlers) => listenForEvents(settings, handlers),
   };
+}
+
+async function* streamTable(db, table) {
+  await sql`declare whole_table no scroll cursor for select * from ${sql.table(table)}`.execute(db);
+  let rows;
+  do {
+    ({ rows } = await sql`fetch 200 from whole_table`.execute(db));
+    yield* rows;
+  } while (rows.length > 0);
+  await sql`close whole_table`.execute(db);
+}
+
+/** Loaded rows bring their own numbers, which the sequences and the planner have not seen. */
+async function finishLoading(db) {
+  const { rows: serials } = await sql`
+    select table_name as "table", column_name as "column",
+      pg_get_serial_sequence(quote_ident(table_name), column_name) as sequence
+    from information_schema.columns
+    where table_schema = current_schema() and column_default like 'nextval%'`.execute(db);
+  const feed = { table: 'sessions', column: 'position', sequence: 'feed_position' };
+
+  for (const { table, column, sequence } of [feed, ...serials]) {
+    await sql`select setval(${sequence}, max(${sql.ref(column)})) from ${sql.table(table)}`.execute(
+      db,
+    );
+  }
+  await sql`analyze`.execute(db);
 }

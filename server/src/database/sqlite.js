@@ -38,6 +38,9 @@ function createEngine(file) {
     storedByKey: 'without rowid',
     isTransient: (error) => /^SQLITE_(BUSY|FULL|IOERR|CONSTRAINT_FOREIGNKEY)/.test(error.code),
     isSilent: () => false,
+    isMissingTable: ({ code, message }) =>
+      code === 'SQLITE_NOTADB' || /no such table/.test(message),
+    identity: sql.lit('sqlite'),
 
     // The log is written over and over in place, so writes succeed for a while on a full disk.
     requireSpace() {
@@ -60,6 +63,9 @@ function createEngine(file) {
       nextPositions: sql`${lastPosition} + row_number() over ()`,
       settledPosition: lastPosition,
     },
+
+    streamTable: (db, table) => db.selectFrom(table).selectAll().stream(),
+    finishLoading() {},
 
     publish: async (event) => void events.emit('event', event),
     async subscribe({ onEvent }) {
