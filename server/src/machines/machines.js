@@ -7,6 +7,7 @@ import { announceChange } from '../tablets/tablets.js';
 import { toIso } from '../time.js';
 import { currentCalibrations } from './calibrations.js';
 import { editFunctions, functionsOf, settingFunctions, storedName } from './functions.js';
+import { noteNames } from './names.js';
 
 export const machinesWithGyms = (db) =>
   db
@@ -66,6 +67,7 @@ async function writeMachine(context, id, { name, functionsEdit }) {
     await renaming.where('id', '=', id).execute();
   }
   if (functionsEdit) await editFunctions(context, id, functionsEdit);
+  await noteNames(context, id);
   return readMachine(context, id);
 }
 
