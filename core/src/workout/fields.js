@@ -23,7 +23,7 @@ const upTo = (max) => ({ min: 0, max });
 
 export const REP_FIELDS = {
   required: {
-    index: integer(upTo(UPLOAD.sets.max * UPLOAD.repsPerSet.max), 'Its place in the set, from 1'),
+    index: integer(upTo(UPLOAD.totalReps.max), 'Its place in the set, from 1'),
     rangeCm: number(UPLOAD.rangeCm, 'From where it set off to its far end'),
     concentricMs: number(UPLOAD.durationMs, 'The lift'),
     eccentricMs: number(UPLOAD.durationMs, 'The lowering, and any hold at the far end'),
@@ -103,4 +103,10 @@ export const toRepRecord = keepOnly(REP_FIELDS);
 export const toPlannedSet = keepOnly(PLANNED_SET_FIELDS);
 
 const setFieldsOf = keepOnly(SET_FIELDS);
-export const toSetRecord = (set) => ({ ...setFieldsOf(set), reps: set.reps.map(toRepRecord) });
+
+/** Its reps are numbered afresh, since a part of a split set begins in the middle of a count. */
+export function toSetRecord(set) {
+  const reps = set.reps.map(toRepRecord);
+  reps.forEach((rep, position) => (rep.index = position + 1));
+  return { ...setFieldsOf(set), reps };
+}

@@ -1,6 +1,7 @@
-import { ENTERED_LOAD_KG, TARGET_REPS, WORKOUT_SETS } from '../limits.js';
+import { TARGET_REPS, WORKOUT_SETS } from '../limits.js';
 import { kcalFor } from '../motion/index.js';
 import { clamp, round, sum } from '../numbers.js';
+import { asTarget } from './loads.js';
 import { planFromSetup } from './plan.js';
 import { averageRangeCm } from './session.js';
 
@@ -32,10 +33,6 @@ export function toLastSession(session) {
     })),
   };
 }
-
-/** An unknown load is stored as 0, and a badly calibrated machine can store any. */
-const asTarget = (loadKg) =>
-  loadKg >= ENTERED_LOAD_KG.min && loadKg <= ENTERED_LOAD_KG.max ? loadKg : null;
 
 /** The plan that repeats a last session. An older server does not tell it set by set. */
 export function planFromLast(last) {

@@ -1,27 +1,9 @@
+import { WORKOUT_SETS } from '../limits.js';
 import { kcalFor } from '../motion/index.js';
-import { mean, median, round, sum } from '../numbers.js';
+import { mean, round, sum } from '../numbers.js';
+import { setupFromPlan } from './plan.js';
 
 export const averageRangeCm = (reps) => round(mean(reps.map((rep) => rep.rangeCm)), 2);
-
-const toRepRecord = (rep) => ({
-  index: rep.index,
-  rangeCm: rep.rangeCm,
-  concentricMs: rep.concentricMs,
-  eccentricMs: rep.eccentricMs,
-  peakKg: rep.peakKg,
-  workJ: rep.workJ,
-  meanSpeedMps: rep.meanSpeedMps,
-  meanPowerW: rep.meanPowerW,
-  feedback: rep.feedback,
-});
-
-export const toSetRecord = ({ index, enteredKg, reps }) => ({
-  index,
-  reps: reps.map(toRepRecord),
-  durationMs: Math.round(sum(reps.map((rep) => rep.spanMs))),
-  loadKg: enteredKg ?? round(median(reps.map((rep) => rep.peakKg)), 2),
-  avgRangeCm: averageRangeCm(reps),
-});
 
 /** Rounded once, here, so that the live screen and the record agree to the last digit. */
 export const workTotals = (workJ) => ({
@@ -29,25 +11,41 @@ export const workTotals = (workJ) => ({
   kcal: round(kcalFor(workJ), 4),
 });
 
+/** What was asked at Start, which the record keeps whatever becomes of the plan. */
+function targetsOf(plan) {
+  const { id, sets, tempo, stopAtSpeedLossPercent } = plan;
+  const { targetSets, targetReps, restS } = setupFromPlan(plan);
+  return {
+    targetSets,
+    targetReps,
+    restS,
+    plannedSets: sets.slice(0, WORKOUT_SETS.max),
+    ...(id && { planId: id }),
+    ...(tempo && { tempo }),
+    ...(stopAtSpeedLossPercent && { stopAtSpeedLossPercent }),
+  };
+}
+
 /** The Session that the tablet stores and the API takes. A set with no rep is left out. */
-export function toSession({ identity, machineFunction, plan, sets, workJ, ...course }) {
+export function toSession(workout, describedSets) {
+  const { identity, machineFunction, log, state, endReason, toDateMs } = workout;
+  const sets = describedSets.flatMap((set) => set.parts);
   const reps = sets.flatMap((set) => set.reps);
+  const dateOf = (clockMs) => new Date(clockMs + toDateMs).toISOString();
   return {
     ...identity,
     anonymous: identity.userId === null,
     functionId: machineFunction.id,
     muscleGroup: machineFunction.muscleGroup,
-    targetSets: plan.targetSets,
-    targetReps: plan.targetReps,
-    restS: plan.restS,
-    sets: sets.filter((set) => set.reps.length > 0).map(toSetRecord),
-    ...workTotals(workJ),
+    ...targetsOf(log.plan),
+    sets,
+    ...workTotals(sum(describedSets.map((set) => set.workJ))),
     avgRangeCm: averageRangeCm(reps),
     totalReps: reps.length,
-    startedAt: new Date(course.startedAtMs).toISOString(),
-    endedAt: new Date(course.endedAtMs).toISOString(),
-    state: course.state,
-    ...(course.endReason && { endReason: course.endReason }),
+    startedAt: dateOf(workout.startedAtMs),
+    endedAt: dateOf(Math.max(workout.startedAtMs, workout.endedAtMs)),
+    state,
+    ...(endReason && { endReason }),
     syncState: 'pending',
   };
 }

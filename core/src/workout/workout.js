@@ -1,184 +1,337 @@
-import { IDLE_SET_MS, SENSOR_RETRY } from '../limits.js';
+import { EXTRA_REST_S, IDLE_SET_MS, SENSOR_RETRY } from '../limits.js';
+import { sum } from '../numbers.js';
+import { NOTICES } from './cues.js';
+import { createGuides } from './guides.js';
+import { asTarget, isAnotherLoad, isWeighed, roughKgOf } from './loads.js';
+import * as logs from './log.js';
+import { runAskedAbout, withAnswer } from './questions.js';
+import { createRuns } from './runs.js';
 import { toSession } from './session.js';
-import { createSetTracker } from './setTracker.js';
+import { describeSets, joulesOf } from './sets.js';
+import { toSnapshot } from './snapshot.js';
 
-// A sensor that goes quiet after the last rep must not hold back the summary.
-const LONGEST_SETTLE_MS = 2_000;
+// Long enough to read, even if the next rep comes at once.
+const NOTICE_MS = 3_000;
 
 /**
  * One person's workout on one function: configured, active, resting, then finished or aborted.
  * `clock` has a steady `nowMs()` for deadlines and a calendar `dateMs()` for the record.
  * `onChange(snapshot, event)` follows every change; call `tick()` often so that deadlines pass.
+ * On "Not me", `onHandOver(session)` takes the owner's record and returns an id for the stranger's.
  */
-export function createWorkout({ identity, machineFunction, clock, onChange }) {
-  let snapshot = {
+export function createWorkout({ clock, onChange, onHandOver, ownerName = null, ...whatAndWho }) {
+  const workout = {
+    ...whatAndWho,
+    ownerName,
     state: 'configured',
-    plan: null,
-    sets: [],
-    rangeMark: null,
-    restEndsAtMs: null,
+    log: null,
+    rest: null,
+    notice: null,
+    /** The run under way, and the one that was under way when the newest set closed. */
+    runId: null,
+    closingRunId: null,
     isSensorLost: false,
     abortsAtMs: null,
     hasLoadReading: true,
+    startedAtMs: null,
+    endedAtMs: null,
     endReason: null,
-    /** The frozen record, once the workout is over and its last rep has settled. */
-    session: null,
+    repsAfterEnd: 0,
   };
-  let started = null;
+  let snapshot = toSnapshot(workout);
+  let awaitedSinceMs = 0;
   let idleAtMs = Infinity;
-  let freezeAtMs = Infinity;
 
-  const tracker = createSetTracker({
-    startsAt: machineFunction.startsAt,
+  const { startsAt } = workout.machineFunction;
+  const runs = createRuns({
+    startsAt,
+    clock,
     onCount: countRep,
     onSettle: settleRep,
+    onDiscard: giveNotice,
+    onFault: ({ reason }) => giveNotice(reason),
   });
+  const guides = createGuides({ ...runs, startsAt });
 
-  const is = (state) => snapshot.state === state;
-  const isUnderWay = () => is('active') || is('resting');
-  const currentSet = () => snapshot.sets.at(-1);
-  const withReps = (reps) => [...snapshot.sets.slice(0, -1), { ...currentSet(), reps }];
+  const is = (state) => workout.state === state;
+  const isOver = () => workout.endedAtMs !== null;
+  const isUnderWay = () => !is('configured') && !isOver();
+  const currentSet = () => workout.log.sets.at(-1);
+  const isClosingRunOn = () => workout.runId !== null && workout.runId === workout.closingRunId;
+  const isInSet = () => isUnderWay() && (is('active') || isClosingRunOn());
   const abortDeadline = () => clock.nowMs() + SENSOR_RETRY.giveUpMs;
 
-  function change(event, patch) {
-    snapshot = { ...snapshot, ...patch };
+  const set = (changes) => Object.assign(workout, changes);
+  const write = (edit, ...details) => set({ log: edit(workout.log, ...details) });
+
+  function publish(event) {
+    snapshot = toSnapshot(workout, snapshot);
     onChange(snapshot, event);
   }
 
-  function beginSet(plan) {
-    tracker.open();
-    idleAtMs = clock.nowMs() + IDLE_SET_MS;
-    change('set_started', {
-      state: 'active',
-      plan,
-      sets: [
-        ...snapshot.sets,
-        { index: snapshot.sets.length + 1, enteredKg: plan.loadKg, reps: [] },
-      ],
-      rangeMark: null,
-      restEndsAtMs: null,
-      abortsAtMs: snapshot.isSensorLost ? abortDeadline() : null,
-    });
+  /** A lift that became no rep is work too, if it was made in a set. */
+  function bankSpareWork() {
+    const spare = runs.spareWork();
+    const isEarned = isInSet() && (spare.workJ > 0 || spare.unweighedCm > 0);
+    runs.clearSpareWork();
+    if (isEarned) write(logs.addSpareWork, spare);
+    return isEarned;
   }
 
-  /** Stops counting, and says what follows the set: rest, or the end after the last one. */
+  function openSet() {
+    awaitedSinceMs = clock.nowMs();
+    idleAtMs = awaitedSinceMs + IDLE_SET_MS;
+    const abortsAtMs = workout.isSensorLost ? abortDeadline() : null;
+    set({ state: 'active', rest: null, notice: null, closingRunId: null, abortsAtMs });
+  }
+
+  function beginSet() {
+    if (!runs.isLifting()) bankSpareWork();
+    write(logs.beginNextSet);
+    openSet();
+  }
+
+  /** Rest follows, or after the last set the end. The run under way still belongs to the set. */
   function closeSet() {
-    tracker.close();
-    const { plan, sets } = snapshot;
-    if (sets.length < plan.targetSets) {
-      return {
-        state: 'resting',
-        restEndsAtMs: clock.nowMs() + plan.restS * 1000,
-        abortsAtMs: null,
-      };
+    set({ closingRunId: workout.runId, abortsAtMs: null });
+    if (workout.log.upcoming.length === 0)
+      return set({ state: 'finished', endReason: 'completed' });
+    const durationMs = workout.rest?.durationMs ?? currentSet().target.restS * 1000;
+    const rest = { durationMs, endsAtMs: clock.nowMs() + durationMs };
+    return set({ state: 'resting', rest, endReason: null });
+  }
+
+  function addToSet(reps) {
+    write(logs.addReps, reps);
+    awaitedSinceMs = clock.nowMs();
+    idleAtMs = awaitedSinceMs + IDLE_SET_MS;
+    if (!is('active') || currentSet().reps.length >= currentSet().target.reps) closeSet();
+  }
+
+  function countRun(run) {
+    write(logs.leaveRunOut, run);
+    addToSet(run);
+  }
+
+  /** A run begun in rest belongs whole to the set that it goes on into. */
+  function countRunBegunInRest() {
+    const run = workout.log.uncountedRuns.at(-1);
+    const goesOn = is('active') && run?.[0].runId === workout.runId;
+    if (goesOn) countRun(run);
+    return goesOn;
+  }
+
+  /** A planned drop set has no rest before it: it begins when the pin goes down. */
+  function beginsDropSet(rep) {
+    const { measuredKg } = snapshot.sets.at(-1);
+    const isLighter = rep.peakKg < measuredKg && isAnotherLoad(rep.peakKg, measuredKg);
+    return snapshot.next?.kind === 'drop' && isWeighed(rep) && isLighter;
+  }
+
+  function countRep(rep) {
+    set({ runId: rep.runId });
+    if (is('configured')) return;
+    if (isOver()) {
+      set({ repsAfterEnd: workout.repsAfterEnd + 1 });
+      publish('rep_uncounted');
+      return;
     }
-    freezeAtMs = clock.nowMs() + LONGEST_SETTLE_MS;
-    return { state: 'finished', endReason: 'completed', abortsAtMs: null };
+    if (beginsDropSet(rep)) beginSet();
+    countRunBegunInRest();
+    if (clock.nowMs() - workout.notice?.atMs > NOTICE_MS) set({ notice: null });
+
+    const counts = isInSet();
+    const peakKg = roughKgOf(rep, snapshot.sets.at(-1));
+    if (counts) addToSet([{ ...rep, peakKg, lateMs: rep.startedAtMs - awaitedSinceMs }]);
+    else write(logs.addUncountedRep, rep);
+    publish(counts ? 'rep_counted' : 'rep_uncounted');
   }
 
-  function countRep(reps, rangeMark) {
-    idleAtMs = clock.nowMs() + IDLE_SET_MS;
-    const next = reps.length === snapshot.plan.targetReps ? closeSet() : {};
-    change('rep_counted', { sets: withReps(reps), rangeMark, ...next });
+  function settleRep(rep) {
+    if (!isUnderWay()) return;
+    write(logs.settleRep, rep);
+    publish('rep_settled');
   }
 
-  function settleRep(reps) {
-    change('rep_settled', { sets: withReps(reps) });
-    if (is('finished')) freeze();
+  function giveNotice(reason) {
+    if (!isInSet()) return;
+    set({ notice: { code: NOTICES[reason], atMs: clock.nowMs() } });
+    publish('notice_given');
   }
 
-  function record(state) {
-    // Elapsed time is steady, so a calendar clock set in mid-workout cannot reverse the two.
-    const endedAtMs = started.dateMs + clock.nowMs() - started.atMs;
-    const times = { startedAtMs: started.dateMs, endedAtMs };
-    return toSession({
-      ...snapshot,
-      ...times,
-      state,
-      identity,
-      machineFunction,
-      workJ: tracker.workJ(),
-    });
+  function endRest() {
+    beginSet();
+    const hasReps = runs.isLifting() && countRunBegunInRest();
+    publish(hasReps ? 'run_counted' : 'set_started');
   }
 
-  function freeze() {
-    tracker.settle();
-    if (!snapshot.session) change('ended', { session: record(snapshot.state) });
+  function finish(changes) {
+    runs.detector.settle();
+    bankSpareWork();
+    set({ endedAtMs: clock.nowMs(), rest: null, abortsAtMs: null, ...changes });
+    publish('ended');
   }
 
-  function abort(endReason) {
-    tracker.close();
-    tracker.settle();
-    snapshot = { ...snapshot, state: 'aborted', endReason, restEndsAtMs: null, abortsAtMs: null };
-    freeze();
+  const lastRepEndMs = (log) => logs.lastRepOf(log)?.endedAtMs ?? clock.nowMs();
+  const aborted = (endReason, endedAtMs) => ({ state: 'aborted', endReason, endedAtMs });
+
+  function followRuns() {
+    const runId = runs.follow();
+    const hasEarned = runId === null && !runs.detector.isMoving && bankSpareWork();
+    const hasRunEnded = snapshot.isRunOn && runId !== workout.runId;
+    set({ runId });
+    if (hasEarned || hasRunEnded) publish('run_ended');
+    if (is('active') && runs.isLifting() && countRunBegunInRest()) publish('run_counted');
+  }
+
+  function tick() {
+    followRuns();
+    if (!isUnderWay() || isClosingRunOn()) return;
+    const nowMs = clock.nowMs();
+    if (runs.detector.isMoving && !workout.isSensorLost) idleAtMs = nowMs + IDLE_SET_MS;
+
+    if (is('resting') && nowMs >= workout.rest.endsAtMs) endRest();
+    else if (is('finished') && workout.runId === null) finish();
+    else if (is('active') && nowMs >= (workout.abortsAtMs ?? idleAtMs)) {
+      finish(aborted(workout.isSensorLost ? 'sensor_lost' : 'idle', lastRepEndMs(workout.log)));
+    }
+  }
+
+  /** Closes the owner's workout, and goes on as an anonymous one with the stranger's reps. */
+  function notMe() {
+    if (is('configured') || workout.identity.userId === null) return;
+    const openRepId = is('active') ? currentSet().reps[0]?.id : undefined;
+    const firstRepId = snapshot.sets.at(-1).carried.firstUnconfirmedRepId ?? openRepId;
+    if (isOver() && firstRepId === undefined) return;
+
+    const { owners, strangers: log } = logs.divideLog(workout.log, firstRepId ?? Infinity);
+    const closed = { ...workout, log: owners, ...aborted('ended', lastRepEndMs(owners)) };
+    const id = onHandOver(toSession(closed, describeSets(owners, { hasOwner: true })));
+    const startedAtMs = log.sets[0]?.reps[0].startedAtMs ?? clock.nowMs();
+    set({ identity: { ...workout.identity, id, userId: null }, ownerName: null, log, startedAtMs });
+
+    if (isOver()) set(aborted('ended', lastRepEndMs(log)));
+    else if (log.sets.length === 0) beginSet();
+    else {
+      const goesOn = openRepId !== undefined || logs.lastRepOf(log).runId === workout.runId;
+      openSet();
+      if (!goesOn || currentSet().reps.length >= currentSet().target.reps) closeSet();
+    }
+    publish('handed_over');
   }
 
   function resume() {
-    const pausedMs = is('active') ? abortDeadline() - snapshot.abortsAtMs : 0;
-    idleAtMs += pausedMs;
-    change('sensor_back', { isSensorLost: false, abortsAtMs: null, rangeMark: null });
+    if (is('active')) {
+      const pausedMs = abortDeadline() - workout.abortsAtMs;
+      idleAtMs += pausedMs;
+      awaitedSinceMs += pausedMs;
+    }
+    set({ isSensorLost: false, abortsAtMs: null });
+    publish('sensor_back');
   }
 
   return {
     getSnapshot: () => snapshot,
-    /** Work so far, the lift under way included. */
-    workJ: tracker.workJ,
-    /** The record of a workout still under way, to be saved in case the app is killed. */
-    progress: () => record(is('resting') ? 'resting' : 'active'),
+    positionCm: () => runs.detector.positionCm,
+    usualMarkCm: () => guides.usualMarkCm(snapshot),
+    tempoPath: () => (is('active') && snapshot.plan.tempo ? guides.tempoPath(snapshot) : null),
 
-    /** `plan` is `{ targetSets, targetReps, restS, loadKg }`; a null load means measure it. */
-    start(plan) {
-      if (!is('configured')) return;
-      started = { atMs: clock.nowMs(), dateMs: clock.dateMs() };
-      beginSet(plan);
+    /** Work so far, the lift under way included. */
+    workJ() {
+      const { sets } = snapshot;
+      const spareJ = isInSet() ? joulesOf(runs.spareWork(), sets.at(-1)) : 0;
+      return Math.max(0, sum(sets.map(({ workJ }) => workJ)) + spareJ);
     },
 
+    /** The record of a workout still under way, to be saved in case the app is killed. */
+    progress() {
+      const state = is('resting') ? 'resting' : 'active';
+      const soFar = { ...workout, state, endReason: null, endedAtMs: clock.nowMs() };
+      return toSession(soFar, snapshot.sets);
+    },
+
+    tick,
+    notMe,
+
     push({ tMs, cm, kg, afterGap }) {
-      if (afterGap || snapshot.isSensorLost) tracker.breakOff();
-      if (snapshot.session) return;
-      if (snapshot.isSensorLost) resume();
-      if (snapshot.hasLoadReading === (kg === null)) {
-        change('load_changed', { hasLoadReading: kg !== null });
+      if (afterGap || workout.isSensorLost) runs.markGap();
+      if (workout.isSensorLost) resume();
+      if (workout.hasLoadReading === (kg === null)) {
+        set({ hasLoadReading: kg !== null });
+        publish('reading_changed');
       }
-      tracker.push(tMs, cm, kg);
+      runs.push(tMs, cm, kg);
     },
 
     loseSensor() {
-      tracker.settle();
-      if (snapshot.session || snapshot.isSensorLost) return;
-      change('sensor_lost', {
-        isSensorLost: true,
-        abortsAtMs: is('active') ? abortDeadline() : null,
-      });
+      runs.detector.settle();
+      if (isOver() || workout.isSensorLost) return;
+      set({ isSensorLost: true, abortsAtMs: is('active') ? abortDeadline() : null });
+      publish('sensor_lost');
     },
 
-    tick() {
-      const nowMs = clock.nowMs();
-      if (is('resting') && nowMs >= snapshot.restEndsAtMs) beginSet(snapshot.plan);
-      else if (is('finished') && nowMs >= freezeAtMs) freeze();
-      else if (is('active') && nowMs >= (snapshot.abortsAtMs ?? idleAtMs)) {
-        abort(snapshot.isSensorLost ? 'sensor_lost' : 'idle');
-      }
+    /** `history` is the member's `{ lastSession, usualRangeCm }` on this function, if any. */
+    start(plan, history) {
+      if (!is('configured')) return;
+      // The calendar is read once, so a clock that is set in mid-workout cannot reverse its times.
+      const startedAtMs = clock.nowMs();
+      set({ startedAtMs, toDateMs: clock.dateMs() - startedAtMs });
+      set({ log: logs.startLog(plan, history) });
+      beginSet();
+      publish('set_started');
     },
 
     finishSet() {
       if (!is('active') || currentSet().reps.length === 0) return;
-      tracker.settle();
-      change('set_finished', closeSet());
-      if (is('finished')) freeze();
+      followRuns();
+      closeSet();
+      publish('set_finished');
+      if (is('finished') && !runs.isLifting()) finish();
     },
 
     skipRest() {
-      if (is('resting')) beginSet(snapshot.plan);
+      if (is('resting')) endRest();
     },
 
-    changeLoad(loadKg) {
-      if (is('resting')) change('load_changed', { plan: { ...snapshot.plan, loadKg } });
+    extendRest() {
+      if (!is('resting')) return;
+      const { durationMs, endsAtMs } = workout.rest;
+      const extraMs = EXTRA_REST_S * 1000;
+      set({ rest: { durationMs: durationMs + extraMs, endsAtMs: endsAtMs + extraMs } });
+      publish('plan_changed');
+    },
+
+    addSet() {
+      if (!snapshot.canAddSet) return;
+      write(logs.addSet);
+      if (is('finished')) closeSet();
+      publish('plan_changed');
+    },
+
+    /** For the next set in rest, and otherwise for the one under way. Null means "measure it". */
+    enterLoad(loadKg) {
+      if (!isUnderWay() || asTarget(loadKg) !== loadKg) return;
+      write(logs.enterLoad, is('resting') ? workout.log.upcoming[0] : currentSet(), loadKg);
+      publish('load_entered');
+    },
+
+    answer(questionId, isYes) {
+      const asked = snapshot.questions.find(({ id }) => id === questionId);
+      if (!asked) return;
+      if (asked.code === 'still_you' && !isYes) return notMe();
+
+      const isNextSet = asked.setNumber === (snapshot.next ?? snapshot.sets.at(-1)).number;
+      if (asked.code === 'uncounted_run' && isYes && snapshot.isWaiting && isNextSet) {
+        if (is('resting')) beginSet();
+        countRun(runAskedAbout(workout.log, asked));
+        return publish('run_counted');
+      }
+      write(withAnswer, asked, isYes);
+      publish('answered');
     },
 
     end() {
-      if (isUnderWay()) abort('ended');
-      else if (is('finished')) freeze();
+      if (isUnderWay()) finish(is('finished') ? {} : aborted('ended', clock.nowMs()));
     },
   };
 }

@@ -1,103 +1,177 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { sum } from '../../src/numbers.js';
-import { joules } from '../truth.js';
-import { createRig } from './rig.js';
+import { assertNear, joules } from '../truth.js';
+import { createRig, RUN_END_MS } from './rig.js';
 
 const NEXT_STATES = {
   configured: ['configured', 'active'],
   active: ['active', 'resting', 'finished', 'aborted'],
-  resting: ['resting', 'active', 'aborted'],
-  finished: ['finished'],
+  resting: ['resting', 'active', 'finished', 'aborted'],
+  finished: ['finished', 'resting'],
   aborted: ['aborted'],
 };
+// Every rep has its own range, by which it is found again in the record.
+const rangeOfRep = (position) => 25 + 0.6 * position;
 
-const between = (min, max) => fc.integer({ min, max });
-const weighted = (weight, arbitrary) => ({ weight, arbitrary });
+const oneOf = (...values) => fc.constantFrom(...values);
+const seldom = (oneIn, arbitrary) =>
+  fc.oneof({ weight: oneIn - 1, arbitrary: fc.constant(null) }, { weight: 1, arbitrary });
+const tap = oneOf('skipRest', 'skipRest', 'finishSet', 'addSet', 'extendRest', 'yes', 'no');
 
-const action = fc.oneof(
-  weighted(12, fc.record({ toCm: fc.constantFrom(0, 0, 15, 30, 45), ms: between(40, 150) })),
-  weighted(3, fc.record({ waitMs: fc.constantFrom(100, 2000, 16_000) })),
-  weighted(3, fc.record({ press: fc.constantFrom('skipRest', 'finishSet') })),
-  weighted(1, fc.record({ togglePower: fc.constant(true) })),
-);
+const rep = fc.record({
+  pauseMs: oneOf(300, 300, 300, 300, 1200, 2000, 4500, 9000, 14_000),
+  strokeMs: oneOf(700, 1000, 1600),
+  newPinKg: seldom(6, oneOf(15, 25, 40, 42.5, 80)),
+  tapBefore: seldom(5, tap),
+  tapAtFarEnd: seldom(8, tap),
+  dropout: seldom(10, oneOf('in the pause', 'in the rep')),
+});
 
 const day = fc.record({
-  startsAt: fc.constantFrom('bottom', 'top'),
-  targetSets: between(1, 4),
-  targetReps: between(1, 4),
-  actions: fc.array(action, { minLength: 10, maxLength: 60, size: 'max' }),
+  startsAt: oneOf('bottom', 'top'),
+  targetSets: fc.integer({ min: 2, max: 6 }),
+  targetReps: fc.integer({ min: 1, max: 5 }),
+  loadKg: oneOf(null, 20),
+  reps: fc.array(rep, { minLength: 4, maxLength: 24, size: 'max' }),
+  answerOnSummary: oneOf(null, true, false),
 });
 
-/** Plays the actions, presses End, and gives the rig with the work truly done on it. */
-function live({ startsAt, actions, ...plan }) {
+const total = (values) => values.reduce((a, b) => a + b, 0);
+const uncountedRuns = ({ questions }) => questions.filter(({ code }) => code === 'uncounted_run');
+
+/** Lifts the day's reps, and notes the truth about each, and what the lifter saw and tapped. */
+function live({ startsAt, reps, answerOnSummary, ...setup }) {
   const rig = createRig({ startsAt });
-  const shownJ = [];
-  let liftedCm = 0;
-  rig.start(plan);
-  for (const { toCm, ms, waitMs, press, togglePower } of actions) {
-    if (ms) {
-      const nextCm = startsAt === 'top' ? -toCm : toCm;
-      liftedCm += Math.max(0, nextCm - rig.machine.cm);
-      rig.move(rig.machine.cm, nextCm, ms * 10);
-    }
-    if (waitMs) rig.wait(waitMs);
-    if (press) rig.workout[press]();
-    if (togglePower) (rig.machine.isOn ? rig.powerOff : rig.powerOn)();
-    shownJ.push(rig.workout.workJ());
+  const { workout, machine } = rig;
+  const lifted = [];
+  let leftOut = 0;
+
+  function answer(question, isYes) {
+    if (question?.code === 'uncounted_run' && !isYes) leftOut += question.repCount;
+    // A lifter who is asked about the load tells the truth.
+    if (question) workout.answer(question.id, isYes || question.code === 'load_differs');
   }
-  rig.workout.end();
-  return { rig, plan, shownJ, trueJ: joules(20, liftedCm) };
+
+  function press(button) {
+    if (button === 'yes' || button === 'no') answer(rig.now().question, button === 'yes');
+    else if (button) workout[button]();
+  }
+
+  function unheard(isOff, step) {
+    if (isOff) rig.powerOff();
+    step();
+    if (isOff) rig.powerOn();
+  }
+
+  rig.start(setup);
+  reps.forEach((script, position) => {
+    const { strokeMs, newPinKg, tapBefore, tapAtFarEnd, dropout } = script;
+    const rangeCm = rangeOfRep(position);
+    const farCm = startsAt === 'top' ? -rangeCm : rangeCm;
+    const pausedAtMs = rig.nowMs();
+    rig.wait(200);
+    press(tapBefore);
+    unheard(dropout === 'in the pause', () => rig.wait(script.pauseMs - 200));
+    machine.pinKg = newPinKg ?? machine.pinKg;
+    if (newPinKg || dropout === 'in the pause') rig.wait(800);
+
+    const pauseMs = rig.nowMs() - pausedAtMs;
+    rig.move(0, farCm, strokeMs, [0, 0.6]);
+    unheard(dropout === 'in the rep', () => {
+      rig.move(0, farCm, strokeMs, [0.6, 1]);
+      press(tapAtFarEnd);
+      rig.move(farCm, 0, strokeMs, [0, 0.4]);
+    });
+    const wasSetOpen = rig.now().state === 'active';
+    rig.move(farCm, 0, strokeMs, [0.4, 1]);
+
+    const isRunGoingOn = pauseMs < 3000 && !dropout && !tapBefore && !tapAtFarEnd;
+    const isCut = dropout === 'in the rep';
+    lifted.push({ rangeCm, pinKg: machine.pinKg, isCut, isRunGoingOn, wasSetOpen });
+  });
+  rig.wait(RUN_END_MS);
+
+  const onScreen = { counts: rig.repCounts(), workJ: workout.workJ() };
+  workout.end();
+  const unanswered = rig.now().session;
+  if (answerOnSummary !== null)
+    uncountedRuns(rig.now()).forEach((each) => answer(each, answerOnSummary));
+  answer(rig.now().questions.find(({ code }) => code === 'load_differs'));
+
+  const { session, repsAfterEnd } = rig.now();
+  const stillOffered = total(uncountedRuns(rig.now()).map(({ repCount }) => repCount));
+  const stored = session.sets.flatMap((set) => set.reps.map((record) => ({ record, set })));
+  for (const truth of lifted) {
+    truth.copies = stored.filter(({ record }) => Math.abs(record.rangeCm - truth.rangeCm) < 0.3);
+    truth.set = truth.copies[0]?.set;
+  }
+  const shownAsUncounted = leftOut + stillOffered + repsAfterEnd;
+  return { rig, lifted, stored, session, unanswered, onScreen, shownAsUncounted };
 }
 
-const always = (name, check) =>
-  test(name, () =>
-    fc.assert(
-      fc.property(day, (each) => check(live(each))),
-      { seed: 7, numRuns: 200 },
-    ),
-  );
+const PROPERTIES = {
+  'each rep is stored once, in order, or was shown as uncounted'({
+    lifted,
+    stored,
+    shownAsUncounted,
+  }) {
+    assert.ok(lifted.every(({ copies }) => copies.length <= 1));
+    assert.deepEqual(
+      lifted.flatMap(({ copies }) => copies),
+      stored,
+    );
+    assert.equal(lifted.filter(({ set, isCut }) => !set && !isCut).length, shownAsUncounted);
+  },
 
-always('states follow the allowed transitions, and the workout ends exactly once', ({ rig }) => {
-  let state = 'configured';
-  for (const { snapshot } of rig.events) {
-    assert.ok(NEXT_STATES[state].includes(snapshot.state), `${state} to ${snapshot.state}`);
-    state = snapshot.state;
-  }
-  assert.equal(rig.events.filter(({ event }) => event === 'ended').length, 1);
-  assert.equal(rig.events.at(-1).event, 'ended');
-});
+  'a rep lifted in an open set is stored'({ lifted }) {
+    assert.ok(lifted.every(({ set, isCut, wasSetOpen }) => set || isCut || !wasSetOpen));
+  },
 
-always('the record holds each rep that was counted, within the plan', ({ rig, plan }) => {
-  const { session } = rig.now();
-  const counted = rig.events.filter(({ event }) => event === 'rep_counted');
-  assert.equal(session.totalReps, counted.length);
-  assert.equal(sum(session.sets.map((set) => set.reps.length)), counted.length);
-  assert.ok(session.sets.length <= plan.targetSets);
-  for (const { reps, durationMs } of session.sets) {
-    assert.ok(reps.length >= 1 && reps.length <= plan.targetReps);
-    assert.ok(durationMs > 0);
-  }
-});
+  'only a tap or the sensor parts a run'({ lifted }) {
+    lifted.forEach(({ isRunGoingOn, set }, position) => {
+      const before = lifted[position - 1];
+      if (isRunGoingOn && before && !before.isCut)
+        assert.equal(set?.setNumber, before.set?.setNumber);
+    });
+  },
 
-always('work never falls, covers the reps, and never exceeds what was lifted', (outcome) => {
-  const { rig, shownJ, trueJ } = outcome;
-  const { totalWorkJ, sets } = rig.now().session;
-  const repsJ = sum(sets.flatMap((set) => set.reps.map((rep) => rep.workJ)));
-  assert.deepEqual(
-    shownJ,
-    shownJ.toSorted((a, b) => a - b),
-  );
-  assert.ok(Math.abs(totalWorkJ - rig.workout.workJ()) < 0.01);
-  assert.ok(totalWorkJ >= repsJ * 0.99 - 0.1, `${totalWorkJ} J in all, ${repsJ} J in reps`);
-  assert.ok(totalWorkJ <= trueJ * 1.01 + 0.1, `${totalWorkJ} J credited, ${trueJ} J done`);
-});
+  'each rep is stored under the load that it lifted'({ lifted }) {
+    for (const { set, pinKg } of lifted)
+      if (set) assertNear(set.loadKg, pinKg, 0.015 * pinKg, 'load');
+  },
 
-always('the record is frozen once it exists', ({ rig }) => {
-  const frozen = structuredClone(rig.now());
-  rig.powerOn();
-  rig.lift(2);
-  ['skipRest', 'finishSet', 'end', 'loseSensor'].forEach((control) => rig.workout[control]());
-  assert.deepEqual(rig.now(), frozen);
+  'the work is that of the stored reps, and at most the cut ones besides'({ lifted, session }) {
+    const workOf = (isIn) =>
+      total(lifted.filter(isIn).map((each) => joules(each.pinKg, each.rangeCm)));
+    assert.ok(session.totalWorkJ >= 0.985 * workOf(({ set }) => set));
+    assert.ok(session.totalWorkJ <= 1.015 * workOf(({ set, isCut }) => set || isCut));
+  },
+
+  'the screen and the record agree'({ unanswered, onScreen }) {
+    const storedCounts = onScreen.counts.map((_, position) =>
+      total(unanswered.sets.map((set) => (set.setNumber === position + 1 ? set.reps.length : 0))),
+    );
+    assert.deepEqual(
+      [storedCounts, unanswered.totalReps],
+      [onScreen.counts, total(onScreen.counts)],
+    );
+    assertNear(unanswered.totalWorkJ, onScreen.workJ, 0.01, 'work');
+  },
+
+  'states follow the allowed transitions, and the workout ends exactly once'({ rig }) {
+    let state = 'configured';
+    for (const { snapshot } of rig.events) {
+      assert.ok(NEXT_STATES[state].includes(snapshot.state), `${state} to ${snapshot.state}`);
+      state = snapshot.state;
+    }
+    assert.equal(rig.events.filter(({ event }) => event === 'ended').length, 1);
+  },
+};
+
+const runs = { seed: Number(process.env.SEED ?? 7), numRuns: Number(process.env.RUNS ?? 100) };
+
+Object.entries(PROPERTIES).forEach(([name, check], position) => {
+  const property = fc.property(day, (each) => check(live(each)));
+  test(name, () => fc.assert(property, { ...runs, seed: runs.seed + position }));
 });

@@ -1,45 +1,73 @@
 import { createSampleConverter } from '@gym-station/core/sensor';
 import { createWorkout } from '@gym-station/core/workout';
 import { createStore } from '../store.js';
-import { createHeadStart } from './headStart.js';
 import { createTrace } from './trace.js';
 
 const TICK_MS = 100;
-const SAVED_ON = new Set(['rep_counted', 'rep_settled']);
+// Android stops timers in the background, and then the samples have to keep the time.
+const OVERDUE_TICK_MS = 500;
 
 const clock = { nowMs: () => performance.now(), dateMs: () => Date.now() };
 
+function historyOf({ lastSessions, records }, machineFunction) {
+  const isOfFunction = ({ functionId }) => functionId === machineFunction.id;
+  return {
+    lastSession: lastSessions.find(isOfFunction),
+    usualRangeCm: records.find(isOfFunction)?.usualRangeCm,
+  };
+}
+
 /** Runs a workout for whoever is at the machine: feeds it samples and time, and saves it. */
 export function createTraining({ sensorLink, station, visit, sessions, coach, newId }) {
-  const store = createStore({ workout: null, repCount: 0 });
-  const headStart = createHeadStart(clock.nowMs);
+  const store = createStore({ workout: null });
   let current = null;
+  let isHandingOver = false;
 
   function open({ visitor, machineFunction }) {
-    const { config } = station.getState();
+    const { gymId, machineId } = station.getState().config;
     const trace = createTrace();
     const workout = createWorkout({
-      identity: {
-        id: newId(),
-        gymId: config.gymId,
-        machineId: config.machineId,
-        userId: visitor.user?.id ?? null,
-      },
+      identity: { id: newId(), gymId, machineId, userId: visitor.user?.id ?? null },
+      ownerName: visitor.user?.name,
       machineFunction,
       clock,
-      onChange(snapshot, event) {
-        store.setState({ repCount: snapshot.sets.at(-1)?.reps.length ?? 0 });
-        if (event === 'rep_counted') headStart.begin();
-        headStart.after(() => publish(snapshot, event));
-      },
+      onChange,
+      onHandOver,
     });
+    const opened = { visitor, machineFunction, workout, trace, close };
+    let changedAtMs = null;
 
-    function publish(snapshot, event) {
+    function save(session, options) {
+      changedAtMs = null;
+      if (session.totalReps > 0) sessions.save(session, opened.visitor.token, options);
+    }
+
+    function onChange(snapshot, event) {
+      const { session, questions, plan } = snapshot;
+      const isNewRecord = session !== null && session !== store.getState().workout?.session;
       store.setState({ workout: snapshot });
       coach.announce(snapshot, event);
-      if (event === 'ended' && snapshot.session.totalReps > 0) {
-        sessions.save(snapshot.session, visitor.token);
-      } else if (SAVED_ON.has(event)) sessions.save(workout.progress(), visitor.token);
+      if (isNewRecord) save(session, { isHeld: questions.length > 0 });
+      else if (plan && !session) changedAtMs ??= clock.nowMs();
+    }
+
+    function onHandOver(ownersSession) {
+      if (ownersSession.totalReps === 0) sessions.discard(ownersSession.id);
+      save(ownersSession);
+      isHandingOver = true;
+      visit.continueAnonymously();
+      isHandingOver = false;
+      opened.visitor = visit.getState().visitor;
+      return newId();
+    }
+
+    let sampleMs = 0;
+    let tickedAtSampleMs = 0;
+    function tick() {
+      tickedAtSampleMs = sampleMs;
+      workout.tick();
+      // Saving is the costliest part of a rep, so it waits until the count has been drawn.
+      if (changedAtMs !== null && clock.nowMs() - changedAtMs >= TICK_MS) save(workout.progress());
     }
 
     let calibration = null;
@@ -48,21 +76,18 @@ export function createTraining({ sensorLink, station, visit, sessions, coach, ne
       // A calibration fetched during Setup is taken up; once lifting starts, the scale is fixed.
       const latest = station.getState().calibration;
       const isScaleOpen = !convert || workout.getSnapshot().state === 'configured';
-      const isNewScale = isScaleOpen && !isSame(latest, calibration);
+      const isNewScale = isScaleOpen && latest?.updatedAt !== calibration?.updatedAt;
       if (isNewScale) {
         calibration = latest;
         convert = latest && createSampleConverter(latest, machineFunction);
       }
       if (!convert) return;
-      const sample = convert(isNewScale ? { ...rawSample, afterGap: true } : rawSample);
-      trace.add(sample);
-      workout.push(sample);
-      headStart.catchUp();
-    }
 
-    function tick() {
-      workout.tick();
-      headStart.catchUp();
+      const sample = convert(isNewScale ? { ...rawSample, afterGap: true } : rawSample);
+      workout.push(sample);
+      trace.add(sample, workout.positionCm());
+      sampleMs = sample.tMs;
+      if (sampleMs - tickedAtSampleMs >= OVERDUE_TICK_MS) tick();
     }
 
     function watchSensor({ status }) {
@@ -78,34 +103,46 @@ export function createTraining({ sensorLink, station, visit, sessions, coach, ne
       clearInterval(timer);
       subscriptions.forEach((unsubscribe) => unsubscribe());
       workout.end();
-      headStart.cancel();
-      store.setState({ workout: null, repCount: 0 });
+      const { session, questions } = workout.getSnapshot();
+      // Nobody is left to answer, so the record goes as it stands.
+      if (questions.length > 0) save(session);
+      store.setState({ workout: null });
     }
 
-    return { visitor, machineFunction, workout, trace, close };
+    return opened;
   }
 
   visit.subscribe(({ visitor, machineFunction }) => {
-    if (current?.visitor === visitor && current?.machineFunction === machineFunction) return;
+    const isSame = current?.visitor === visitor && current?.machineFunction === machineFunction;
+    if (isSame || isHandingOver) return;
     current?.close();
     current = visitor && machineFunction ? open({ visitor, machineFunction }) : null;
   });
+
+  function start(plan) {
+    if (!current) return;
+    visit.keepFunction();
+    current.workout.start(plan, historyOf(current.visitor, current.machineFunction));
+  }
 
   return {
     getState: store.getState,
     subscribe: store.subscribe,
     // These change with every sample, so screens read them on their own beat, not from the state.
     nowMs: clock.nowMs,
-    isCountDue: headStart.isOn,
     workJ: () => current?.workout.workJ() ?? 0,
     trace: () => current?.trace.points() ?? [],
+    tempoPath: () => current?.workout.tempoPath() ?? null,
+    usualMarkCm: () => current?.workout.usualMarkCm() ?? null,
 
-    start: (plan) => current?.workout.start(plan),
+    start,
     finishSet: () => current?.workout.finishSet(),
     skipRest: () => current?.workout.skipRest(),
-    changeLoad: (loadKg) => current?.workout.changeLoad(loadKg),
+    extendRest: () => current?.workout.extendRest(),
+    addSet: () => current?.workout.addSet(),
+    enterLoad: (loadKg) => current?.workout.enterLoad(loadKg),
+    answer: (questionId, isYes) => current?.workout.answer(questionId, isYes),
+    notMe: () => current?.workout.notMe(),
     end: () => current?.workout.end(),
   };
 }
-
-const isSame = (a, b) => a?.updatedAt === b?.updatedAt;

@@ -6,25 +6,26 @@ const CAPACITY = TRACE_MS / SPACING_MS;
 
 /** The last ten seconds of samples, thinned into a ring for the live chart. */
 export function createTrace() {
-  let ring = [];
+  const ring = [];
   let latest = null;
 
   return {
-    add(sample) {
-      if (sample.afterGap) ring = [];
-      const slot = Math.floor(sample.tMs / SPACING_MS);
-      if (ring[slot % CAPACITY]?.slot !== slot) ring[slot % CAPACITY] = { slot, sample };
-      latest = sample;
+    /** `cm` is the position to draw, in place of the sample's own. */
+    add({ tMs, kg, afterGap }, cm) {
+      latest = { tMs, cm, kg, afterGap };
+      const slot = Math.floor(tMs / SPACING_MS);
+      const isKept = afterGap || ring[slot % CAPACITY]?.slot !== slot;
+      if (isKept) ring[slot % CAPACITY] = { slot, sample: latest };
     },
 
-    /** Oldest first, ending on the newest sample. */
+    /** Oldest first, ending on the newest sample. The first after a gap has `afterGap`. */
     points() {
       if (!latest) return [];
       const newestSlot = Math.floor(latest.tMs / SPACING_MS);
       const points = [];
-      for (let slot = Math.max(0, newestSlot - CAPACITY + 1); slot < newestSlot; slot += 1) {
+      for (let slot = Math.max(0, newestSlot - CAPACITY + 1); slot <= newestSlot; slot += 1) {
         const entry = ring[slot % CAPACITY];
-        if (entry?.slot === slot) points.push(entry.sample);
+        if (entry?.slot === slot && entry.sample !== latest) points.push(entry.sample);
       }
       points.push(latest);
       return points;

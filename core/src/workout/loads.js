@@ -1,0 +1,121 @@
+// A set can have three loads: a target, one that the lifter entered, and the one measured.
+// A target is never recorded as lifted. An entered load is, until the measured one changes.
+import { ENTERED_LOAD_KG, LOADS_PER_SET, SMALL_PLATE_KG } from '../limits.js';
+import { median, round } from '../numbers.js';
+import { fromKg, toKg } from '../units.js';
+
+// How far two readings of one pin can differ: from one stroke, one rep, or a whole set.
+const NOISE_SHARE = { stroke: 0.05, rep: 0.03, set: 0.015 };
+const PIN_MOVE_MS = 1_000;
+const REPS_TO_COMPARE = 5;
+
+const differ = (aKg, bKg, noiseShare) =>
+  Math.abs(aKg - bKg) > Math.max(SMALL_PLATE_KG, noiseShare * Math.min(aKg, bKg));
+
+export const isAnotherLoad = (aKg, bKg) => differ(aKg, bKg, NOISE_SHARE.set);
+
+/** An unknown load is stored as 0, and a badly calibrated machine can measure any. */
+export const asTarget = (loadKg) =>
+  loadKg >= ENTERED_LOAD_KG.min && loadKg <= ENTERED_LOAD_KG.max ? loadKg : null;
+
+/** A measured load as a pin is marked: in halves of its unit at the finest. */
+export const nearestPinKg = (loadKg, weightUnit) =>
+  toKg(Math.round(2 * fromKg(loadKg, weightUnit)) / 2, weightUnit);
+
+export const isWeighed = (rep) => rep.peakKg >= ENTERED_LOAD_KG.min;
+
+/** A load cell that comes loose reads nothing, and too little in the rep where it fails. */
+function withoutFailedReadings(reps) {
+  const readsNothing = (rep) => rep !== undefined && !isWeighed(rep) && rep.unweighedCm === 0;
+  if (!reps.some(readsNothing)) return reps;
+  const heaviestKg = Math.max(...reps.map((rep) => rep.peakKg));
+  return reps.map((rep, position) => {
+    const isAtFailure = readsNothing(reps[position - 1]) || readsNothing(reps[position + 1]);
+    const hasFailed = readsNothing(rep) || (isAtFailure && isAnotherLoad(rep.peakKg, heaviestKg));
+    return hasFailed ? { ...rep, peakKg: 0, workJ: 0, unweighedCm: rep.rangeCm } : rep;
+  });
+}
+
+/** At its count a rep is weighed only roughly, so until it settles a near miss raises no alarm. */
+export function roughKgOf({ peakKg }, { measuredKg, enteredKg, targetLoadKg }) {
+  const likelyKg = measuredKg ?? enteredKg ?? targetLoadKg;
+  return likelyKg === null || differ(peakKg, likelyKg, NOISE_SHARE.stroke) ? peakKg : likelyKg;
+}
+
+/** The median weight of those reps that have one, or null. */
+export function measuredKgOf(reps) {
+  const weightsKg = reps.filter(isWeighed).map((rep) => rep.peakKg);
+  return weightsKg.length === 0 ? null : round(median(weightsKg), 2);
+}
+
+/** One odd reading, with no time to move the pin before it, is believed only if the next agrees. */
+function isPinMovedAt(reps, position, partStart) {
+  const rep = reps[position];
+  if (!isWeighed(rep)) return false;
+  const before = reps.slice(partStart, position).filter(isWeighed).slice(-REPS_TO_COMPARE);
+  const isOff = (each, kg) => differ(each.peakKg, kg, NOISE_SHARE.rep);
+  if (!before.some((each) => isOff(each, rep.peakKg))) return false;
+
+  const beforeKg = measuredKgOf(before);
+  const next = reps.slice(position + 1).find(isWeighed);
+  const hadTime = (rep.pauseMs ?? Infinity) >= PIN_MOVE_MS;
+  return isOff(rep, beforeKg) && (hadTime || (next !== undefined && isOff(next, beforeKg)));
+}
+
+/** A set's reps as `{ reps, measuredKg }` parts, split wherever the pin was moved. */
+function splitByLoad(reps) {
+  const starts = reps.length === 0 ? [] : [0];
+  for (let position = 1; position < reps.length && starts.length < LOADS_PER_SET; position += 1) {
+    if (isPinMovedAt(reps, position, starts.at(-1))) starts.push(position);
+  }
+  return starts
+    .map((start, index) => reps.slice(start, starts[index + 1]))
+    .map((partReps) => ({ reps: partReps, measuredKg: measuredKgOf(partReps) }));
+}
+
+/** The entry that a set begins under: its own, or the one still in force from an earlier set. */
+function entryAtStart({ id, target, entry: own }, earlier, hasReading) {
+  if (own) {
+    const entry = { ...own, setId: id, targetKg: target.loadKg, measuredKg: null };
+    return own.loadKg === null ? null : entry;
+  }
+  // With nothing measured to compare, a new target is the only sign that the pin has moved.
+  const canCompare = hasReading && earlier?.measuredKg !== null;
+  return canCompare || earlier?.targetKg === target.loadKg ? earlier : null;
+}
+
+function entryAfter({ measuredKg }, entry) {
+  if (!entry || measuredKg === null) return entry;
+  if (entry.measuredKg === null) return { ...entry, measuredKg };
+  return isAnotherLoad(measuredKg, entry.measuredKg) ? null : entry;
+}
+
+function withLoad(part, entry) {
+  if (entry) return { ...part, loadKg: entry.loadKg, loadSource: 'entered' };
+  if (part.measuredKg === null) return { ...part, loadKg: 0, loadSource: 'unknown' };
+  return { ...part, loadKg: part.measuredKg, loadSource: 'measured' };
+}
+
+/**
+ * Splits a logged set into parts and gives each its load. An entry is an entered `loadKg` with the
+ * first `measuredKg` under it: `firstEntry` is that of the first part, and `entry` is what is left
+ * in force for the next set.
+ */
+export function weighSet(set, earlierEntry) {
+  const parts = splitByLoad(withoutFailedReadings(set.reps));
+  let entry = entryAtStart(set, earlierEntry, set.reps.some(isWeighed));
+  let firstEntry = null;
+
+  // Someone who begins on the wrong pin and then moves it entered the load of the later reps.
+  const matchesEntry = ({ measuredKg }) =>
+    measuredKg !== null && !isAnotherLoad(measuredKg, entry.loadKg);
+  const enteredFrom = set.entry && entry ? parts.findIndex(matchesEntry) : 0;
+
+  const weighed = parts.map((part, position) => {
+    if (position < enteredFrom) return withLoad(part, null);
+    entry = entryAfter(part, entry);
+    if (position === 0) firstEntry = entry;
+    return withLoad(part, entry);
+  });
+  return { parts: weighed, firstEntry, entry };
+}
