@@ -1,13 +1,22 @@
 import { mock } from 'node:test';
 import { createDice } from './dice.js';
 import { createDisk } from './disk.js';
-import { revoke, through } from './gyms.js';
+import { enrolledIds, revoke, through } from './gyms.js';
 import { FAULT_NAMES, startNetwork } from './network.js';
 import { sampleSession } from './sampleSession.js';
 import { launchTablet } from './tablet.js';
 
 const YEAR_MS = 365 * 24 * 3_600_000;
-const CHANCE = { fault: 0.35, outage: 0.06, kill: 0.25, clockJump: 0.1, move: 0.03, revoke: 0.02 };
+const CHANCE = {
+  fault: 0.35,
+  outage: 0.06,
+  kill: 0.25,
+  clockJump: 0.1,
+  move: 0.03,
+  revoke: 0.02,
+  storageLoss: 0.15,
+  question: 0.2,
+};
 
 /**
  * One tablet's share of the run: `workoutCount` workouts by several people, with everything going
@@ -32,12 +41,20 @@ export async function liveBadDay({ serverUrl, gyms, workoutCount, seed, nextMark
   async function launch({ mayDie }) {
     tablet = launchTablet(disk);
     const isDoomed = mayDie && dice.happens(CHANCE.kill);
-    if (isDoomed) tablet.power.killAfterWrites(dice.below(3));
+    if (isDoomed) tablet.power.killAfterWrites(dice.below(6));
     await Promise.race([tablet.load(), tablet.power.killed]);
-    if (!isDoomed) return;
+    if (isDoomed) await killAndLaunch();
+    else if (gym && !tablet.station.connection()) await moveTo(gym);
+  }
+
+  async function killAndLaunch() {
     count('kill');
     tablet.power.kill();
-    await launch({ mayDie });
+    if (dice.happens(CHANCE.storageLoss)) {
+      count('storageLoss');
+      disk.plain.clear();
+    }
+    await launch({ mayDie: true });
   }
 
   async function moveTo(nextGym) {
@@ -46,12 +63,18 @@ export async function liveBadDay({ serverUrl, gyms, workoutCount, seed, nextMark
     machines.set(gym, tablet.station.getState().machine);
   }
 
-  async function lift(workout, repCount) {
+  async function lift(workout, repCount, hasQuestion) {
     const { save } = tablet;
     for (let reps = 1; reps <= repCount; reps++) {
       workout.liftedReps = reps;
       await save(sampleSession(workout.identity, { repCount: reps, state: 'active' }));
       workout.savedReps = reps;
+    }
+    if (hasQuestion) {
+      count('hold');
+      // The answer changes it, so one sent too early would get its last version refused.
+      await save(sampleSession({ ...workout.identity, restS: 90 }, { repCount }), { isHeld: true });
+      await tablet.sessions.upload();
     }
     await save(sampleSession(workout.identity, { repCount }));
     await tablet.sessions.upload();
@@ -67,13 +90,11 @@ export async function liveBadDay({ serverUrl, gyms, workoutCount, seed, nextMark
 
     const repCount = 1 + dice.below(6);
     const isDoomed = dice.happens(CHANCE.kill);
-    // A workout makes a write for each rep and four more, so this reaches every one of them.
-    if (isDoomed) tablet.power.killAfterWrites(dice.below(repCount + 5));
-    await Promise.race([lift(workout, repCount), tablet.power.killed]);
-    if (!isDoomed) return;
-    count('kill');
-    tablet.power.kill();
-    await launch({ mayDie: true });
+    // A workout makes two writes for each rep and up to eight more, so this reaches every one of them.
+    if (isDoomed) tablet.power.killAfterWrites(dice.below(2 * repCount + 9));
+    const hasQuestion = dice.happens(CHANCE.question);
+    await Promise.race([lift(workout, repCount, hasQuestion), tablet.power.killed]);
+    if (isDoomed) await killAndLaunch();
   }
 
   async function meddle() {
@@ -114,5 +135,9 @@ export async function liveBadDay({ serverUrl, gyms, workoutCount, seed, nextMark
   }
   tablet.power.kill();
   network.close();
-  return { workouts, machines, stuckCount: tablet.sessions.queueLength() };
+  const listed = await Promise.all(
+    [...machines].map(([{ admin }, { id }]) => enrolledIds(admin, id)),
+  );
+  const unretiredCount = listed.flat().length - 1;
+  return { workouts, machines, stuckCount: tablet.sessions.queueLength(), unretiredCount };
 }

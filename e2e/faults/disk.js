@@ -1,7 +1,12 @@
 const forEver = new Promise(() => {});
 
-/** A tablet's two stores, which outlive the app. */
-export const createDisk = () => ({ plain: new Map(), secure: new Map(), isFull: false });
+/** A tablet's three stores, which outlive the app. */
+export const createDisk = () => ({
+  plain: new Map(),
+  files: new Map(),
+  secure: new Map(),
+  isFull: false,
+});
 
 /**
  * The disk as one launch of the app sees it. Once that launch is killed, nothing that it asks of
@@ -37,6 +42,7 @@ export function mount(disk) {
 
   return {
     storage: backendOf(disk.plain),
+    fileStorage: backendOf(disk.files),
     secretStorage: backendOf(disk.secure),
     killed,
     kill,

@@ -23,3 +23,9 @@ export async function listSessions(reader, filters) {
 
 export const revoke = (admin, tabletId) =>
   request(admin.connection, 'DELETE', `/tablets/${tabletId}`);
+
+/** The tablets that the server lists on a machine. */
+export async function enrolledIds({ connection, gym }, machineId) {
+  const { items } = await request(connection, 'GET', `/gyms/${gym.id}/machines?limit=200`);
+  return items.find(({ id }) => id === machineId).tablets.map(({ id }) => id);
+}

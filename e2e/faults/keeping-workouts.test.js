@@ -1,32 +1,46 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { placeOf } from '../../tablet/services/sessions/entries.js';
+import { saveStatusOf } from '../../tablet/services/sessions/entries.js';
 import { startDemo } from '../support/station.js';
 import { adminOf } from './gyms.js';
+import { installReleasedDisk } from './releasedDisk.js';
 import { setUpRig } from './rig.js';
 import { sampleSession } from './sampleSession.js';
 
 const server = await startDemo();
 after(server.stop);
-const [north, ana] = await Promise.all([adminOf(server, 'NORTH'), server.signIn('ana')]);
+const [north, ana, diego] = await Promise.all([
+  adminOf(server, 'NORTH'),
+  server.signIn('ana'),
+  server.signIn('diego'),
+]);
 
-// A two-rep workout writes: token, rep 1, rep 2, finished, synced, and the token's removal.
-for (const [writes, totalReps, state] of [
+// A two-rep workout writes its tokens, then two copies each of rep 1, rep 2 and the end. Its sync
+// writes the first copy, and removes the second and the tokens.
+for (const [writes, totalReps, state, isStorageLost] of [
   [2, 1, 'aborted'],
-  [3, 2, 'aborted'],
-  [4, 2, 'finished'],
-  [5, 2, 'finished'],
+  [4, 1, 'aborted', true],
+  [4, 2, 'aborted'],
+  [6, 2, 'aborted', true],
+  [6, 2, 'finished'],
+  [7, 2, 'finished', true],
+  [8, 2, 'finished', true],
+  [8, 2, 'finished'],
+  [9, 2, 'finished'],
 ]) {
-  test(`killed after ${writes} writes, the next launch leaves one ${state} workout`, async (t) => {
+  const loss = isStorageLost ? ' with all of AsyncStorage lost' : '';
+  test(`killed after ${writes} writes${loss}, it leaves one ${state} workout`, async (t) => {
     const rig = await setUpRig(t, north);
     const { tablet } = rig;
     await tablet.admit(ana.token);
+    await tablet.sessions.upload();
     const identity = tablet.identify();
     tablet.power.killAfterWrites(writes);
     tablet.save(sampleSession(identity, { repCount: 1, state: 'active' }));
     tablet.save(sampleSession(identity, { repCount: 2, state: 'active' }));
     tablet.save(sampleSession(identity, { repCount: 2 }));
     await tablet.power.killed;
+    if (isStorageLost) rig.disk.plain.clear();
 
     await rig.restart();
     await rig.tablet.sessions.upload();
@@ -34,9 +48,52 @@ for (const [writes, totalReps, state] of [
     const uploaded = (await rig.uploaded()).map((s) => [s.userId, s.totalReps, s.state]);
     assert.deepEqual(uploaded, [[ana.user.id, totalReps, state]]);
     assert.equal(rig.entryOf(identity).session.syncState, 'synced');
-    assert.deepEqual(rig.tokenKeys(), []);
+    assert.deepEqual([rig.tokenKeys(), rig.disk.files.size], [[], 0]);
+    assert.ok(![...rig.disk.plain.values()].join().includes(ana.user.id));
   });
 }
+
+test('1.1.0’s waiting and interrupted workouts upload, and its copies forget whose', async (t) => {
+  const rig = await setUpRig(t, north);
+  const [synced, waiting, interrupted] = await installReleasedDisk(rig, [ana, ana, diego]);
+  await rig.restart();
+  await rig.tablet.sessions.upload();
+
+  assert.deepEqual(await rig.owners(), {
+    [waiting.id]: ana.user.id,
+    [interrupted.id]: diego.user.id,
+  });
+  const figures = (await rig.uploaded()).map(({ endReason, sets }) => [endReason, sets]);
+  assert.deepEqual(Object.fromEntries(figures), {
+    completed: waiting.sets,
+    interrupted: interrupted.sets,
+  });
+  assert.deepEqual(rig.entryOf(synced).session.sets, synced.sets);
+  assert.doesNotMatch([...rig.disk.plain.values()].join(), /userId/);
+});
+
+test('a held workout is stored and not sent, until its answer or a restart', async (t) => {
+  const rig = await setUpRig(t, north);
+  const { tablet } = rig;
+  const sent = async () => {
+    await rig.tablet.sessions.upload();
+    return (await rig.uploaded()).map(({ totalReps }) => totalReps).sort();
+  };
+  await tablet.admit();
+  const [answered, abandoned] = [tablet.identify(), tablet.identify()];
+  await tablet.save(sampleSession(answered, { repCount: 1 }), { isHeld: true });
+  await tablet.save(sampleSession(abandoned, { repCount: 2 }), { isHeld: true });
+  assert.deepEqual(await sent(), []);
+  assert.equal(saveStatusOf(tablet.sessions.getState(), answered.id), 'held');
+
+  await tablet.save(sampleSession(answered, { repCount: 5 }));
+  await tablet.save(sampleSession(answered, { repCount: 9 }));
+  await tablet.sessions.discard(answered.id);
+  assert.deepEqual(await sent(), [5]);
+  await rig.restart();
+  assert.deepEqual(await sent(), [2, 5]);
+  assert.equal(rig.tablet.sessions.queueLength(), 0);
+});
 
 test('a waiting workout’s token is in secure storage and nowhere else', async (t) => {
   const rig = await setUpRig(t, north);
@@ -44,29 +101,50 @@ test('a waiting workout’s token is in secure storage and nowhere else', async 
   await rig.train(ana);
   const { token } = rig.tablet.visit.getState().visitor;
   const holdsToken = (store) => [...store.values()].some((text) => text.includes(token));
-  assert.deepEqual([holdsToken(rig.disk.secure), holdsToken(rig.disk.plain)], [true, false]);
+  const { secure, plain, files } = rig.disk;
+  assert.deepEqual([secure, plain, files].map(holdsToken), [true, false, false]);
 });
 
-test('a full disk is reported once, and the workout uploads from memory', async (t) => {
+test('a full disk is told while lifting, and no longer once the workout is saved', async (t) => {
   const rig = await setUpRig(t, north);
+  const { tablet } = rig;
+  await tablet.admit(ana.token);
+  const identity = tablet.identify();
   rig.disk.isFull = true;
-  const session = await rig.train(ana);
-  assert.deepEqual(await rig.owners(), { [session.id]: ana.user.id });
-  assert.equal(rig.tablet.problems.length, 1);
-  assert.match(rig.tablet.problems[0], /could not store/);
+  await tablet.save(sampleSession(identity, { state: 'active' }));
+  assert.match([...tablet.messagesShown].join(), /could not store/);
+
+  await tablet.save(sampleSession(identity));
+  await tablet.sessions.upload();
+  assert.deepEqual(await rig.owners(), { [identity.id]: ana.user.id });
+  assert.equal(tablet.messagesShown.size, 0);
+});
+
+test('when only AsyncStorage is full, the second copy carries the later reps', async (t) => {
+  const rig = await setUpRig(t, north);
+  await rig.tablet.admit();
+  const identity = rig.tablet.identify();
+  await rig.tablet.save(sampleSession(identity, { repCount: 1, state: 'active' }));
+  const full = t.mock.method(rig.disk.plain, 'set', () => assert.fail('database is full'));
+  await rig.tablet.save(sampleSession(identity, { repCount: 2, state: 'active' }));
+  full.mock.restore();
+
+  await rig.restart();
+  await rig.tablet.sessions.upload();
+  assert.equal((await rig.uploaded())[0].totalReps, 2);
 });
 
 test('a workout that could be neither stored nor sent is stored once there is room', async (t) => {
   const rig = await setUpRig(t, north);
-  const place = ({ id }) => placeOf(rig.tablet.sessions.getState(), id);
+  const status = ({ id }) => saveStatusOf(rig.tablet.sessions.getState(), id);
   rig.disk.isFull = true;
   rig.network.faultFor = () => 'unreachable';
   const session = await rig.train(ana);
-  assert.equal(place(session), 'unstored');
+  assert.equal(status(session), 'unstored');
 
   rig.disk.isFull = false;
   await rig.tablet.sessions.upload();
-  assert.equal(place(session), 'waiting');
+  assert.equal(status(session), 'waiting');
 
   rig.network.faultFor = () => 'none';
   await rig.restart();
@@ -79,7 +157,7 @@ test('a damaged record, or one from a newer app, is kept and holds up no other',
   rig.network.faultFor = () => 'unreachable';
   const session = await rig.train();
   rig.disk.plain.set('session.damaged', '{"format":1,"val');
-  rig.disk.plain.set('session.newer', '{"format":2,"value":{}}');
+  rig.disk.plain.set('session.newer', '{"format":99,"value":{}}');
 
   rig.network.faultFor = () => 'none';
   await rig.restart();

@@ -1,15 +1,20 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
+import { VERSION_HEADER } from '@gym-station/core/limits';
 
 const JSON_TYPE = { 'content-type': 'application/json' };
 const HTML_TYPE = { 'content-type': 'text/html' };
+
+const refuse = (status, body, headers) => (reply) =>
+  reply.writeHead(status, { ...JSON_TYPE, ...headers }).end(JSON.stringify(body));
 
 // What can become of an upload. `deliver()` hands it to the server and resolves with its answer.
 const FAULTS = {
   none: async (reply, deliver) => {
     const answer = await deliver();
-    reply.writeHead(answer.status, JSON_TYPE).end(await answer.text());
+    const headers = { ...JSON_TYPE, [VERSION_HEADER]: answer.headers.get(VERSION_HEADER) };
+    reply.writeHead(answer.status, headers).end(await answer.text());
   },
   unreachable: (reply) => reply.destroy(),
   lostAnswer: (reply, deliver) => deliver().then(() => reply.destroy()),
@@ -18,6 +23,14 @@ const FAULTS = {
   portal: (reply) => reply.writeHead(200, HTML_TYPE).end('<h1>Welcome to the Wi-Fi</h1>'),
   jsonPortal: (reply) => reply.writeHead(200, JSON_TYPE).end('{"id":"guest-7"}'),
   portalLogin: (reply) => reply.writeHead(401, HTML_TYPE).end('<h1>Sign in to the Wi-Fi</h1>'),
+  gatewayBlock: refuse(403, { error: 'forbidden', message: 'Blocked by policy.' }),
+  gatewayLogin: refuse(401, { error: 'invalid_token', message: 'Sign in to the gateway.' }),
+  // As in an upgrade, when one of a server's processes is still the old version.
+  olderServer: refuse(
+    400,
+    { error: 'invalid_request', message: 'sets is not valid.', field: 'sets' },
+    { [VERSION_HEADER]: '1.0.0' },
+  ),
   // It reaches the server only after the tablet has given up, and so may race its own retry.
   timeout: (reply, deliver) => once(reply, 'close').then(deliver),
   rateLimited: (reply) => reply.writeHead(429, { 'retry-after': '1' }).end(),

@@ -1,5 +1,5 @@
 import { createDisk } from './disk.js';
-import { listSessions, through } from './gyms.js';
+import { enrolledIds, listSessions, through } from './gyms.js';
 import { startNetwork } from './network.js';
 import { sampleSession } from './sampleSession.js';
 import { launchTablet } from './tablet.js';
@@ -39,6 +39,7 @@ export async function setUpRig(t, admin) {
   rig.uploaded = () => listSessions(admin.connection, { machineId });
   /** Their owners by session id, with null for anonymous. */
   rig.owners = async () => Object.fromEntries((await rig.uploaded()).map((s) => [s.id, s.userId]));
+  rig.enrolledIds = () => enrolledIds(admin, machineId);
 
   t.after(() => {
     rig.tablet.power.kill();

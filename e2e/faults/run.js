@@ -1,6 +1,7 @@
 // Runs workouts through the tablet's real queue and a real server while everything goes wrong,
 // and fails if one is lost, doubled or misfiled. Usage: npm run test:faults [-- SEED]
 import { mock } from 'node:test';
+import { sum } from '@gym-station/core/numbers';
 import { http } from '../../tablet/services/api/http.js';
 import { startDemo } from '../support/station.js';
 import { audit } from './audit.js';
@@ -48,8 +49,10 @@ async function run(server) {
     [...machines].map(([gym, { id }]) => listSessions(gym.admin.connection, { machineId: id })),
   );
   const workouts = days.flatMap((day) => day.workouts);
-  const stuck = days.reduce((total, day) => total + day.stuckCount, 0);
-  return { workouts, failures: { ...audit(workouts, (await Promise.all(lists)).flat()), stuck } };
+  const stuck = sum(days.map((day) => day.stuckCount));
+  const unretired = sum(days.map((day) => day.unretiredCount));
+  const found = audit(workouts, (await Promise.all(lists)).flat());
+  return { workouts, failures: { ...found, stuck, unretired } };
 }
 
 mock.timers.enable({ apis: ['Date'], now: Date.now() });

@@ -1,12 +1,10 @@
 import { kcalFor } from '@gym-station/core/motion';
-import { toSetRecord } from '@gym-station/core/workout';
 
 // 20 kg over 30 cm, a second each way.
 const REP = {
   rangeCm: 30,
   concentricMs: 1_000,
   eccentricMs: 1_000,
-  spanMs: 2_300,
   peakKg: 20,
   workJ: 58.86,
   meanSpeedMps: 0.3,
@@ -24,9 +22,13 @@ export function sampleSession(identity, { setCount = 1, repCount = 3, state = 'f
     targetSets: setCount,
     targetReps: repCount,
     restS: 60,
-    sets: Array.from({ length: setCount }, (_, index) =>
-      toSetRecord({ index: index + 1, enteredKg: null, reps }),
-    ),
+    sets: Array.from({ length: setCount }, (_, index) => ({
+      index: index + 1,
+      reps,
+      durationMs: repCount * 2_300,
+      loadKg: REP.peakKg,
+      avgRangeCm: REP.rangeCm,
+    })),
     totalWorkJ,
     kcal: kcalFor(totalWorkJ),
     avgRangeCm: REP.rangeCm,

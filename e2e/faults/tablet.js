@@ -1,19 +1,24 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { readTranslations } from '../../server/src/translations.js';
 import { request } from '../../tablet/services/api/http.js';
 import { createChallenge, readChallenge } from '../../tablet/services/api/loginApi.js';
+import { createLocale } from '../../tablet/services/locale/createLocale.js';
+import { withWaitingWorkouts } from '../../tablet/services/login/waitingWorkouts.js';
 import { createRecords } from '../../tablet/services/records.js';
 import { createSessions } from '../../tablet/services/sessions/createSessions.js';
 import { createStation } from '../../tablet/services/station/createStation.js';
 import { createVisit } from '../../tablet/services/visit/createVisit.js';
 import { mount } from './disk.js';
 
-const NEW_MACHINE = {
-  name: 'Cable tower',
+const translations = readTranslations();
+
+const newMachine = () => ({
+  name: `Cable tower ${randomHex(4)}`,
   functions: [
     { name: 'Pulldown', muscleGroup: 'back' },
     { name: 'Pushdown', muscleGroup: 'arms' },
   ],
-};
+});
 
 const randomHex = (bytes) => randomBytes(bytes).toString('hex');
 
@@ -22,11 +27,19 @@ export function launchTablet(disk) {
   const power = mount(disk);
   const records = createRecords(power.storage);
   const secrets = createRecords(power.secretStorage);
-  const problems = [];
+  const copies = createRecords(power.fileStorage);
   const station = createStation({ records, secrets, newId: randomUUID, randomHex });
   const visit = createVisit({ station });
-  const onProblem = (message) => problems.push(message);
-  const sessions = createSessions({ records, secrets, station, visit, onProblem });
+  const locale = createLocale({ translations, deviceLanguages: () => [], station, visit });
+  const messagesShown = new Set();
+  const toast = {
+    error(message) {
+      messagesShown.add(message);
+      return () => messagesShown.delete(message);
+    },
+  };
+  const stores = { records, copies, secrets };
+  const sessions = createSessions({ ...stores, station, visit, locale, toast, reportError() {} });
 
   async function load() {
     await station.load();
@@ -34,7 +47,7 @@ export function launchTablet(disk) {
   }
 
   /** Wipes the tablet and enrols it in the admin's gym, on `machine` or a new one. */
-  async function enrol(admin, machine = NEW_MACHINE) {
+  async function enrol(admin, machine = newMachine()) {
     await station.reset();
     await station.enrol({ admin, machine, sensor: { id: 's', name: 'DFS-0001' }, pin: '1234' });
   }
@@ -48,7 +61,8 @@ export function launchTablet(disk) {
     const nonce = new URLSearchParams(new URL(qrText).hash).get('nonce');
     const phone = { serverUrl: connection.serverUrl, token: accountToken };
     await request(phone, 'POST', `/challenges/${id}/confirm`, { nonce });
-    visit.begin(await readChallenge(connection, id));
+    const login = await readChallenge(connection, id);
+    visit.begin(withWaitingWorkouts(login, sessions.getState().entries));
   }
 
   /** Who and what a workout that began now would be filed under. */
@@ -60,7 +74,8 @@ export function launchTablet(disk) {
     return { id: randomUUID(), gymId, machineId, functionId, muscleGroup, userId };
   }
 
-  const save = (session) => sessions.save(session, visit.getState().visitor.token);
+  const save = (session, options) =>
+    sessions.save(session, visit.getState().visitor.token, options);
 
-  return { power, station, visit, sessions, problems, load, enrol, admit, identify, save };
+  return { power, station, visit, sessions, messagesShown, load, enrol, admit, identify, save };
 }

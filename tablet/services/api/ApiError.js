@@ -1,3 +1,5 @@
+import { VERSION_HEADER } from '@gym-station/core/limits';
+
 /**
  * A failed call, stripped of the request: an axios error holds tokens and passwords, and this one
  * may reach a crash report. `isOffline` means that the API gave no verdict, so a retry may work.
@@ -10,9 +12,12 @@ export class ApiError extends Error {
     this.isOffline = details.isOffline ?? false;
     Object.assign(this, { code, status, field, retryAfterS, serverVersion });
   }
-}
 
-export const VERSION_HEADER = 'gym-station-version';
+  /** Our server said no, and will say so again. */
+  get isRefusal() {
+    return !this.isOffline && !this.retryAfterS;
+  }
+}
 
 // For a 429 whose Retry-After cannot be read, such as one from a proxy.
 const DEFAULT_RETRY_AFTER_S = 30;

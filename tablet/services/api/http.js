@@ -1,7 +1,7 @@
-import { REQUEST_TIMEOUT_MS } from '@gym-station/core/limits';
+import { REQUEST_TIMEOUT_MS, VERSION_HEADER } from '@gym-station/core/limits';
 import { create } from 'axios';
 import { createStore } from '../store.js';
-import { errorFor, notTheApi, VERSION_HEADER } from './ApiError.js';
+import { errorFor, notTheApi } from './ApiError.js';
 
 export const http = create();
 

@@ -11,3 +11,6 @@ export async function uploadSession(connection, session) {
   });
   if (answer?.id !== session.id) throw notTheApi();
 }
+
+/** The answer, if one comes, shows in `serverVersions`. */
+export const askVersion = (serverUrl) => request({ serverUrl }, 'GET', '/health').catch(() => {});

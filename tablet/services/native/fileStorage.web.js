@@ -1,9 +1,7 @@
-const files = new Map();
-
-// Only Android's AsyncStorage deletes itself, so the demo's second copies need not outlive the page.
+// A browser has no folder of its own. This store is at least apart from AsyncStorage's.
 export const fileStorage = {
-  getItem: async (key) => files.get(key) ?? null,
-  getAllKeys: async () => [...files.keys()],
-  setItem: async (key, text) => void files.set(key, text),
-  removeItem: async (key) => void files.delete(key),
+  getItem: async (key) => sessionStorage.getItem(key),
+  getAllKeys: async () => Object.keys(sessionStorage),
+  setItem: async (key, text) => sessionStorage.setItem(key, text),
+  removeItem: async (key) => sessionStorage.removeItem(key),
 };

@@ -1,88 +1,112 @@
 import { asInterrupted } from '@gym-station/core/workout';
+import { serverVersions } from '../api/http.js';
 import { createStore } from '../store.js';
-import { createCourier } from './courier.js';
-import { isQueued, isUnderWay } from './entries.js';
-import { createLedger } from './ledger.js';
+import { createEnrolments } from './enrolments.js';
+import { isQueued, isUnderWay, isUnsent } from './entries.js';
+import { createEntryList } from './entryList.js';
 import { createSessionStorage } from './sessionStorage.js';
+import { createUploader } from './uploader.js';
 import { createUploadQueue } from './uploadQueue.js';
 
-const WRITE_FAILED = 'This tablet could not store the workout. Please tell the staff.';
-const NOT_ACCEPTED =
-  'The server did not accept your workout. It is kept here: please tell the staff.';
-
-/**
- * The tablet's workouts, from the first rep until the server has them. There is no way to delete
- * one. `onProblem(message, error?)` is for what the person at the machine must be told.
- */
-export function createSessions({ records, secrets, station, visit, onProblem }) {
+/** The tablet's workouts, from the first rep until the server has them. */
+export function createSessions({ station, visit, locale, toast, reportError, ...stores }) {
   const { getState, setState, subscribe } = createStore({
     entries: [],
     sendingId: null,
     unreadableCount: 0,
   });
-  let latestId = null;
-  // Who made the latest workout, once it is over. While they stay, they are looking at Summary.
-  let finisher = null;
+  let lastFinished = null;
+  let hideStorageWarning = null;
 
-  const storage = createSessionStorage({ records, secrets });
-  const ledger = createLedger({
+  const unsentEntries = () => entries.all().filter(isUnsent);
+  const storage = createSessionStorage(stores);
+  const enrolments = createEnrolments({ secrets: stores.secrets, station, unsentEntries });
+  const entries = createEntryList({
     storage,
-    onChange: (entries) => setState({ entries }),
-    onWriteFailed: (error) => onProblem(WRITE_FAILED, error),
+    onChange: (all) => setState({ entries: all }),
+    onWriteFailed,
   });
   const { upload } = createUploadQueue({
-    ledger,
-    courier: createCourier({ storage, station }),
-    isSomeoneTraining,
+    entries,
+    uploader: createUploader({ storage, station }),
+    isSomeoneTraining: () => visit.getState().visitor !== null && idOnSummary() === null,
     onSending: (sendingId) => setState({ sendingId }),
     onRefused,
+    afterSending: enrolments.retireFormer,
   });
 
-  function isSomeoneTraining() {
-    const { visitor } = visit.getState();
-    return visitor !== null && visitor !== finisher;
+  /** While the person who finished a workout stays, they are looking at its Summary. */
+  function idOnSummary() {
+    return lastFinished?.visitor === visit.getState().visitor ? lastFinished.id : null;
+  }
+
+  // Once a workout is over, the Summary alone says where it is.
+  function onWriteFailed(error, entry) {
+    reportError(error);
+    if (!entry || !isUnderWay(entry)) return;
+    hideStorageWarning = toast.error(locale.getState().t('uploads.writeFailed'));
   }
 
   // A 401 leads back to Login only for the person whose workout it was, never the one after them.
   function onRefused(sessionId, { status }) {
-    const isOnSummary = finisher !== null && finisher === visit.getState().visitor;
-    if (status !== 401 || sessionId !== latestId || !isOnSummary) return;
+    if (status !== 401 || sessionId !== idOnSummary()) return;
+    const message = locale.getState().t('uploads.notAccepted');
     visit.end();
-    onProblem(NOT_ACCEPTED);
+    toast.error(message);
   }
 
-  async function load() {
-    setState({ unreadableCount: await ledger.load() });
-    for (const { session } of ledger.all().filter(isUnderWay)) {
-      await ledger.update(session.id, { session: asInterrupted(session) });
-    }
-    station.subscribe(upload);
+  function followStation() {
+    enrolments.notePresent();
     upload();
   }
 
-  /** Call after every rep, and once more when the workout is over. Never rejects. */
-  async function save(workout, workoutToken) {
+  async function load() {
+    setState({ unreadableCount: await entries.load() });
+    for (const { session } of entries.all().filter(isUnderWay)) {
+      await entries.update(session.id, { session: asInterrupted(session) });
+    }
+    visit.subscribe(() => idOnSummary() === null && (lastFinished = null));
+    serverVersions.subscribe(upload);
+    station.subscribe(followStation);
+    followStation();
+  }
+
+  /**
+   * Call after every rep, and once more when the workout is over. One that `isHeld` is not sent
+   * until it is saved again without, or the app restarts. Never rejects.
+   */
+  async function save(workout, workoutToken, { isHeld = false } = {}) {
     const session = { ...workout, syncState: 'pending' };
     const isOver = !isUnderWay({ session });
-    finisher = isOver ? visit.getState().visitor : null;
-    if (session.id === latestId) {
-      await ledger.update(session.id, { session });
-    } else {
-      latestId = session.id;
-      const { serverUrl, tabletToken } = station.connection();
-      await ledger.add(session, { serverUrl, credentials: { tabletToken, workoutToken } });
-    }
-    if (isOver) upload();
+    const { visitor } = visit.getState();
+    lastFinished = isOver && visitor?.token === workoutToken ? { id: session.id, visitor } : null;
+
+    const { serverUrl, tabletToken } = station.connection();
+    await entries.save(session, { isHeld, serverUrl, credentials: { tabletToken, workoutToken } });
+    if (!isOver) return;
+    hideStorageWarning?.();
+    upload();
   }
+
+  const setAside = () => entries.all().filter(({ refusal }) => refusal);
 
   /** Gives the workouts that were set aside another try, along with those that wait. */
   async function retryAll() {
-    const refused = ledger.all().filter(({ refusal }) => refusal);
-    await Promise.all(refused.map(({ session }) => ledger.update(session.id, { refusal: null })));
+    for (const { session } of setAside()) await entries.update(session.id, { refusal: null });
     await upload();
   }
 
-  const queueLength = () => ledger.all().filter(isQueued).length;
-
-  return { getState, subscribe, load, save, upload, retryAll, queueLength };
+  return {
+    getState,
+    subscribe,
+    load,
+    save,
+    /** Only for a workout that is under way or held. Nothing deletes one that is ready to send. */
+    discard: entries.discard,
+    upload,
+    retryAll,
+    queueLength: () => unsentEntries().length,
+    waitingCount: () => entries.all().filter(isQueued).length,
+    setAsideCount: () => setAside().length + getState().unreadableCount,
+  };
 }

@@ -1,14 +1,22 @@
 import { UPLOAD_RETRY } from '@gym-station/core/limits';
-import { ApiError } from '../api/ApiError.js';
-import { isQueued, newestFirst } from './entries.js';
+import { versionOf } from '../api/http.js';
+import { isQueued, isUnsent, newestFirst } from './entries.js';
 
 // A backlog sent flat out would compete with the live set for the one JavaScript thread.
 const PAUSE_DURING_WORKOUT_MS = 500;
 
-const isRefusal = (error) => error instanceof ApiError && !error.isOffline && !error.retryAfterS;
-
-/** Sends the ledger's finished workouts one by one, and keeps trying those that get no verdict. */
-export function createUploadQueue({ ledger, courier, isSomeoneTraining, onSending, onRefused }) {
+/**
+ * Sends finished workouts one by one, and keeps trying those that get no verdict. `afterSending` is
+ * part of each round, and is tried again like them if it rejects.
+ */
+export function createUploadQueue({
+  entries,
+  uploader,
+  isSomeoneTraining,
+  onSending,
+  onRefused,
+  afterSending,
+}) {
   const failureCounts = new Map();
   let running = null;
   let isAskedAgain = false;
@@ -16,13 +24,13 @@ export function createUploadQueue({ ledger, courier, isSomeoneTraining, onSendin
   let retryTimer = null;
   let backoffMs = UPLOAD_RETRY.firstMs;
 
-  const queued = () => ledger.all().filter(isQueued);
+  const queued = () => entries.all().filter(isQueued);
   const failuresOf = ({ session }) => failureCounts.get(session.id) ?? 0;
 
   // Newest first, as its owner may be looking at Summary. One that keeps failing goes to the back.
   const nextWhere = (isWorthTrying) =>
     queued()
-      .filter((entry) => isWorthTrying(entry) && courier.canSend(entry))
+      .filter((entry) => isWorthTrying(entry) && uploader.canSend(entry))
       .sort((a, b) => failuresOf(a) - failuresOf(b) || newestFirst(a, b))[0];
 
   const pause = () =>
@@ -35,12 +43,14 @@ export function createUploadQueue({ ledger, courier, isSomeoneTraining, onSendin
   async function deliver(entry) {
     const { id } = entry.session;
     try {
-      await courier.send(entry, queued().length - 1);
-      await ledger.markSynced(entry);
+      await uploader.send(entry, entries.all().filter(isUnsent).length - 1);
+      await entries.markSynced(entry);
       backoffMs = UPLOAD_RETRY.firstMs;
     } catch (error) {
-      if (!isRefusal(error)) throw error;
-      await ledger.update(id, { refusal: { code: error.code, message: error.message } });
+      if (!error.isRefusal) throw error;
+      const { code, field } = error;
+      const refusal = { code, field, serverVersion: versionOf(entry.serverUrl) };
+      await entries.update(id, { refusal });
       onRefused(id, error);
     }
     failureCounts.delete(id);
@@ -70,16 +80,20 @@ export function createUploadQueue({ ledger, courier, isSomeoneTraining, onSendin
 
   async function run() {
     clearTimeout(retryTimer);
-    let askedWaitMs;
+    let askedWaitMs, isRoundDone;
     do {
       isAskedAgain = false;
-      await ledger.retryFailedWrites();
+      await entries.writeUnstored();
       askedWaitMs = await sendAll();
+      isRoundDone = await afterSending().then(
+        () => entries.all().every(({ isStored }) => isStored),
+        () => false,
+      );
     } while (isAskedAgain);
     running = null;
 
-    const isAllStored = ledger.all().every(({ isStored }) => isStored);
-    if (isAllStored && !queued().some(courier.canSend)) return;
+    uploader.askFormerServers(queued());
+    if (isRoundDone && !queued().some(uploader.canSend)) return;
     retryTimer = setTimeout(upload, Math.max(backoffMs, askedWaitMs));
     backoffMs = Math.min(backoffMs * 2, UPLOAD_RETRY.longestMs);
   }

@@ -1,28 +1,31 @@
 import { View } from 'react-native';
 import { useServices } from '../../../context/ServicesContext.jsx';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { useStore } from '../../../hooks/useStore.js';
-import { placeOf } from '../../../services/sessions/entries.js';
+import { saveStatusOf } from '../../../services/sessions/entries.js';
 import { Chip } from '../Chip.jsx';
 
-const PLACES = {
-  saving: { tone: 'info', icon: 'cloud-upload', label: 'Saving…' },
-  history: { tone: 'success', icon: 'cloud-done', label: 'Saved to your history' },
-  anonymous: { tone: 'success', icon: 'cloud-done', label: 'Saved anonymously' },
-  waiting: { tone: 'warning', icon: 'cloud-offline', label: 'Kept here, waiting for the network' },
-  refused: { tone: 'error', label: 'Kept here but not uploaded: tell the staff' },
-  unstored: { tone: 'error', label: 'Not saved yet: tell the staff' },
+const LOOKS = {
+  saving: { tone: 'info', icon: 'cloud-upload' },
+  held: { tone: 'info', icon: 'help-circle' },
+  history: { tone: 'success', icon: 'cloud-done' },
+  anonymous: { tone: 'success', icon: 'cloud-done' },
+  waiting: { tone: 'warning', icon: 'cloud-offline' },
+  refused: { tone: 'error' },
+  unstored: { tone: 'error' },
 };
 
 /** Where a finished workout is, right now. */
 export function SaveStatus({ sessionId, style }) {
+  const { t } = useLocale();
   const { sessions, station } = useServices();
-  const place = useStore(sessions, (state) => placeOf(state, sessionId));
+  const queueStatus = useStore(sessions, (state) => saveStatusOf(state, sessionId));
   const isRevoked = useStore(station, ({ revoked }) => revoked);
   // No network will help a revoked tablet.
-  const shown = place === 'waiting' && isRevoked ? PLACES.refused : PLACES[place];
+  const status = queueStatus === 'waiting' && isRevoked ? 'refused' : queueStatus;
   return (
     <View role="status" style={style}>
-      <Chip {...shown} />
+      <Chip {...LOOKS[status]} label={t(`uploads.status.${status}`)} />
     </View>
   );
 }

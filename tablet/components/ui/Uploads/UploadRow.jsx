@@ -1,28 +1,27 @@
-import { format } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../../constants/theme.js';
-import { plural } from '../../../utils/format.js';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { AppText } from '../AppText.jsx';
 import { Icon } from '../Icon.jsx';
 
-function standingOf({ refusal, isStored }) {
-  if (refusal?.code === 'tablet_revoked')
-    return { isProblem: true, text: 'Set aside until the tablet is enrolled again.' };
-  if (refusal) return { isProblem: true, text: `Set aside: ${refusal.message}` };
-  if (!isStored)
-    return { isProblem: true, text: 'Not stored: keep the app open until it uploads.' };
-  return { isProblem: false, text: 'Waiting for the server.' };
+function reasonFor({ refusal, isStored }, { t, describeError }) {
+  if (refusal?.code === 'tablet_revoked') return t('uploads.reason.revoked');
+  if (refusal?.field) return t('uploads.reason.badField', { field: refusal.field });
+  if (refusal) return t('uploads.reason.refused', { reason: describeError(refusal) });
+  return isStored ? t('uploads.reason.waiting') : t('uploads.reason.unstored');
 }
 
 /** One workout in the queue. It names nobody: the PIN gives no right to people's history. */
 export function UploadRow({ entry }) {
+  const locale = useLocale();
+  const { t, format } = locale;
   const { startedAt, totalReps, anonymous } = entry.session;
-  const { isProblem, text } = standingOf(entry);
+  const isProblem = Boolean(entry.refusal) || !entry.isStored;
   const color = isProblem ? colors.coralDeep : colors.muted;
   const facts = [
-    format(startedAt, 'd MMM, HH:mm'),
-    plural(totalReps, 'rep'),
-    anonymous ? 'anonymous' : 'logged in',
+    format.dateAndTime(startedAt),
+    t('uploads.reps', { count: totalReps }),
+    anonymous ? t('uploads.anonymous') : t('uploads.loggedIn'),
   ];
   return (
     <View style={styles.row}>
@@ -30,7 +29,7 @@ export function UploadRow({ entry }) {
       <View style={styles.words}>
         <AppText variant="strong">{facts.join(' · ')}</AppText>
         <AppText variant="caption" color={color}>
-          {text}
+          {reasonFor(entry, locale)}
         </AppText>
       </View>
     </View>

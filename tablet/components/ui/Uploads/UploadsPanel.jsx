@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { colors } from '../../../constants/theme.js';
 import { useServices } from '../../../context/ServicesContext.jsx';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { useStore } from '../../../hooks/useStore.js';
 import { isQueued, newestFirst } from '../../../services/sessions/entries.js';
 import { AppText } from '../AppText.jsx';
@@ -14,16 +15,20 @@ const ROWS_AT_A_TIME = 5;
 
 const setAsideFirst = (a, b) => Boolean(b.refusal) - Boolean(a.refusal) || newestFirst(a, b);
 
-function tally(queued) {
+function tally(queued, t) {
   const setAside = queued.filter(({ refusal }) => refusal).length;
   const waiting = queued.length - setAside;
-  if (queued.length === 0) return { tone: 'success', label: 'All uploaded' };
-  const counts = [waiting > 0 && `${waiting} waiting`, setAside > 0 && `${setAside} set aside`];
+  if (queued.length === 0) return { tone: 'success', label: t('uploads.allUploaded') };
+  const counts = [
+    waiting > 0 && t('uploads.waiting', { count: waiting }),
+    setAside > 0 && t('uploads.setAside', { count: setAside }),
+  ];
   return { tone: setAside > 0 ? 'error' : 'warning', label: counts.filter(Boolean).join(', ') };
 }
 
 /** The workouts that the server does not have yet, and why. They can be retried, not deleted. */
 export function UploadsPanel({ style }) {
+  const { t } = useLocale();
   const { sessions } = useServices();
   const { entries, unreadableCount } = useStore(sessions);
   const [rowCount, setRowCount] = useState(ROWS_AT_A_TIME);
@@ -37,12 +42,19 @@ export function UploadsPanel({ style }) {
   }
 
   return (
-    <Card title="Uploads" aside={<Chip {...tally(queued)} />} style={style}>
+    <Card title={t('uploads.title')} aside={<Chip {...tally(queued, t)} />} style={style}>
+      {entries.some(({ isStored }) => !isStored) && (
+        <Notice
+          tone="error"
+          title={t('uploads.storageFailing')}
+          detail={t('uploads.storageFailingDetail')}
+        />
+      )}
       {unreadableCount > 0 && (
         <Notice
           tone="error"
-          title={`Stored workouts that cannot be read: ${unreadableCount}`}
-          detail="They are left untouched. If the app was downgraded, update it."
+          title={t('uploads.unreadable', { count: unreadableCount })}
+          detail={t('uploads.unreadableDetail')}
         />
       )}
       {queued.slice(0, rowCount).map((entry) => (
@@ -51,7 +63,7 @@ export function UploadsPanel({ style }) {
       {queued.length > rowCount && (
         <Button
           kind="quiet"
-          label={`Show more (${queued.length - rowCount} left)`}
+          label={t('uploads.showMore', { count: queued.length - rowCount })}
           onPress={() => setRowCount(rowCount + ROWS_AT_A_TIME)}
         />
       )}
@@ -59,12 +71,12 @@ export function UploadsPanel({ style }) {
         <Button
           kind="secondary"
           icon="refresh"
-          label="Retry now"
+          label={t('uploads.retry')}
           busy={isRetrying}
           onPress={retry}
         />
       ) : (
-        <AppText color={colors.muted}>No workout is waiting on this tablet.</AppText>
+        <AppText color={colors.muted}>{t('uploads.empty')}</AppText>
       )}
     </Card>
   );
