@@ -6,6 +6,7 @@ import { notRegistered } from '../http/errors.js';
 import { functionsOf } from '../machines/functions.js';
 import { hashSecret, newSecret } from '../secrets.js';
 import { latestFirst } from '../sessions/history.js';
+import { having } from '../sessions/search.js';
 import { toIso } from '../time.js';
 
 /** Passes over a session whose every set is unconfirmed, since someone else may have lifted it. */
@@ -13,8 +14,8 @@ async function lastSessionOn(context, userId, { machineId, id: functionId }) {
   const theirs = context.db
     .selectFrom('sessions')
     .select(['id', 'startedAt', 'recorded'])
-    .where((eb) => eb.and({ userId, machineId, functionId }))
-    .$call(latestFirst(context));
+    .where(having({ userId, machineId, functionId }, ['userId']))
+    .$call(latestFirst());
 
   for (let skipped = 0; ; skipped += 1) {
     const row = await theirs.limit(1).offset(skipped).executeTakeFirst();

@@ -20,7 +20,8 @@ function parse(data) {
  * The server's word that a code was scanned. It carries no login, only the cue to ask for one, so
  * whatever it misses is made up by polling while `isReady()` is false.
  */
-export function openLoginSocket({ serverUrl, tabletToken }, { onReady, onScanned, onRevoked }) {
+export function openLoginSocket({ serverUrl, tabletToken }, listeners) {
+  const { onReady, onScanned, onMachineChanged, onRevoked } = listeners;
   const url = `${serverUrl.replace(/^http/, 'ws')}/ws`;
   const socket = new ReconnectingWebSocket(url, [], { ...BACKOFF, maxEnqueuedMessages: 0 });
   let isReady = false;
@@ -41,7 +42,7 @@ export function openLoginSocket({ serverUrl, tabletToken }, { onReady, onScanned
       onReady();
     } else if (type === 'challenge.confirmed' || type === 'challenge.refused') {
       onScanned(challengeId);
-    }
+    } else if (type === 'machine.changed') onMachineChanged();
   };
 
   socket.onclose = ({ code }) => {

@@ -1,5 +1,10 @@
 import { QR_CODE } from '@gym-station/core/limits';
-import { createChallenge, readChallenge } from '../api/loginApi.js';
+import {
+  createChallenge,
+  readChallenge,
+  reportOpened,
+  withdrawChallenge,
+} from '../api/loginApi.js';
 import { openLoginSocket } from './loginSocket.js';
 
 const RETRY_MS = 5_000;
@@ -7,15 +12,21 @@ const RETRY_MS = 5_000;
 /**
  * Keeps a fresh QR code on screen and watches for its confirmation, until stopped. It runs on
  * timers alone and never reads `expiresAt`, so the tablet's clock may say anything.
+ * `onLogin` says whether the visit began, which the member's phone is waiting to hear.
  */
-export function startQrLogin(getConnection, { onCode, onLogin, onRefused, onFailure }) {
-  // The code on screen, and before it the last one, which someone may have scanned as it went.
+export function startQrLogin(station, { onCode, onLogin, onRefused, onFailure }) {
+  // The code on screen comes last. Someone may still be typing on a phone for an earlier one.
   let watchedIds = [];
   const beingRead = new Set();
+  const refusedIds = new Set();
   let renewal = null;
   let isRenewing = false;
   let isStopped = false;
   let isDown = false;
+
+  const call = (apiCall, id) => station.call((connection) => apiCall(connection, id));
+  // If this is lost, the code runs out by itself and the phone sends its owner to the tablet.
+  const tell = (apiCall, id) => call(apiCall, id).catch(() => {});
 
   function renewIn(delayMs) {
     clearTimeout(renewal);
@@ -34,14 +45,14 @@ export function startQrLogin(getConnection, { onCode, onLogin, onRefused, onFail
     if (isRenewing || isStopped) return;
     isRenewing = true;
     try {
-      const { id, qrText } = await createChallenge(getConnection());
+      const { id, qrText } = await call(createChallenge);
       if (isStopped) return;
-      watchedIds = [...watchedIds.slice(-1), id];
+      // This drops the codes that have run out, and finds a confirmation made during an outage.
+      readAll();
+      watchedIds = [...watchedIds, id];
+      isDown = false;
       renewIn(QR_CODE.refreshMs);
       onCode(qrText);
-      // A confirmation may have come while nothing could be read.
-      if (isDown) readAll();
-      isDown = false;
     } catch (error) {
       fail(error);
     } finally {
@@ -49,21 +60,43 @@ export function startQrLogin(getConnection, { onCode, onLogin, onRefused, onFail
     }
   }
 
+  const replaceIfShown = (id) => id === watchedIds.at(-1) && renew();
+
   function forget(id) {
-    if (id === watchedIds.at(-1)) renew();
     watchedIds = watchedIds.filter((watchedId) => watchedId !== id);
+    refusedIds.delete(id);
+  }
+
+  function takeConfirmation(id, answer, askedAtMs) {
+    // By now a slow answer's owner has been told that the tablet missed it, and may have left.
+    const isStale = performance.now() - askedAtMs > (answer.expiresInMs ?? Infinity);
+    if (isStale) replaceIfShown(id);
+    forget(id);
+    tell(!isStale && onLogin(answer) ? reportOpened : withdrawChallenge, id);
+  }
+
+  // The code stays watched, since its scanner may join the gym on their phone and confirm again.
+  function takeRefusal(id, error) {
+    if (refusedIds.has(id)) return;
+    refusedIds.add(id);
+    onRefused(error);
+    replaceIfShown(id);
   }
 
   async function read(id) {
+    const askedAtMs = performance.now();
+    const isWatched = () => watchedIds.includes(id);
     beingRead.add(id);
     try {
-      const answer = await readChallenge(getConnection(), id);
-      if (answer.status === 'confirmed' && !isStopped) onLogin(answer);
+      const answer = await call(readChallenge, id);
+      if (answer.status === 'confirmed' && isWatched()) takeConfirmation(id, answer, askedAtMs);
     } catch (error) {
-      if (isStopped || !watchedIds.includes(id)) return;
-      if (error.code === 'not_registered') onRefused(error);
-      if ([403, 404, 410].includes(error.status) && !error.isOffline) forget(id);
-      else fail(error);
+      if (!isWatched()) return;
+      if (error.code === 'not_registered') takeRefusal(id, error);
+      else if (error.isRefusal) {
+        replaceIfShown(id);
+        forget(id);
+      } else fail(error);
     } finally {
       beingRead.delete(id);
     }
@@ -71,9 +104,10 @@ export function startQrLogin(getConnection, { onCode, onLogin, onRefused, onFail
 
   const readAll = () => watchedIds.forEach(read);
 
-  const socket = openLoginSocket(getConnection(), {
+  const socket = openLoginSocket(station.connection(), {
     onReady: () => (isDown ? renew() : readAll()),
     onScanned: (id) => watchedIds.includes(id) && read(id),
+    onMachineChanged: station.refresh,
     onRevoked: renew,
   });
 
@@ -87,6 +121,8 @@ export function startQrLogin(getConnection, { onCode, onLogin, onRefused, onFail
     clearTimeout(renewal);
     clearInterval(polling);
     socket.close();
+    watchedIds.forEach((id) => tell(withdrawChallenge, id));
+    watchedIds = [];
   }
 
   renew();

@@ -2,13 +2,7 @@ import { createStore } from '../store.js';
 
 const NOBODY = { visitor: null, machineFunction: null };
 
-const visitorFrom = ({
-  user = null,
-  token = null,
-  lastSessions = [],
-  plans = [],
-  records = [],
-}) => ({
+const visitorFrom = ({ user = null, token = null, ...login }) => ({
   user: user && {
     id: user.id,
     name: user.name,
@@ -16,9 +10,10 @@ const visitorFrom = ({
     weightUnit: user.weightUnit ?? null,
   },
   token,
-  lastSessions,
-  plans,
-  records,
+  lastSessions: login.lastSessions ?? [],
+  plans: login.plans ?? [],
+  records: login.records ?? [],
+  knownLoadsKg: login.knownLoadsKg ?? [],
 });
 
 const onlyOneOf = (functions) => (functions.length === 1 ? functions[0] : null);

@@ -1,12 +1,15 @@
+import { createLocale } from '../../services/locale/createLocale.js';
 import { createLogin } from '../../services/login/createLogin.js';
+import { createStation } from '../../services/station/createStation.js';
 import { createVisit } from '../../services/visit/createVisit.js';
-import { recordsOn } from '../storage/support.js';
+import { recordsOn, releasedDisk } from '../storage/support.js';
 import { ANA, refusal, scriptServer } from './scriptedServer.js';
 
 const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 const TYPED = { id: 'ana', password: 'lift-heavy' };
+const TWO_LANGUAGES = { en: { format: {} }, pt: { format: {} } };
 
-let server, login, visit, station;
+let server, login, visit, station, locale;
 const visitorName = () => visit.getState().visitor?.user?.name;
 const shownCode = () => login.getState().qrText?.match(/challenge=(\w+)/)[1];
 const callsTo = (start) => server.calls.filter((route) => route.startsWith(start)).length;
@@ -14,15 +17,13 @@ const callsTo = (start) => server.calls.filter((route) => route.startsWith(start
 beforeEach(async () => {
   jest.useFakeTimers();
   server = scriptServer();
-  station = {
-    getState: () => ({ machine: { functions: [{ id: 'press' }] } }),
-    connection: () => ({ serverUrl: 'https://gym.test', tabletId: 't', tabletToken: 'secret' }),
-    refresh: jest.fn(),
-    markRevoked: jest.fn(),
-  };
+  const records = recordsOn(releasedDisk());
+  station = { ...createStation({ records, secrets: recordsOn(new Map()) }), refresh: jest.fn() };
+  await station.load();
   visit = createVisit({ station });
-  const sessions = { queueLength: () => 0, upload() {} };
-  login = createLogin({ records: recordsOn(new Map()), station, visit, sessions });
+  const sessions = { getState: () => ({ entries: [] }), upload() {} };
+  locale = createLocale({ translations: TWO_LANGUAGES, deviceLanguages: () => [], station, visit });
+  login = createLogin({ records, station, visit, sessions, locale });
   login.open();
   await pass(10);
 });
@@ -39,11 +40,27 @@ describe('the QR code', () => {
     expect(shownCode()).toBe('code2');
   });
 
-  test('still logs in someone who scanned it as it went', async () => {
-    await pass(61_000);
+  test('still logs in someone who scanned it two codes ago, and withdraws the rest', async () => {
+    await pass(121_000);
     server.confirm('code1');
     await pass(0);
     expect(visitorName()).toBe('Ana');
+    expect(server.calls.slice(-3).sort()).toEqual([
+      'DELETE /challenges/code2',
+      'DELETE /challenges/code3',
+      'PUT /challenges/code1/opened',
+    ]);
+  });
+
+  test('opens no visit from an answer that went stale on its way', async () => {
+    const data = { status: 'confirmed', expiresInMs: 3_000, ...ANA };
+    server.answers['GET /challenges/code1'] = new Promise((resolve) =>
+      setTimeout(resolve, 4_000, { status: 200, data }),
+    );
+    server.sockets[0].tell({ type: 'challenge.confirmed', challengeId: 'code1' });
+    await pass(4_010);
+    expect([visit.getState().visitor, shownCode()]).toEqual([null, 'code2']);
+    expect(callsTo('DELETE /challenges/code1')).toBe(1);
   });
 
   test('is not polled while the socket answers', async () => {
@@ -90,7 +107,7 @@ describe('the QR code', () => {
   test('is given up once the tablet is revoked', async () => {
     server.answers['POST /challenges'] = refusal(401, 'tablet_revoked');
     await pass(60_000);
-    expect(station.markRevoked).toHaveBeenCalled();
+    expect(login.getState().outage.code).toBe('tablet_revoked');
     const before = server.calls.length;
     await pass(600_000);
     expect(server.calls).toHaveLength(before);
@@ -111,6 +128,14 @@ describe('someone who is not registered here', () => {
     expect(login.getState().refusal).toBeNull();
   });
 
+  test('gets in with the same code after joining on their phone', async () => {
+    await pass(70_000);
+    expect(login.getState().refusal).toBeNull();
+    server.confirm('code1');
+    await pass(0);
+    expect(visitorName()).toBe('Ana');
+  });
+
   test('leaves no message for the next person', () => {
     login.beginAnonymously();
     visit.end();
@@ -121,11 +146,34 @@ describe('someone who is not registered here', () => {
 
 test('once a visit begins, nothing of the login is left running', async () => {
   login.beginAnonymously();
+  await pass(0);
+  expect(server.calls.at(-1)).toBe('DELETE /challenges/code1');
   const before = server.calls.length;
   await pass(120_000);
   expect(server.calls).toHaveLength(before);
   expect(server.sockets.map(({ readyState }) => readyState)).toEqual([3]);
   expect(jest.getTimerCount()).toBe(0);
+});
+
+test('a language chosen on Login lasts for the visit that follows, and for no other', () => {
+  const language = () => locale.getState().language;
+  locale.choose('pt');
+  login.close();
+  expect(language()).toBe('en');
+
+  login.open();
+  locale.choose('pt');
+  login.beginAnonymously();
+  login.close();
+  expect(language()).toBe('pt');
+  visit.end();
+  expect(language()).toBe('en');
+});
+
+test('news of a changed machine fetches it', () => {
+  station.refresh.mockClear();
+  server.sockets[0].tell({ type: 'machine.changed' });
+  expect(station.refresh).toHaveBeenCalledTimes(1);
 });
 
 describe('an answer that comes after someone else has had the machine', () => {
@@ -164,6 +212,15 @@ describe('the password form', () => {
     await login.submitPassword(TYPED);
     expect(login.lockout.getState().triesLeft).toBe(5);
     expect(login.getState().outage?.code).toBe(status === 500 ? 'offline' : undefined);
+  });
+
+  test('counts down the wait that the server asks for', async () => {
+    server.answers['POST /auth/login'] = refusal(429, 'rate_limited', { 'retry-after': '8' });
+    await login.submitPassword(TYPED);
+    await pass(5_000);
+    expect(login.getState().refusal.retryAfterS).toBe(3);
+    await pass(3_000);
+    expect(login.getState().refusal).toBeNull();
   });
 
   test('forgets earlier failures at a right password', async () => {

@@ -1,67 +1,60 @@
+import { EMAIL_LENGTH, PASSWORD_LENGTH } from '@gym-station/core/limits';
 import { useFormik } from 'formik';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { object, string } from 'yup';
-import { colors, space } from '../../../constants/theme.js';
+import { space } from '../../../constants/theme.js';
 import { useServices } from '../../../context/ServicesContext.jsx';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { useStore } from '../../../hooks/useStore.js';
-import { AppText } from '../AppText.jsx';
 import { Button } from '../Button.jsx';
-import { Notice } from '../Notice.jsx';
 import { TextField } from '../TextField.jsx';
-import { describeLock, describeRefusal } from './wording.js';
+import { FormMessage } from './FormMessage.jsx';
+
+export const FORM_GAP_DP = space.md - space.xs;
 
 const SCHEMA = object({
-  id: string().trim().required('Enter your ID or email.'),
-  password: string().required('Enter your password.'),
+  id: string().trim().required('login.idMissing').max(EMAIL_LENGTH.max, 'login.tooLong'),
+  password: string().required('login.passwordMissing').max(PASSWORD_LENGTH.max, 'login.tooLong'),
 });
 
-export function PasswordForm() {
+/** A password leaves the form as it is sent, or hidden: its owner may not wait for what follows. */
+export function PasswordForm({ isHidden }) {
+  const { t } = useLocale();
   const { login } = useServices();
-  const refusal = useStore(login, (state) => state.refusal);
-  const { remainingMs, triesLeft } = useStore(login.lockout);
-  const isLocked = remainingMs > 0;
+  const isLocked = useStore(login.lockout, ({ remainingMs }) => remainingMs > 0);
   const passwordInput = useRef(null);
 
   const form = useFormik({
     initialValues: { id: '', password: '' },
     validationSchema: SCHEMA,
-    async onSubmit(values, { resetForm }) {
-      await login.submitPassword(SCHEMA.cast(values));
-      if (login.getState().refusal) resetForm({ values: { id: values.id, password: '' } });
+    onSubmit(values, { resetForm }) {
+      resetForm({ values: { id: values.id, password: '' }, isSubmitting: true });
+      return login.submitPassword(SCHEMA.cast(values));
     },
   });
+
+  const { setFieldValue } = form;
+  useEffect(() => {
+    if (isHidden) setFieldValue('password', '', false);
+  }, [isHidden, setFieldValue]);
 
   // Errors wait for a first try: one that appeared on blur would move Anonymous from under a finger.
   const field = (name) => ({
     value: form.values[name],
-    error: form.submitCount > 0 ? form.errors[name] : undefined,
+    error: form.submitCount > 0 && form.errors[name] ? t(form.errors[name]) : undefined,
     readOnly: isLocked,
     onChangeText(text) {
       login.dismissRefusal();
-      form.setFieldValue(name, text);
+      setFieldValue(name, text);
     },
   });
 
-  // Someone who scans during a lock still has to learn that they are not a member.
-  const showsLock = isLocked && refusal?.code !== 'not_registered';
-  const notice = showsLock
-    ? describeLock(remainingMs)
-    : refusal && describeRefusal(refusal, triesLeft);
-
   return (
     <View style={styles.form}>
-      <View style={styles.message}>
-        {notice ? (
-          <Notice tone={showsLock ? 'warning' : 'error'} {...notice} />
-        ) : (
-          <AppText color={colors.muted} align="center">
-            No phone on you? Log in with your ID.
-          </AppText>
-        )}
-      </View>
+      <FormMessage />
       <TextField
-        label="ID or email"
+        label={t('login.id')}
         icon="person-outline"
         inputMode="email"
         enterKeyHint="next"
@@ -72,15 +65,15 @@ export function PasswordForm() {
       <TextField
         ref={passwordInput}
         secret
-        label="Password"
+        label={t('login.password')}
         icon="lock-closed-outline"
         enterKeyHint="go"
-        onSubmitEditing={form.submitForm}
+        onSubmitEditing={form.isSubmitting ? undefined : form.submitForm}
         {...field('password')}
       />
       <Button
         large
-        label="Log in"
+        label={t('login.logIn')}
         busy={form.isSubmitting}
         disabled={isLocked}
         onPress={form.submitForm}
@@ -91,8 +84,6 @@ export function PasswordForm() {
 }
 
 const styles = StyleSheet.create({
-  form: { gap: space.md },
-  // As tall as a notice, so that one arriving moves nothing.
-  message: { minHeight: 74, justifyContent: 'center' },
-  submit: { marginTop: space.sm },
+  form: { gap: FORM_GAP_DP },
+  submit: { marginTop: space.xs },
 });

@@ -2,30 +2,38 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../../constants/theme.js';
 import { useServices } from '../../../context/ServicesContext.jsx';
 import { useLayout } from '../../../hooks/useLayout.js';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { useStore } from '../../../hooks/useStore.js';
 import { AppText } from '../AppText.jsx';
 import { GradientPanel } from '../GradientPanel.jsx';
 import { Icon } from '../Icon.jsx';
-import { PlateRings } from '../PlateRings.jsx';
+import { LanguageSwitch } from './LanguageSwitch.jsx';
 import { QrTile } from './QrTile.jsx';
-import { describeOutage } from './wording.js';
 
 const LONG_NAME = 26;
 
-const INVITATION = {
-  title: 'Scan to log in',
-  detail: 'Use your gym app or your phone’s camera, and every rep goes to your history.',
+const OUTAGE_ICONS = {
+  offline: 'cloud-offline-outline',
+  tablet_revoked: 'unlink-outline',
+  busy: 'hourglass-outline',
 };
+
+function codeStatusOf({ outage }) {
+  if (!outage) return 'shown';
+  return outage.code in OUTAGE_ICONS ? outage.code : 'busy';
+}
 
 /** The station's face: which machine this is, and the quickest way in. */
 export function ScanPanel({ style }) {
+  const { t } = useLocale();
   const { login, station } = useServices();
   const qrText = useStore(login, (state) => state.qrText);
-  const outage = useStore(login, (state) => state.outage);
-  const { config, machine } = useStore(station);
+  const codeStatus = useStore(login, codeStatusOf);
+  const machine = useStore(station, (state) => state.machine);
   const { isPortrait, isCompact } = useLayout();
-  const { title, detail, icon } = outage ? describeOutage(outage) : INVITATION;
   const align = isPortrait ? 'left' : 'center';
+  const isNameTight = machine?.name.length > LONG_NAME || (isCompact && !isPortrait);
+  const code = <QrTile text={qrText} outageIcon={OUTAGE_ICONS[codeStatus]} />;
 
   return (
     <GradientPanel style={[styles.panel, style]}>
@@ -33,13 +41,11 @@ export function ScanPanel({ style }) {
         <View style={styles.gym}>
           <Icon name="location" size={20} color={colors.onDark} />
           <AppText variant="heading" color={colors.onDark} numberOfLines={1} style={styles.shrink}>
-            {config?.gymName}
+            {machine?.gym.name}
           </AppText>
         </View>
         <AppText
-          variant={
-            machine?.name.length > LONG_NAME || (isCompact && !isPortrait) ? 'title' : 'figure'
-          }
+          variant={isNameTight ? 'title' : 'figure'}
           role="heading"
           aria-level={1}
           color={colors.onDark}
@@ -49,10 +55,7 @@ export function ScanPanel({ style }) {
         </AppText>
       </View>
       <View style={[styles.scan, isPortrait && styles.scanInRow]}>
-        <View style={styles.code}>
-          <PlateRings />
-          <QrTile text={qrText} outageIcon={icon} />
-        </View>
+        {isPortrait ? <View style={styles.codeColumn}>{code}</View> : code}
         <View style={[styles.words, isPortrait && styles.wordsInRow]}>
           <AppText
             variant="title"
@@ -61,25 +64,26 @@ export function ScanPanel({ style }) {
             color={colors.onDark}
             align={align}
           >
-            {title}
+            {t(`login.code.title.${codeStatus}`)}
           </AppText>
           <AppText color={colors.onDark} align={align}>
-            {detail}
+            {t(`login.code.detail.${codeStatus}`)}
           </AppText>
         </View>
       </View>
+      <LanguageSwitch />
     </GradientPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { borderRadius: radius.dialog, padding: space.xl, gap: space.lg, overflow: 'hidden' },
+  panel: { borderRadius: radius.dialog, padding: space.lg, gap: space.md, overflow: 'hidden' },
   station: { gap: space.xs, zIndex: 1 },
   gym: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   shrink: { flexShrink: 1 },
-  scan: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.xl },
-  scanInRow: { flexDirection: 'row' },
-  code: { alignItems: 'center', justifyContent: 'center' },
-  words: { gap: space.sm, maxWidth: 420 },
+  scan: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md },
+  scanInRow: { flexDirection: 'row', gap: space.xl },
+  codeColumn: { alignSelf: 'stretch', justifyContent: 'center' },
+  words: { gap: space.xs, maxWidth: 440 },
   wordsInRow: { flex: 1 },
 });
