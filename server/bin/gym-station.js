@@ -1,9 +1,10 @@
 #!/usr/bin/env node
 import { program } from 'commander';
-import { backupCommand } from '../src/cli/backup.js';
+import { backupCommand, restoreCommand } from '../src/cli/backup.js';
 import { demoCommand } from '../src/cli/demo.js';
 import { gymCommand } from '../src/cli/gym.js';
 import { membersCommand } from '../src/cli/members.js';
+import { rebuildTotalsCommand } from '../src/cli/rebuildTotals.js';
 import { replayCommand } from '../src/cli/replay.js';
 import { serveCommand } from '../src/cli/serve.js';
 import { userCommand } from '../src/cli/user.js';
@@ -19,6 +20,8 @@ program
   .addCommand(membersCommand)
   .addCommand(userCommand)
   .addCommand(backupCommand)
+  .addCommand(restoreCommand)
+  .addCommand(rebuildTotalsCommand)
   .addCommand(replayCommand);
 
 try {

@@ -2,7 +2,6 @@ import cors from '@fastify/cors';
 import { ID_LENGTH, REQUEST_BODY_BYTES } from '@gym-station/core/limits';
 import Fastify, { LogController } from 'fastify';
 import { accountRoutes } from './accounts/routes.js';
-import { confirmPageRoutes } from './challenges/confirmPage.js';
 import { challengeRoutes } from './challenges/routes.js';
 import { resetRoutes } from './gyms/resetRoutes.js';
 import { gymRoutes } from './gyms/routes.js';
@@ -19,6 +18,7 @@ import { IDENTIFY } from './identify.js';
 import { loginRoutes } from './logins/routes.js';
 import { machineRoutes } from './machines/routes.js';
 import { meRoutes } from './me/routes.js';
+import { phoneRoutes } from './phone/routes.js';
 import { reportRoutes } from './reports/routes.js';
 import { gymKeyRoutes } from './roster/gymKeyRoutes.js';
 import { rosterRoutes } from './roster/routes.js';
@@ -39,7 +39,7 @@ const ROUTES = [
   machineRoutes,
   tabletRoutes,
   challengeRoutes,
-  confirmPageRoutes,
+  phoneRoutes,
   sessionRoutes,
   reportRoutes,
   serviceRoutes,

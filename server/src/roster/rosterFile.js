@@ -40,6 +40,7 @@ function readFlag(text) {
 function readId(text) {
   if (/^\d[.,]\d+E\+\d+$/i.test(text)) {
     return {
+      value: text,
       problem: 'has lost digits in a spreadsheet. Format the column as text and save again',
     };
   }

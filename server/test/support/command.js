@@ -29,7 +29,7 @@ export async function startListener(program, args, options) {
   const origin = await new Promise((resolve, reject) => {
     function collect(chunk) {
       output += chunk;
-      const address = /http:\/\/127\.0\.0\.1:\d+/.exec(output);
+      const address = /https?:\/\/127\.0\.0\.1:\d+/.exec(output);
       if (address) resolve(address[0]);
     }
     child.stdout.on('data', collect);
