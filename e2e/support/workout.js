@@ -1,9 +1,13 @@
 // What a person does at the machine, from Login to Summary.
 import { scriptSet } from '@gym-station/core/simulation';
-import { DEFAULT_PLAN } from '@gym-station/core/workout';
+import { DEFAULT_SETUP } from '@gym-station/core/workout';
 import { REST_S } from '@gym-station/core/limits';
 
-const SETTLE_MS = 1_000;
+const GET_SET_MS = 400;
+// A run of reps is over once no lift has followed it for 3 s.
+const RUN_ENDS_MS = 3_600;
+const TAP_GUARD_MS = 600;
+const HURRY_STEP_MS = 200;
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
@@ -31,22 +35,49 @@ async function step(page, name, steps) {
 
 /** Fills in Setup, from its defaults, and presses Start. */
 export async function startWorkout(page, plan = {}) {
-  const { targetSets, targetReps, restS, load } = { ...DEFAULT_PLAN, ...plan };
-  await step(page, 'sets', targetSets - DEFAULT_PLAN.targetSets);
-  await step(page, 'reps', targetReps - DEFAULT_PLAN.targetReps);
-  await step(page, 'rest', (restS - DEFAULT_PLAN.restS) / REST_S.step);
+  const { targetSets, targetReps, restS, load, warmUp } = { ...DEFAULT_SETUP, ...plan };
+  await step(page, 'sets', targetSets - DEFAULT_SETUP.targetSets);
+  await step(page, 'reps', targetReps - DEFAULT_SETUP.targetReps);
+  await step(page, 'rest', (restS - DEFAULT_SETUP.restS) / REST_S.step);
   if (load) await page.getByLabel('Load in kg').fill(load);
+  if (warmUp) await page.getByRole('switch', { name: 'Warm-up' }).click();
   await press(page, 'Start');
-  await see(page, `Set 1 of ${targetSets}`);
+  await see(page, `Set 1 of ${targetSets + (warmUp ? 1 : 0)}`);
 }
 
-/** Lifts a set on the fake clock, and waits for its last rep to settle. */
-export async function lift(page, set) {
-  const lifts = { rangeCm: 30, ...set };
-  await page.clock.runFor(SETTLE_MS / 2);
-  await simulate(page, 'playSet', lifts);
-  await page.clock.runFor(scriptSet(lifts).durationMs + SETTLE_MS);
+/** Lets time pass, many times faster than `runFor`. The sensor's frames come in longer bursts. */
+export async function hurry(page, ms) {
+  for (let leftMs = Math.round(ms); leftMs > 0; leftMs -= HURRY_STEP_MS) {
+    await page.clock.fastForward(Math.min(leftMs, HURRY_STEP_MS));
+  }
 }
+
+/** Lifts reps on the fake clock, at `weightKg` if given, and stays ready to lift more. */
+export async function liftAndGoOn(page, { weightKg, ...set }) {
+  const lifts = { rangeCm: 30, ...set };
+  if (weightKg) await simulate(page, 'setWeightKg', weightKg);
+  await hurry(page, GET_SET_MS);
+  await simulate(page, 'playSet', lifts);
+  await hurry(page, scriptSet(lifts).durationMs);
+}
+
+/** Lifts reps, and then leaves the machine still until their run is over. */
+export async function lift(page, set) {
+  await liftAndGoOn(page, set);
+  await hurry(page, RUN_ENDS_MS);
+}
+
+export const readCount = async (page) => Number(await page.getByTestId('rep-count').innerText());
+
+export const readChips = async (page) =>
+  (await page.getByTestId('chips').innerText()).match(/[\p{L} ]+/gu);
+
+/** For `beforeLoad`: what the tablet says is then listed in `window.spoken`. */
+export const recordSpeech = (page) =>
+  page.addInitScript(() => {
+    window.spoken = [];
+    window.speechSynthesis.speak = ({ text }) => window.spoken.push(text);
+  });
 
 /** The number in a labelled figure, such as "Total work". */
 export async function readFigure(page, label) {
@@ -59,7 +90,26 @@ export async function readSetTable(page) {
   return Promise.all(rows.map((row) => row.getByRole('cell').allInnerTexts()));
 }
 
-/** From here on only `page.clock.runFor` moves time, for tests that count seconds. */
+/** From here on only the test moves time, so that a slow computer cannot make a pause longer. */
 export async function stopClock(page) {
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1_000);
+  const nowMs = await page.evaluate(() => Date.now());
+  await page.clock.pauseAt(nowMs + 1_000).catch((error) => {
+    if (!error.message.includes('to the past')) throw error;
+    return stopClock(page);
+  });
+}
+
+/** Presses a button while the clock is stopped, once it has been on screen long enough. */
+export async function tap(page, name) {
+  await button(page, name).waitFor();
+  await hurry(page, TAP_GUARD_MS);
+  await press(page, name);
+}
+
+/** The newest workout on the server, once the Summary says `savedText`. */
+export async function uploadedWorkout(page, reader, savedText = /^Saved (anonymously|to)/) {
+  await page.clock.resume();
+  await see(page, savedText);
+  const [{ id }] = (await reader.api('GET', '/sessions?limit=1')).items;
+  return reader.api('GET', `/sessions/${id}`);
 }

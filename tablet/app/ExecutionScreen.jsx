@@ -1,38 +1,30 @@
 import { StyleSheet, View } from 'react-native';
 import { CounterPanel } from '../components/ui/Execution/CounterPanel.jsx';
-import { EarlierSets } from '../components/ui/Execution/EarlierSets.jsx';
 import { ExecutionHeader } from '../components/ui/Execution/ExecutionHeader.jsx';
-import { LiveChart } from '../components/ui/Execution/LiveChart.jsx';
-import { LiveFigures } from '../components/ui/Execution/LiveFigures.jsx';
-import { NextSet } from '../components/ui/Execution/NextSet.jsx';
-import { RepBars } from '../components/ui/Execution/RepBars.jsx';
-import { RestPanel } from '../components/ui/Execution/RestPanel.jsx';
-import { SensorNotices } from '../components/ui/Execution/SensorNotices.jsx';
+import { SetDetails } from '../components/ui/Execution/SetDetails.jsx';
+import { SetList } from '../components/ui/Execution/SetList.jsx';
 import { GradientPanel } from '../components/ui/GradientPanel.jsx';
 import { Screen } from '../components/ui/Screen.jsx';
 import { space } from '../constants/theme.js';
 import { useLayout } from '../hooks/useLayout.js';
-import { useWorkout } from '../hooks/useWorkout.js';
 
-/** Each part follows its own slice of the workout, so a rep redraws only what it changed. */
+/**
+ * Each part follows the workout by itself, so a rep redraws only what it changed. The counter
+ * stays where it is through rest, since a lifter may go on past the target.
+ */
 export function ExecutionScreen() {
-  const isResting = useWorkout(({ state }) => state === 'resting');
   const { isPortrait } = useLayout();
 
   return (
-    <Screen header={<ExecutionHeader />}>
+    <Screen header={<ExecutionHeader />} footer={<SetList />}>
       <View style={[styles.body, !isPortrait && styles.row]}>
         <GradientPanel style={isPortrait ? styles.above : styles.beside}>
-          {isResting ? <RestPanel /> : <CounterPanel />}
+          <CounterPanel />
         </GradientPanel>
-        <View style={[styles.body, !isPortrait && styles.details]}>
-          <SensorNotices />
-          {isResting ? <NextSet /> : <LiveChart />}
-          <RepBars />
-          <LiveFigures />
+        <View testID="set-details" style={[styles.body, !isPortrait && styles.details]}>
+          <SetDetails />
         </View>
       </View>
-      <EarlierSets />
     </Screen>
   );
 }
@@ -40,7 +32,7 @@ export function ExecutionScreen() {
 const styles = StyleSheet.create({
   body: { flexGrow: 1, gap: space.md },
   row: { flexDirection: 'row' },
-  beside: { width: '33%' },
-  above: { height: 340 },
+  beside: { width: '32%', padding: space.md },
+  above: { height: 340, paddingVertical: space.md },
   details: { flex: 1 },
 });

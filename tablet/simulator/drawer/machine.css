@@ -4,9 +4,20 @@
   gap: 10px;
 }
 
+.machine-plan {
+  display: flex;
+  grid-column: 1 / -1;
+  gap: 4px;
+  white-space: nowrap;
+}
+
 .machine-sets {
   display: grid;
-  gap: 6px;
+  gap: 4px;
+}
+
+.machine-sets button {
+  padding-block: 3px;
 }
 
 .machine-numbers {

@@ -14,30 +14,48 @@ export function useLifter(simulator, visit) {
   const { handle, setReversed } = useStore(simulator).machine;
   const sign = reversed ? -1 : 1;
   const [playing, setPlaying] = useState(null);
-  const latestPlay = useRef(null);
+  const latestTurn = useRef(null);
 
   const getCm = () => round(handle.getCm() * sign, 1) || 0;
 
-  async function playMotion(name, motion) {
+  function playFromRest(motion) {
     const fromRest = getCm() === 0 ? motion : oneAfterAnother(glide(-getCm()), motion);
-    const play = simulator.play(fromRest, { reversed });
-    latestPlay.current = play;
+    return simulator.play(fromRest, { reversed });
+  }
+
+  /** Shows `name` as playing until `play(isCurrent)` ends, or something else takes the handle. */
+  async function showPlaying(name, play) {
+    const turn = Symbol(name);
+    const isCurrent = () => latestTurn.current === turn;
+    latestTurn.current = turn;
     setPlaying(name);
-    await play;
-    if (latestPlay.current === play) setPlaying(null);
+    await play(isCurrent);
+    if (isCurrent()) setPlaying(null);
+  }
+
+  /** Each of `sets` is what `scriptSet` takes, and may move the pin to its `weightKg` first. */
+  const playSets = (name, sets, rangeCm) =>
+    showPlaying(name, async (isCurrent) => {
+      for await (const set of sets) {
+        if (!isCurrent()) return;
+        if (set.weightKg) simulator.setWeightKg(round(set.weightKg, 2));
+        await playFromRest(scriptSet({ ...set, rangeCm, startsAt }));
+      }
+    });
+
+  function holdAt(cm) {
+    setReversed(reversed);
+    showPlaying(null, () => handle.moveTo(cm * sign));
   }
 
   return {
     playing,
     travel: startsAt === 'top' ? { min: -TRAVEL_CM, max: 0 } : { min: 0, max: TRAVEL_CM },
     getCm,
-    holdAt(cm) {
-      setReversed(reversed);
-      handle.moveTo(cm * sign);
-    },
-    letGo: () => handle.play(glide(-handle.getCm())),
-    playSet: (set) => playMotion(set.style, scriptSet({ ...set, startsAt })),
-    playMotion,
+    holdAt,
+    letGo: () => showPlaying(null, () => handle.play(glide(-handle.getCm()))),
+    playSets,
+    playMotion: (name, motion) => showPlaying(name, () => playFromRest(motion)),
   };
 }
 

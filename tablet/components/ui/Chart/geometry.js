@@ -10,8 +10,8 @@ export function axisFor(low, high) {
 }
 
 /** The drawing area inside a chart's box, leaving room for the axes' figures. */
-export function plotArea({ width, height }) {
-  const area = { left: 40, right: width - 48, top: 12, bottom: height - 28 };
+export function plotArea({ width, height }, { above, below } = { above: 12, below: 28 }) {
+  const area = { left: 40, right: width - 48, top: above, bottom: height - below };
   return {
     ...area,
     x: (share) => area.left + share * (area.right - area.left),

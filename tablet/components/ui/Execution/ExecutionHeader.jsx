@@ -1,35 +1,79 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../../../constants/theme.js';
 import { useServices } from '../../../context/ServicesContext.jsx';
 import { useExercise } from '../../../hooks/useExercise.js';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { useStore } from '../../../hooks/useStore.js';
-import { useWorkout } from '../../../hooks/useWorkout.js';
+import { useDeferredWorkout } from '../../../hooks/useWorkout.js';
+import { AppText } from '../AppText.jsx';
 import { Button } from '../Button.jsx';
-import { Header } from '../Header.jsx';
+import { Guarded } from '../Guarded.jsx';
 
 export function ExecutionHeader() {
+  const { ownerName, isWaiting, state } = useDeferredWorkout();
+  const canFinishSet = state === 'active' && !isWaiting;
+  return <Bar ownerName={ownerName} isWaiting={isWaiting} canFinishSet={canFinishSet} />;
+}
+
+/** While a set waits, the member's name is the large one, so that a stranger cannot miss it. */
+const Bar = memo(function Bar({ ownerName, isWaiting, canFinishSet }) {
   const { training, coach } = useServices();
-  const { isMuted } = useStore(coach);
-  const { user, machineFunction } = useExercise();
-  const canFinishSet = useWorkout(
-    ({ state, sets }) => state === 'active' && sets.at(-1).reps.length > 0,
-  );
+  const { t } = useLocale();
+  const isMuted = useStore(coach, (state) => state.isMuted);
+  const { machineFunction } = useExercise();
+  const asksWho = isWaiting && ownerName !== null;
+  const small = { variant: 'label', color: colors.muted };
 
   return (
-    <Header title={machineFunction.name} subtitle={user?.name ?? 'Training anonymously'}>
+    <View style={styles.bar}>
+      <View style={styles.titles}>
+        <AppText
+          {...(asksWho ? small : { variant: 'title' })}
+          role="heading"
+          aria-level={1}
+          numberOfLines={1}
+        >
+          {machineFunction.name}
+        </AppText>
+        <AppText {...(asksWho ? { variant: 'figure' } : small)} numberOfLines={1} testID="owner">
+          {ownerName ?? t('execution.anonymous')}
+        </AppText>
+      </View>
+      <Guarded step={asksWho} style={[styles.choice, !asksWho && styles.atEnd]}>
+        {asksWho ? (
+          <Button
+            kind="secondary"
+            icon="swap-horizontal"
+            label={t('execution.notMe')}
+            onPress={training.notMe}
+          />
+        ) : (
+          <Button
+            key="finish"
+            kind="secondary"
+            icon="checkmark-done"
+            label={t('execution.finishSet')}
+            disabled={!canFinishSet}
+            onPress={training.finishSet}
+          />
+        )}
+      </Guarded>
       <Button
         kind="secondary"
         iconOnly
         icon={isMuted ? 'volume-mute' : 'volume-high'}
-        label={isMuted ? 'Speak the count' : 'Mute the count'}
+        label={isMuted ? t('execution.unmute') : t('execution.mute')}
         onPress={() => coach.setMuted(!isMuted)}
       />
-      <Button
-        kind="secondary"
-        icon="checkmark-done"
-        label="Finish set"
-        disabled={!canFinishSet}
-        onPress={training.finishSet}
-      />
-      <Button kind="danger" icon="stop" label="End" onPress={training.end} />
-    </Header>
+      <Button kind="danger" icon="stop" label={t('execution.end')} onPress={training.end} />
+    </View>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.md, height: 68 },
+  titles: { flexShrink: 1 },
+  choice: { flexGrow: 1, alignItems: 'flex-start' },
+  atEnd: { alignItems: 'flex-end' },
+});

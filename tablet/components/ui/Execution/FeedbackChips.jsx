@@ -1,33 +1,45 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../constants/theme.js';
+import { useLocale } from '../../../hooks/useLocale.js';
+import { useWorkout } from '../../../hooks/useWorkout.js';
 import { Chip } from '../Chip.jsx';
+import { lookOf } from './verdicts.js';
 
-const CHIPS = {
-  full_range: { label: 'Full range', tone: 'success' },
-  short_range: { label: 'Short range', tone: 'warning', icon: 'resize' },
-  too_fast: { label: 'Too fast', tone: 'warning', icon: 'speedometer' },
-  steady: { label: 'Steady', tone: 'success', icon: 'pulse' },
-};
+const CHIP_DP = 46;
+const MOST_CHIPS = 3;
 
-// One chip from each pair; a correction comes before praise.
-const PAIRS = [
-  ['short_range', 'full_range'],
-  ['too_fast', 'steady'],
-];
+/** One code each for the range, the pace and the control. A correction comes before praise. */
+function chipsFor({ feedback, tempo }) {
+  const firstOf = (...codes) => codes.find((code) => feedback.includes(code));
+  return [
+    firstOf('short_range', 'full_range'),
+    firstOf('too_fast', 'steady'),
+    firstOf('dropped') ?? tempo,
+  ].filter(Boolean);
+}
 
-export function FeedbackChips({ feedback, large = false }) {
-  const codes = PAIRS.map((pair) => pair.find((code) => feedback.includes(code))).filter(Boolean);
+export function FeedbackChips() {
+  const { t } = useLocale();
+  const rep = useWorkout(({ sets }) => sets.at(-1).reps.at(-1));
   return (
-    <View role="status" aria-label="Last rep" style={[styles.chips, !large && styles.row]}>
-      {codes.map((code, position) => (
-        <Chip key={position} large={large} {...CHIPS[code]} style={large && styles.large} />
-      ))}
+    <View role="status" aria-label={t('execution.lastRep')} testID="chips" style={styles.chips}>
+      {rep && chipsFor(rep).map((code, position) => <Verdict key={position} code={code} />)}
     </View>
   );
 }
 
+const Verdict = memo(function Verdict({ code }) {
+  const { t } = useLocale();
+  return <Chip large {...lookOf(code)} label={t(`execution.chip.${code}`)} style={styles.chip} />;
+});
+
 const styles = StyleSheet.create({
-  chips: { gap: space.sm },
-  row: { flexDirection: 'row' },
-  large: { height: 56, justifyContent: 'center' },
+  // Room for all of them, so that the count never moves.
+  chips: {
+    height: MOST_CHIPS * (CHIP_DP + space.sm) - space.sm,
+    justifyContent: 'flex-end',
+    gap: space.sm,
+  },
+  chip: { height: CHIP_DP, justifyContent: 'center', paddingVertical: 0 },
 });

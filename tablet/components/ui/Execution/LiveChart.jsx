@@ -1,88 +1,108 @@
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
-import { colors } from '../../../constants/theme.js';
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line, Rect } from 'react-native-svg';
+import { colors, space } from '../../../constants/theme.js';
 import { useServices } from '../../../context/ServicesContext.jsx';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { usePolled } from '../../../hooks/usePolled.js';
-import { useWorkout } from '../../../hooks/useWorkout.js';
-import { TRACE_MS } from '../../../services/training/trace.js';
-import { ChartCard } from '../Chart/ChartCard.jsx';
-import { plotArea } from '../Chart/geometry.js';
+import { useSize } from '../../../hooks/useSize.js';
+import { Card } from '../Card.jsx';
 import { Figure, Grid } from '../Chart/Grid.jsx';
-import { drawTrace } from './drawTrace.js';
+import { Legend } from '../Chart/Legend.jsx';
+import { Curves, STROKES } from './Curves.jsx';
+import { boundsOf, createScale } from './chartScale.js';
 
 const REDRAW_MS = 40;
+const MARK = { strokeWidth: 2, strokeDasharray: '8 5' };
 
-const STROKES = {
-  movement: { stroke: colors.blue, strokeWidth: 5, strokeLinejoin: 'round' },
-  load: { stroke: colors.coral, strokeWidth: 2, strokeLinejoin: 'round' },
-  mark: { stroke: colors.green, strokeWidth: 2, strokeDasharray: '8 5' },
-};
-const LEGEND = [
-  { label: 'Movement, cm', stroke: STROKES.movement },
-  { label: 'Load, kg', stroke: STROKES.load },
-  { label: 'First rep', stroke: STROKES.mark },
-];
-
-export function LiveChart() {
+/** The last ten seconds of movement and load, and with a tempo the path to follow next. */
+export const LiveChart = memo(function LiveChart({ rangeMark, hasTempo }) {
+  const { t, format } = useLocale();
+  const [size, onLayout] = useSize();
+  const legend = [
+    { label: t('execution.chart.movement'), stroke: STROKES.movement },
+    { label: t('execution.chart.load', { unit: format.weightUnit }), stroke: STROKES.load },
+    ...(hasTempo ? [{ label: t('execution.chart.tempo'), stroke: STROKES.tempo }] : []),
+  ];
   return (
-    <ChartCard label="Movement and load over the last 10 seconds" legend={LEGEND}>
-      {(size) => <Curves size={size} />}
-    </ChartCard>
+    <Card style={styles.card}>
+      <View
+        role="img"
+        aria-label={t('execution.chart.label')}
+        onLayout={onLayout}
+        style={styles.plot}
+      >
+        {size && <Plot size={size} rangeMark={rangeMark} hasTempo={hasTempo} />}
+      </View>
+      <Legend entries={legend} />
+    </Card>
   );
-}
+});
 
-function Curves({ size }) {
+function Plot({ size, rangeMark, hasTempo }) {
   const { training } = useServices();
-  const rangeMark = useWorkout((workout) => workout.rangeMark);
-  const samples = usePolled(training.trace, REDRAW_MS);
-  const { cmAxis, kgAxis, movement, load, head } = drawTrace(samples, rangeMark, plotArea(size));
+  const { weightUnit } = useLocale().format;
+  const live = usePolled(
+    () => ({
+      samples: training.trace(),
+      tempoPath: training.tempoPath(),
+      usualCm: training.usualMarkCm(),
+    }),
+    REDRAW_MS,
+  );
+  const { minCm, maxCm, maxLoad } = boundsOf({ ...live, rangeMark, weightUnit });
+  // Whatever was drawn to one scale stays as it is until the scale changes.
+  const scale = useMemo(
+    () => createScale({ size, hasTempo, minCm, maxCm, maxLoad, weightUnit }),
+    [size, hasTempo, minCm, maxCm, maxLoad, weightUnit],
+  );
+  const usualY = live.usualCm === null ? null : Math.round(scale.yOfCm(live.usualCm));
+
   return (
     <>
-      <Backdrop
-        size={size}
-        rangeMark={rangeMark}
-        minCm={cmAxis.min}
-        maxCm={cmAxis.max}
-        maxKg={kgAxis.max}
-      />
-      <Svg {...size} style={StyleSheet.absoluteFill}>
-        <Path d={load} fill="none" {...STROKES.load} />
-        <Path d={movement} fill="none" {...STROKES.movement} testID="movement-curve" />
-        {head && <Circle cx={head.x} cy={head.y} r={7} fill={colors.blue} />}
-      </Svg>
+      <Backdrop size={size} scale={scale} rangeMark={rangeMark} usualY={usualY} />
+      {live.samples.length > 0 && (
+        <Curves scale={scale} samples={live.samples} tempoPath={live.tempoPath} />
+      )}
     </>
   );
 }
 
-// Its own Svg, because Android redraws the whole of one whenever any part changes.
-const Backdrop = memo(function Backdrop({ size, rangeMark, minCm, maxCm, maxKg }) {
-  const area = plotArea(size);
-  const cmAxis = { min: minCm, max: maxCm };
-  const markYs = rangeMark
-    ? [rangeMark.highCm, rangeMark.lowCm].map((cm) => area.y(cm, cmAxis))
-    : [];
+const Backdrop = memo(function Backdrop({ size, scale, rangeMark, usualY }) {
+  const { t } = useLocale();
+  const { area, cmAxis, loadAxis, yOfCm } = scale;
+  const across = { x1: area.left, x2: area.right };
+  const [highY, lowY] = rangeMark ? [rangeMark.highCm, rangeMark.lowCm].map(yOfCm) : [];
   return (
     <Svg {...size} style={StyleSheet.absoluteFill}>
       {rangeMark && (
-        <Rect
-          x={area.left}
-          width={area.right - area.left}
-          y={markYs[0]}
-          height={markYs[1] - markYs[0]}
-          fill={colors.greenTint}
-          opacity={0.6}
-        />
+        <>
+          <Rect
+            x={area.left}
+            width={area.right - area.left}
+            y={highY}
+            height={lowY - highY}
+            fill={colors.greenTint}
+          />
+          <Figure x={area.left} y={highY - 6} fill={colors.greenDeep}>
+            {t('execution.chart.firstRep')}
+          </Figure>
+        </>
       )}
-      <Grid area={area} leftAxis={cmAxis} rightAxis={{ min: 0, max: maxKg }} />
-      {markYs.map((y) => (
-        <Line key={y} x1={area.left} x2={area.right} y1={y} y2={y} {...STROKES.mark} />
-      ))}
-      {[0, 0.5, 1].map((share) => (
-        <Figure key={share} x={area.x(share)} y={size.height - 5} textAnchor="middle">
-          {share === 1 ? 'now' : `${((1 - share) * TRACE_MS) / 1000} s ago`}
-        </Figure>
-      ))}
+      <Grid area={area} leftAxis={cmAxis} rightAxis={loadAxis} />
+      {usualY !== null && (
+        <>
+          <Line {...across} y1={usualY} y2={usualY} stroke={colors.ink} {...MARK} />
+          <Figure x={area.right} y={usualY - 8} textAnchor="end" fill={colors.ink}>
+            {t('execution.chart.usualRange')}
+          </Figure>
+        </>
+      )}
     </Svg>
   );
+});
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, paddingTop: space.xs, paddingBottom: space.sm, gap: 0 },
+  plot: { flexGrow: 1, minHeight: 96 },
 });

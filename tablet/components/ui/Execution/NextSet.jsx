@@ -1,57 +1,35 @@
-import { phaseShares, readLoad, toSetRecord } from '@gym-station/core/workout';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../../constants/theme.js';
-import { useServices } from '../../../context/ServicesContext.jsx';
-import { useLayout } from '../../../hooks/useLayout.js';
-import { useWorkout } from '../../../hooks/useWorkout.js';
-import { AppText } from '../AppText.jsx';
+import { StyleSheet } from 'react-native';
+import { colors, space } from '../../../constants/theme.js';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { Card } from '../Card.jsx';
-import { LoadStepper, loadText } from '../Setup/LoadStepper.jsx';
-import { PhaseBar } from '../Summary/PhaseBar.jsx';
-import { Technique } from '../Summary/Technique.jsx';
-import { FeedbackChips } from './FeedbackChips.jsx';
+import { describeSet } from '../Setup/wording.js';
+import { Stat } from '../Stat.jsx';
+import { BAND_DP } from './CueBand.jsx';
 
-/** During rest: how the set went, and the load for the next one. */
-export function NextSet() {
-  const { training } = useServices();
-  const { isCompact, isPortrait } = useLayout();
-  const set = toSetRecord(useWorkout(({ sets }) => sets.at(-1)));
-  const [text, setText] = useState(loadText(useWorkout(({ plan }) => plan.loadKg)));
-
-  function changeText(typed) {
-    setText(typed);
-    const { loadKg, error } = readLoad(typed);
-    if (!error) training.changeLoad(loadKg);
-  }
-
+/** What the next set asks, beside what was done in it last time. */
+export function NextSet({ kind, targetReps, targetLoadKg, lastTime }) {
+  const locale = useLocale();
+  const { t } = locale;
   return (
-    <View style={styles.row}>
-      <Card
-        title={`How set ${set.index} went`}
-        style={[styles.review, !isPortrait && styles.tight]}
-      >
-        <Technique sets={[set]} />
-        <View style={styles.lastRep}>
-          <AppText variant="label">Last rep</AppText>
-          <FeedbackChips feedback={set.reps.at(-1).feedback} />
-        </View>
-        {(isPortrait || !isCompact) && <PhaseBar {...phaseShares(set.reps)} />}
-      </Card>
-      <LoadStepper
-        title="Next load"
-        small={!isPortrait}
-        text={text}
-        measuredKg={set.loadKg}
-        onChangeText={changeText}
+    <Card style={styles.card}>
+      <Stat
+        label={t(`execution.next.${kind}`)}
+        value={describeSet(locale, { reps: targetReps, loadKg: targetLoadKg })}
+        style={styles.half}
       />
-    </View>
+      {lastTime && (
+        <Stat
+          label={t('execution.lastTime')}
+          value={describeSet(locale, lastTime)}
+          style={[styles.half, styles.lastTime]}
+        />
+      )}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexDirection: 'row', gap: space.md },
-  tight: { padding: space.md, gap: space.sm },
-  lastRep: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  review: { flex: 1.7, justifyContent: 'space-between' },
+  card: { flexDirection: 'row', alignItems: 'center', minHeight: BAND_DP, paddingVertical: 0 },
+  half: { flexBasis: 0 },
+  lastTime: { paddingLeft: space.lg, borderLeftWidth: 1, borderColor: colors.line },
 });

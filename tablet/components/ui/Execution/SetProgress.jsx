@@ -1,26 +1,38 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../../constants/theme.js';
+import { useLocale } from '../../../hooks/useLocale.js';
+import { useWorkout } from '../../../hooks/useWorkout.js';
 import { AppText } from '../AppText.jsx';
 
-/** A title over one segment for each set, lit up to `setIndex`. */
-export const SetProgress = memo(function SetProgress({ title, setIndex, targetSets }) {
+/** Which set this is, over one segment for each set of the plan. */
+export function SetProgress() {
+  const { t } = useLocale();
+  const number = useWorkout(({ sets }) => sets.at(-1).number);
+  const kind = useWorkout(({ sets }) => sets.at(-1).kind);
+  const total = useWorkout(({ plan }) => plan.sets.length);
+  const isDone = useWorkout(({ state }) => state !== 'active');
+
   return (
     <View style={styles.progress}>
       <AppText variant="title" color={colors.onDark} role="heading" aria-level={2} align="center">
-        {title}
+        {isDone ? t('execution.setDone', { number }) : t('execution.setOf', { number, total })}
       </AppText>
       <View style={styles.segments}>
-        {Array.from({ length: targetSets }, (_, position) => (
-          <View key={position} style={[styles.segment, position < setIndex && styles.lit]} />
+        {Array.from({ length: total }, (_, position) => (
+          <View key={position} style={[styles.segment, position < number && styles.lit]} />
         ))}
       </View>
+      {kind !== 'work' && (
+        <AppText variant="heading" color={colors.onDark} align="center">
+          {t(`common.setKind.${kind}`)}
+        </AppText>
+      )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  progress: { alignSelf: 'stretch', gap: space.sm },
+  progress: { gap: space.sm },
   segments: { flexDirection: 'row', gap: space.xs },
   segment: { flex: 1, height: 8, borderRadius: radius.pill, backgroundColor: colors.onDarkLine },
   lit: { backgroundColor: colors.onDark },

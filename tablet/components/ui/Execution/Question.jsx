@@ -1,0 +1,47 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../../../constants/theme.js';
+import { useServices } from '../../../context/ServicesContext.jsx';
+import { useLocale } from '../../../hooks/useLocale.js';
+import { Button } from '../Button.jsx';
+import { Guarded } from '../Guarded.jsx';
+import { Notice } from '../Notice.jsx';
+
+/** Something that only the lifter can settle. The count goes on while it waits. */
+export const Question = memo(function Question({ question, ownerName }) {
+  const { training } = useServices();
+  const { t, format } = useLocale();
+  const { id, code, setNumber, repCount, loadKg, enteredKg, measuredKg } = question;
+  const values = {
+    name: ownerName?.split(' ')[0],
+    number: setNumber,
+    count: repCount,
+    load: loadKg && format.load(loadKg),
+    entered: enteredKg && format.load(enteredKg),
+    measured: measuredKg && format.load(measuredKg),
+  };
+
+  return (
+    <Guarded step={id} style={null}>
+      <Notice tone="warning" icon="help-circle" title={t(`execution.question.${code}`, values)}>
+        <Button
+          kind="secondary"
+          label={t(`execution.yes.${code}`, values)}
+          onPress={() => training.answer(id, true)}
+          style={styles.answer}
+        />
+        <Button
+          kind="quiet"
+          label={t(`execution.no.${code}`, values)}
+          onPress={() => training.answer(id, false)}
+          style={styles.refusal}
+        />
+      </Notice>
+    </Guarded>
+  );
+});
+
+const styles = StyleSheet.create({
+  answer: { maxWidth: '30%', paddingHorizontal: space.md },
+  refusal: { maxWidth: '20%', paddingHorizontal: space.xs },
+});
