@@ -5,7 +5,9 @@ import { Screen } from '../components/ui/Screen.jsx';
 import { VisitorBadge } from '../components/ui/VisitorBadge.jsx';
 import { space } from '../constants/theme.js';
 import { useServices } from '../context/ServicesContext.jsx';
+import { historyOn } from '../hooks/useExercise.js';
 import { useLayout } from '../hooks/useLayout.js';
+import { useLocale } from '../hooks/useLocale.js';
 import { useStore } from '../hooks/useStore.js';
 import { useVisitTimeout } from '../hooks/useVisitTimeout.js';
 
@@ -19,12 +21,13 @@ function variantFor(functions) {
 export function FunctionSelectScreen() {
   const { station, visit } = useServices();
   const machine = useStore(station, (state) => state.machine);
-  const lastSessions = useStore(visit, ({ visitor }) => visitor?.lastSessions);
+  const visitor = useStore(visit, (state) => state.visitor);
+  const { t } = useLocale();
   const { isPortrait } = useLayout();
   useVisitTimeout();
 
   const header = (
-    <Header title="Choose your exercise" subtitle={machine.name}>
+    <Header title={t('setup.chooseExercise')} subtitle={machine.name}>
       <VisitorBadge />
     </Header>
   );
@@ -37,7 +40,7 @@ export function FunctionSelectScreen() {
             key={machineFunction.id}
             machineFunction={machineFunction}
             nameVariant={variantFor(machine.functions)}
-            lastSession={lastSessions?.find(({ functionId }) => functionId === machineFunction.id)}
+            history={historyOn(machineFunction, visitor)}
             onPress={() => visit.chooseFunction(machineFunction)}
           />
         ))}

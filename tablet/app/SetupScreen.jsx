@@ -1,117 +1,91 @@
-import { REST_S, TARGET_REPS, TARGET_SETS } from '@gym-station/core/limits';
-import { DEFAULT_PLAN, planFrom, readLoad } from '@gym-station/core/workout';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../components/ui/Button.jsx';
+import { Guarded } from '../components/ui/Guarded.jsx';
 import { Header } from '../components/ui/Header.jsx';
-import { Notice } from '../components/ui/Notice.jsx';
 import { Screen } from '../components/ui/Screen.jsx';
-import { CountStepper } from '../components/ui/Setup/CountStepper.jsx';
-import { LastSession } from '../components/ui/Setup/LastSession.jsx';
-import { LoadStepper, loadText } from '../components/ui/Setup/LoadStepper.jsx';
-import { PlanPanel } from '../components/ui/Setup/PlanPanel.jsx';
+import { LastTime } from '../components/ui/Setup/LastTime.jsx';
+import { Options } from '../components/ui/Setup/Options.jsx';
+import { PlanCard } from '../components/ui/Setup/PlanCard.jsx';
+import { PlannedSets } from '../components/ui/Setup/PlannedSets.jsx';
+import { StartPanel } from '../components/ui/Setup/StartPanel.jsx';
+import { Steppers } from '../components/ui/Setup/Steppers.jsx';
 import { VisitorBadge } from '../components/ui/VisitorBadge.jsx';
 import { space } from '../constants/theme.js';
 import { useServices } from '../context/ServicesContext.jsx';
 import { useExercise } from '../hooks/useExercise.js';
 import { useLayout } from '../hooks/useLayout.js';
+import { useLocale } from '../hooks/useLocale.js';
+import { useSetup } from '../hooks/useSetup.js';
 import { useStore } from '../hooks/useStore.js';
 import { useVisitTimeout } from '../hooks/useVisitTimeout.js';
-import { useWorkout } from '../hooks/useWorkout.js';
-import { capitalise } from '../utils/format.js';
-
-const toForm = ({ loadKg, ...counts }) => ({ ...counts, load: loadText(loadKg) });
 
 export function SetupScreen() {
-  const { station, visit, training } = useServices();
-  const { machine, calibration } = useStore(station);
-  const { machineFunction, lastSession } = useExercise();
-  const isSensorLost = useWorkout((workout) => workout.isSensorLost);
+  const { t } = useLocale();
   const { isPortrait } = useLayout();
-  const [form, setForm] = useState(toForm(DEFAULT_PLAN));
+  const exercise = useExercise();
+  const { user, machineFunction, lastSession } = exercise;
+  const form = useSetup(exercise);
+  const { source, plan } = form;
   useVisitTimeout();
 
-  const { load, ...counts } = form;
-  const { loadKg, error } = readLoad(load);
-  const plan = { ...counts, loadKg };
-  const setField = (name) => (value) => setForm({ ...form, [name]: value });
-  const field = (name) => ({ value: form[name], onChange: setField(name) });
+  const otherSource =
+    source === 'steppers'
+      ? exercise.plan && { label: t('setup.backToPlan'), onPress: form.showWritten }
+      : { label: t('setup.setUpMyOwn'), onPress: form.showSteppers };
 
   return (
-    <Screen
-      header={
-        <Header
-          title={machineFunction.name}
-          subtitle={`${capitalise(machineFunction.muscleGroup)} · ${machine.name}`}
-          backLabel="Change function"
-          onBack={machine.functions.length > 1 ? () => visit.chooseFunction(null) : undefined}
-        >
-          <VisitorBadge />
-        </Header>
-      }
-      footer={
-        <PlanPanel
-          plan={plan}
-          canStart={calibration !== null && !isSensorLost && !error}
-          onStart={() => training.start(plan)}
-        />
-      }
+    <Guarded step={source}>
+      <Screen
+        header={<ExerciseHeader machineFunction={machineFunction} />}
+        footer={
+          <StartPanel plan={plan} isValid={form.isValid}>
+            {otherSource && <Button kind="secondary" {...otherSource} />}
+          </StartPanel>
+        }
+      >
+        {source === 'written' && (
+          <View style={[styles.written, !isPortrait && styles.row]}>
+            <PlanCard plan={plan} user={user} style={!isPortrait && styles.beside} />
+            <PlannedSets sets={plan.sets} lastSession={lastSession} />
+          </View>
+        )}
+        {source === 'last' && <PlannedSets sets={plan.sets} lastSession={lastSession} />}
+        {source === 'steppers' && (
+          <>
+            {lastSession && <LastTime session={lastSession} onRepeat={form.showLast} />}
+            <Steppers
+              setup={form.setup}
+              onChange={form.changeSetup}
+              onTypingLoad={(typedLoad) => form.choose({ typedLoad })}
+            />
+          </>
+        )}
+        {source !== 'written' && (
+          <Options warmUp={form.warmUp} tempo={plan.tempo} onChange={form.choose} />
+        )}
+      </Screen>
+    </Guarded>
+  );
+}
+
+function ExerciseHeader({ machineFunction: { name, muscleGroup } }) {
+  const { station, visit } = useServices();
+  const { t } = useLocale();
+  const machine = useStore(station, (state) => state.machine);
+  return (
+    <Header
+      title={name}
+      subtitle={[t(`common.muscleGroup.${muscleGroup}`), machine.name].join(' · ')}
+      backLabel={t('setup.changeFunction')}
+      onBack={machine.functions.length > 1 ? () => visit.chooseFunction(null) : undefined}
     >
-      {!calibration && (
-        <Notice
-          tone="error"
-          title="Machine needs calibration"
-          detail="It cannot measure a workout yet. Please tell the gym's staff."
-        />
-      )}
-      {isSensorLost && (
-        <Notice
-          tone="warning"
-          icon="bluetooth"
-          title="Reconnecting…"
-          detail="You can start as soon as the machine's sensor is back."
-        />
-      )}
-      {lastSession && (
-        <LastSession
-          session={lastSession}
-          onRepeat={() => setForm(toForm(planFrom(lastSession)))}
-        />
-      )}
-      <View style={[styles.steppers, !isPortrait && styles.row]}>
-        <View style={[styles.pair, !isPortrait && styles.half]}>
-          <CountStepper
-            title="Sets"
-            icon="layers"
-            caption="in all"
-            limits={TARGET_SETS}
-            {...field('targetSets')}
-          />
-          <CountStepper
-            title="Reps"
-            icon="repeat"
-            caption="in each set"
-            limits={TARGET_REPS}
-            {...field('targetReps')}
-          />
-        </View>
-        <View style={[styles.pair, !isPortrait && styles.half]}>
-          <CountStepper
-            title="Rest"
-            icon="timer"
-            caption="seconds"
-            limits={REST_S}
-            {...field('restS')}
-          />
-          <LoadStepper text={load} onChangeText={setField('load')} />
-        </View>
-      </View>
-    </Screen>
+      <VisitorBadge />
+    </Header>
   );
 }
 
 const styles = StyleSheet.create({
-  steppers: { flexGrow: 1, gap: space.md },
+  written: { flexGrow: 1, gap: space.md },
   row: { flexDirection: 'row' },
-  pair: { flexGrow: 1, flexDirection: 'row', gap: space.md },
-  half: { flexBasis: 0 },
+  beside: { width: '36%' },
 });

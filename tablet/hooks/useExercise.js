@@ -1,10 +1,25 @@
 import { useState } from 'react';
 import { useServices } from '../context/ServicesContext.jsx';
+import { useStore } from './useStore.js';
 
-/** Who is training on which function, and their last session on it. Fixed for a screen's life. */
+/** What a visitor brings to one function: their `plan`, `lastSession` and `records`, if any. */
+export function historyOn(machineFunction, visitor) {
+  const find = (list) => list?.find(({ functionId }) => functionId === machineFunction.id);
+  return {
+    plan: find(visitor?.plans),
+    lastSession: find(visitor?.lastSessions),
+    records: find(visitor?.records),
+  };
+}
+
+/** Who is training on which function, and their history on it. */
 export function useExercise() {
-  const { visit } = useServices();
-  const [{ visitor, machineFunction }] = useState(visit.getState);
-  const lastSession = visitor.lastSessions.find((last) => last.functionId === machineFunction.id);
-  return { user: visitor.user, machineFunction, lastSession };
+  const current = useStore(useServices().visit);
+  // A screen is drawn once more as it leaves, when its visit has already ended.
+  const [kept, keep] = useState(current);
+  if (current.machineFunction && current !== kept) keep(current);
+
+  const { visitor, machineFunction } = kept;
+  const { user, knownLoadsKg } = visitor;
+  return { user, knownLoadsKg, machineFunction, ...historyOn(machineFunction, visitor) };
 }

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { AppText } from './AppText.jsx';
 
 /** A labelled figure with its unit, read out as one phrase. */
-export function Stat({ label, value, unit = '', onDark = false, style, children }) {
+export const Stat = memo(function Stat({ label, value, unit, onDark, small, style, children }) {
   const [strong, soft] = onDark ? [colors.onDark, colors.onDark] : [colors.ink, colors.muted];
   const { isCompact } = useLayout();
   return (
@@ -13,7 +14,7 @@ export function Stat({ label, value, unit = '', onDark = false, style, children 
         {label}
       </AppText>
       <AppText
-        variant={isCompact ? 'title' : 'figure'}
+        variant={small || isCompact ? 'title' : 'figure'}
         color={strong}
         numberOfLines={1}
         adjustsFontSizeToFit
@@ -26,6 +27,6 @@ export function Stat({ label, value, unit = '', onDark = false, style, children 
       {children}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ stat: { flexGrow: 1 } });

@@ -6,7 +6,7 @@ import { Button } from './Button.jsx';
 const REPEAT_MS = 110;
 
 /** Minus and plus, which call `onStep(-1 or 1)`, again and again while held. */
-export function StepButtons({ name, large, canLower, canRaise, onStep }) {
+export function StepButtons({ lowerLabel, raiseLabel, large, canLower, canRaise, onStep }) {
   const [heldDirection, setHeldDirection] = useState(0);
   const canStep = (direction) => (direction > 0 ? canRaise : canLower);
   const repeat = useEffectEvent(() =>
@@ -19,13 +19,13 @@ export function StepButtons({ name, large, canLower, canRaise, onStep }) {
     return () => clearInterval(timer);
   }, [heldDirection]);
 
-  const button = (direction, verb, icon) => (
+  const button = (direction, label, icon) => (
     <Button
       kind="secondary"
       large={large}
       iconOnly
       icon={icon}
-      label={`${verb} ${name}`}
+      label={label}
       disabled={!canStep(direction)}
       onPress={() => onStep(direction)}
       onLongPress={() => setHeldDirection(direction)}
@@ -36,8 +36,8 @@ export function StepButtons({ name, large, canLower, canRaise, onStep }) {
 
   return (
     <View style={styles.row}>
-      {button(-1, 'Decrease', 'remove')}
-      {button(1, 'Increase', 'add')}
+      {button(-1, lowerLabel, 'remove')}
+      {button(1, raiseLabel, 'add')}
     </View>
   );
 }

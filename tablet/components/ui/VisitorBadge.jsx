@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, shadow, space } from '../../constants/theme.js';
 import { useServices } from '../../context/ServicesContext.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useStore } from '../../hooks/useStore.js';
 import { AppText } from './AppText.jsx';
 import { Button } from './Button.jsx';
@@ -11,6 +12,7 @@ import { Icon } from './Icon.jsx';
 export function VisitorBadge() {
   const { visit } = useServices();
   const user = useStore(visit, ({ visitor }) => visitor?.user);
+  const { t } = useLocale();
   const { isPortrait } = useLayout();
   return (
     <View style={styles.badge}>
@@ -20,9 +22,13 @@ export function VisitorBadge() {
         numberOfLines={1}
         style={[styles.name, user && isPortrait && styles.short]}
       >
-        {user?.name ?? 'Training anonymously'}
+        {user?.name ?? t('setup.visitor.anonymous')}
       </AppText>
-      <Button kind="quiet" label={user ? 'Not me' : 'Log in'} onPress={() => visit.end()} />
+      <Button
+        kind="quiet"
+        label={user ? t('setup.visitor.notMe') : t('setup.visitor.logIn')}
+        onPress={() => visit.end()}
+      />
     </View>
   );
 }

@@ -1,20 +1,20 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, radius, shadow, space, target } from '../../../constants/theme.js';
-import { capitalise, formatKg, plural } from '../../../utils/format.js';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { AppText } from '../AppText.jsx';
+import { Chip } from '../Chip.jsx';
 import { GradientPanel } from '../GradientPanel.jsx';
 import { Icon } from '../Icon.jsx';
+import { LastSets } from '../Setup/LastTime.jsx';
 import { MuscleFigure } from './MuscleFigure.jsx';
-
-const describeLast = ({ totalReps, loadKg }) =>
-  `Last time: ${plural(totalReps, 'rep')}${loadKg > 0 ? ` at ${formatKg(loadKg)}` : ''}`;
 
 export function FunctionCard({
   machineFunction: { name, muscleGroup },
   nameVariant,
-  lastSession,
+  history: { plan, lastSession },
   onPress,
 }) {
+  const { t } = useLocale();
   return (
     <Pressable
       role="button"
@@ -23,14 +23,23 @@ export function FunctionCard({
     >
       <GradientPanel style={styles.picture}>
         <MuscleFigure muscleGroup={muscleGroup} />
+        {plan && (
+          <Chip
+            large
+            tone="info"
+            icon="clipboard"
+            label={t('setup.plan.ready')}
+            style={styles.plan}
+          />
+        )}
       </GradientPanel>
       <View style={styles.caption}>
         <View style={styles.words}>
           <AppText variant={nameVariant}>{name}</AppText>
           <AppText variant="heading" color={colors.coralDeep}>
-            {capitalise(muscleGroup)}
+            {t(`common.muscleGroup.${muscleGroup}`)}
           </AppText>
-          {lastSession && <AppText color={colors.muted}>{describeLast(lastSession)}</AppText>}
+          {lastSession && <LastSets session={lastSession} most={4} />}
         </View>
         <View style={styles.go}>
           <Icon name="arrow-forward" size={36} color={colors.onDark} />
@@ -50,6 +59,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
   },
+  plan: { alignSelf: 'flex-start' },
   caption: {
     flexDirection: 'row',
     alignItems: 'center',

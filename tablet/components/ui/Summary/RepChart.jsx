@@ -2,12 +2,13 @@ import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colors } from '../../../constants/theme.js';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { ChartCard } from '../Chart/ChartCard.jsx';
 import { axisFor, plotArea } from '../Chart/geometry.js';
 import { Figure, Grid } from '../Chart/Grid.jsx';
 
 const WIDEST_BAR_DP = 44;
-const NARROWEST_NAMED_SET_DP = 56;
+const NARROWEST_NAMED_SET_DP = 64;
 
 const SPEED = {
   stroke: colors.coralDeep,
@@ -15,21 +16,23 @@ const SPEED = {
   strokeLinejoin: 'round',
   strokeLinecap: 'round',
 };
-const LEGEND = [
-  { label: 'Range, cm', stroke: { stroke: colors.blueSoft, strokeWidth: 14 } },
-  { label: 'Speed, m/s', stroke: SPEED },
-];
 
 /** Range as bars and speed as a line, rep by rep, with a gap between sets. */
 export function RepChart({ sets }) {
+  const { t } = useLocale();
+  const legend = [
+    { label: t('summary.chart.range'), stroke: { stroke: colors.blueSoft, strokeWidth: 14 } },
+    { label: t('summary.chart.speed'), stroke: SPEED },
+  ];
   return (
-    <ChartCard label="Range and speed of each rep" legend={LEGEND}>
+    <ChartCard label={t('summary.chart.label')} legend={legend}>
       {(size) => <Plot sets={sets} size={size} />}
     </ChartCard>
   );
 }
 
 function Plot({ sets, size }) {
+  const { t } = useLocale();
   const area = plotArea(size);
   const reps = sets.flatMap((set) => set.reps);
   const cmAxis = axisFor(0, Math.max(...reps.map((rep) => rep.rangeCm)) * 1.05);
@@ -53,7 +56,7 @@ function Plot({ sets, size }) {
         const speeds = set.reps.map((rep, at) => `${x(at)} ${area.y(rep.meanSpeedMps, speedAxis)}`);
         const hasRoom = slotDp * set.reps.length >= NARROWEST_NAMED_SET_DP;
         return (
-          <Fragment key={set.index}>
+          <Fragment key={set.number}>
             <Path d={bars.join('')} stroke={colors.blueSoft} strokeWidth={barDp} />
             <Path d={`M${speeds.join('L')}`} fill="none" {...SPEED} />
             <Path
@@ -62,7 +65,7 @@ function Plot({ sets, size }) {
               strokeWidth={Math.min(10, barDp * 0.8)}
             />
             <Figure x={x((set.reps.length - 1) / 2)} y={size.height - 4} textAnchor="middle">
-              {hasRoom ? `Set ${set.index}` : set.index}
+              {hasRoom ? t('summary.setNumber', { number: set.number }) : set.number}
             </Figure>
           </Fragment>
         );

@@ -1,71 +1,130 @@
 import { phaseShares } from '@gym-station/core/workout';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../../constants/theme.js';
-import { formatCm, formatKg, formatMinutes } from '../../../utils/format.js';
-import { AppText } from '../AppText.jsx';
-import { Card } from '../Card.jsx';
+import { colors, space } from '../../../constants/theme.js';
+import { useLayout } from '../../../hooks/useLayout.js';
+import { useLocale } from '../../../hooks/useLocale.js';
+import { Icon } from '../Icon.jsx';
+import { describeKind } from '../Setup/wording.js';
+import { Cell, Row, Table } from '../Table.jsx';
+import { RepMarks } from './RepMarks.jsx';
 
-function formatShares(reps) {
-  const { concentricPercent, eccentricPercent } = phaseShares(reps);
-  return `${concentricPercent}% / ${eccentricPercent}%`;
-}
+const NOTHING = '–';
 
-const COLUMNS = [
-  { title: 'Set', flex: 0.55, read: (set) => set.index },
-  { title: 'Reps', flex: 0.7, read: (set) => set.reps.length },
-  { title: 'Average\nrange', flex: 1.2, read: (set) => formatCm(set.avgRangeCm) },
-  { title: 'Concentric\n/ eccentric', flex: 1.65, read: (set) => formatShares(set.reps) },
-  { title: 'Time', flex: 0.85, read: (set) => formatMinutes(set.durationMs) },
-  { title: 'Load', flex: 1.2, read: (set) => (set.loadKg > 0 ? formatKg(set.loadKg) : '–') },
-];
+const columnsFor = (t, hasMarks) => ({
+  set: { title: t('setup.table.set'), flex: hasMarks ? 0.95 : 1.15 },
+  reps: { title: t('summary.column.reps'), flex: hasMarks ? 1.95 : 0.6 },
+  range: { title: t('summary.column.range'), flex: 1.05, align: 'right' },
+  phases: { title: t('summary.column.phases'), flex: 1.5, align: 'right' },
+  time: { title: t('summary.column.time'), flex: 0.75, align: 'right' },
+  load: { title: t('setup.stepper.load'), flex: 1.25, align: 'right' },
+});
 
-export function SetTable({ sets }) {
+/** A row for each part of `results`, and for each set that a plan asked for in vain. */
+export function SetTable({ results, isPlanned, style }) {
+  const { t } = useLocale();
+  const { isCompact } = useLayout();
+  const columns = columnsFor(t, !isCompact);
+  const longestCm = Math.max(...results.flatMap(({ reps }) => reps.map((rep) => rep.rangeCm)));
+  const shared = { columns, isPlanned, longestCm };
+
   return (
-    <Card style={styles.card}>
-      <View role="table" aria-label="Sets" style={styles.table}>
-        <Row
-          role="columnheader"
-          variant="caption"
-          color={colors.muted}
-          cellOf={({ title }) => title}
-          style={styles.head}
-        />
-        {sets.map((set, position) => (
-          <Row
-            key={set.index}
-            role="cell"
-            variant="strong"
-            cellOf={({ read }) => read(set)}
-            style={[styles.set, position % 2 === 0 && styles.shaded]}
+    <Table
+      label={t('summary.total.sets')}
+      columns={Object.values(columns)}
+      style={style}
+      headStyle={isPlanned && styles.indented}
+    >
+      {results.flatMap((set, at) =>
+        (set.parts.length > 0 ? set.parts : [undefined]).map((part, partAt) => (
+          <SetRow
+            key={`${at}.${partAt}`}
+            {...shared}
+            set={set}
+            part={part}
+            isFirstPart={partAt === 0}
+            isShaded={at % 2 === 0}
           />
-        ))}
-      </View>
-    </Card>
+        )),
+      )}
+    </Table>
   );
 }
 
-function Row({ cellOf, style, ...text }) {
+function describePart({ t, format }, part) {
+  if (!part) return {};
+  return {
+    range: format.cm(part.avgRangeCm),
+    phases: t('summary.phases', phaseShares(part.reps)),
+    time: format.minutes(part.durationMs),
+    load: part.loadKg > 0 ? format.load(part.loadKg) : undefined,
+  };
+}
+
+/** A set's target stands on its first part: always under a plan, and otherwise where it was missed. */
+function SetRow({ set, part, isFirstPart, isShaded, columns, isPlanned, longestCm }) {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const { isCompact } = useLayout();
+  const texts = describePart(locale, part);
+  const cell = (name) => ({
+    column: columns[name],
+    text: texts[name] ?? NOTHING,
+    variant: isCompact ? 'strong' : 'heading',
+  });
+
+  const hasTarget = isFirstPart && isPlanned && set.isPlanned;
+  const missedReps = Math.max(0, set.targetReps - set.reps.length);
+  const isShort = isFirstPart && missedReps > 0;
+
   return (
-    <View role="row" style={[styles.row, style]}>
-      {COLUMNS.map((column, position) => (
-        <AppText
-          key={column.title}
-          {...text}
-          align={position === 0 ? 'left' : 'right'}
-          style={{ flex: column.flex }}
-        >
-          {cellOf(column)}
-        </AppText>
-      ))}
-    </View>
+    <Row isShaded={isShaded} style={isPlanned && styles.indented}>
+      {hasTarget && (
+        <View style={styles.verdict}>
+          <Icon
+            name={set.isMet ? 'checkmark-circle' : 'alert-circle'}
+            color={set.isMet ? colors.green : colors.amber}
+            size={28}
+          />
+        </View>
+      )}
+      <Cell
+        {...cell('set')}
+        text={set.number}
+        note={
+          part?.unconfirmed ? t('summary.unconfirmed') : describeKind(locale, (part ?? set).kind)
+        }
+      />
+      <Cell
+        {...cell('reps')}
+        text={part?.reps.length ?? 0}
+        note={(hasTarget || isShort) && t('summary.ofTarget', { reps: set.targetReps })}
+        color={isShort ? colors.amberDeep : undefined}
+      >
+        {!isCompact && (
+          <RepMarks
+            reps={part?.reps ?? []}
+            missed={part === set.parts.at(-1) ? missedReps : 0}
+            longestCm={longestCm}
+          />
+        )}
+      </Cell>
+      <Cell {...cell('range')} />
+      <Cell {...cell('phases')} />
+      <Cell {...cell('time')} />
+      <Cell
+        {...cell('load')}
+        note={
+          hasTarget &&
+          set.targetLoadKg &&
+          t('summary.plannedLoad', { load: format.load(set.targetLoadKg) })
+        }
+        color={hasTarget && !set.isMet && !set.isAtLoad ? colors.amberDeep : undefined}
+      />
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, padding: space.md },
-  table: { flexGrow: 1 },
-  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.md - space.xs },
-  head: { alignItems: 'flex-end', paddingBottom: space.xs },
-  set: { flexGrow: 1, maxHeight: 80, borderRadius: radius.small },
-  shaded: { backgroundColor: colors.page },
+  indented: { paddingLeft: space.xxl - space.xs },
+  verdict: { position: 'absolute', left: space.sm },
 });

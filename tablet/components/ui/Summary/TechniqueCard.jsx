@@ -1,25 +1,58 @@
-import { phaseShares, scoreTechnique } from '@gym-station/core/workout';
-import { StyleSheet } from 'react-native';
-import { space } from '../../../constants/theme.js';
+import { adviseOn, scoreTechnique } from '@gym-station/core/workout';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../../constants/theme.js';
+import { useLocale } from '../../../hooks/useLocale.js';
+import { AppText } from '../AppText.jsx';
 import { Card } from '../Card.jsx';
-import { Meter } from './Meter.jsx';
-import { PhaseBar } from './PhaseBar.jsx';
+import { Advice } from './Advice.jsx';
 
-const LABELS = { range: 'Full range', speed: 'Not too fast', tempo: 'Steady tempo' };
-
-/** Range, speed and consistency over the whole workout. A single rep earns no score. */
-export function TechniqueCard({ sets }) {
+/** Scores for the whole workout, then the most useful advice. A single rep earns no score. */
+export function TechniqueCard({ sets, usualRangeCm, mostAdvice }) {
+  const { t } = useLocale();
   const scores = Object.entries(scoreTechnique(sets)).filter(([, { outOf }]) => outOf > 1);
   return (
     <Card style={styles.card}>
-      {scores.map(([name, score]) => (
-        <Meter key={name} label={LABELS[name]} {...score} />
-      ))}
-      <PhaseBar {...phaseShares(sets.flatMap((set) => set.reps))} />
+      {scores.length > 0 && (
+        <View style={styles.scores}>
+          {scores.map(([name, score]) => (
+            <Score key={name} label={t(`summary.score.${name}`)} {...score} />
+          ))}
+        </View>
+      )}
+      {adviseOn(sets, usualRangeCm)
+        .slice(0, mostAdvice)
+        .map((advice) => (
+          <Advice key={advice.setNumber} advice={advice} style={styles.advice} />
+        ))}
     </Card>
   );
 }
 
+/** The share of reps, of those that could be judged, that got one thing right. */
+function Score({ label, count, outOf, needsWork }) {
+  const share = `${Math.round((100 * count) / outOf)}%`;
+  const fill = { width: share, backgroundColor: needsWork ? colors.amber : colors.green };
+  return (
+    <View role="group" aria-label={label} style={styles.score}>
+      <AppText variant="caption" color={colors.muted}>
+        {label}
+      </AppText>
+      <View style={styles.meter}>
+        <AppText variant="heading">{share}</AppText>
+        <View style={styles.track}>
+          <View style={[styles.fill, fill]} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-evenly', paddingVertical: space.md, gap: space.sm },
+  card: { padding: space.md - space.xs, gap: space.sm },
+  scores: { flexDirection: 'row', gap: space.lg, paddingHorizontal: space.md - space.xs },
+  score: { flexGrow: 1, flexShrink: 1, minWidth: 112, justifyContent: 'flex-end' },
+  meter: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  track: { flex: 1, backgroundColor: colors.line, borderRadius: radius.pill },
+  fill: { height: 10, borderRadius: radius.pill },
+  advice: { paddingVertical: space.sm },
 });

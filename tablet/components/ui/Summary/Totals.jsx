@@ -1,69 +1,118 @@
 import { round } from '@gym-station/core/numbers';
+import { planResult } from '@gym-station/core/progress';
 import { compareWithLast } from '@gym-station/core/workout';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../../constants/theme.js';
 import { useLayout } from '../../../hooks/useLayout.js';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { AppText } from '../AppText.jsx';
 import { GradientPanel } from '../GradientPanel.jsx';
+import { PlateRings } from '../PlateRings.jsx';
 import { Stat } from '../Stat.jsx';
+import { NewRecord, recordsSetBy } from './NewRecord.jsx';
 
-function describeChange(change, decimals) {
+// By their names in `compareWithLast`.
+const TOTALS = {
+  reps: { read: (session) => session.totalReps },
+  sets: { read: (session) => session.sets.length },
+  rangeCm: { read: (session) => session.avgRangeCm, decimals: 1, unit: 'cm' },
+  workJ: { read: (session) => session.totalWorkJ, decimals: 2, unit: 'kJ', each: 1000 },
+  kcal: { read: (session) => session.kcal, decimals: 2, unit: 'kcal' },
+};
+
+function describeChange({ t, format }, change, decimals) {
   const shown = round(change, decimals);
-  if (shown === 0) return 'Same as last time';
-  return `${shown > 0 ? '+' : '−'}${Math.abs(shown).toFixed(decimals)} on last time`;
+  const amount = format.number(Math.abs(shown), decimals);
+  if (shown === 0) return t('summary.change.none');
+  return shown > 0 ? t('summary.change.up', { amount }) : t('summary.change.down', { amount });
 }
 
-export function Totals({ session, lastSession }) {
-  const { isPortrait } = useLayout();
+function describeTotals(locale, session, lastSession) {
   const change = lastSession && compareWithLast(session, lastSession);
-  const totals = [
-    { label: 'Total reps', value: session.totalReps, change: change?.reps, decimals: 0 },
-    { label: 'Sets', value: session.sets.length, change: change?.sets, decimals: 0 },
-    {
-      label: 'Average range',
-      value: session.avgRangeCm,
-      change: change?.rangeCm,
-      decimals: 1,
-      unit: 'cm',
-    },
-    {
-      label: 'Total work',
-      value: session.totalWorkJ / 1000,
-      change: change && change.workJ / 1000,
-      decimals: 2,
-      unit: 'kJ',
-    },
-    {
-      label: 'Energy, estimate',
-      value: session.kcal,
-      change: change?.kcal,
-      decimals: 2,
-      unit: 'kcal',
-    },
-  ];
+  return Object.entries(TOTALS).map(([name, { read, decimals = 0, unit, each = 1 }]) => ({
+    label: locale.t(`summary.total.${name}`),
+    value: locale.format.number(read(session) / each, decimals),
+    unit,
+    caption: change && describeChange(locale, change[name] / each, decimals),
+  }));
+}
+
+function describePlan({ t }, session) {
+  const { plannedReps, doneReps, metTargets } = planResult(session);
+  return {
+    label: t('summary.plan.label'),
+    value: doneReps,
+    unit: t('summary.plan.ofReps', { count: plannedReps }),
+    caption: metTargets ? t('summary.plan.met') : t('summary.plan.missed'),
+  };
+}
+
+/** The workout's totals and their change since last time, under a new record or else the reps. */
+export function Totals({ session, exercise, style }) {
+  const locale = useLocale();
+  const { isPortrait } = useLayout();
+  const records = recordsSetBy(session, exercise);
+  const [reps, ...others] = describeTotals(locale, session, exercise.lastSession);
+  const stats = [
+    records.length > 0 && reps,
+    session.planId && describePlan(locale, session),
+    ...others,
+  ].filter(Boolean);
+  const leadStyle = isPortrait ? styles.leadBeside : styles.leadAbove;
 
   return (
-    <GradientPanel style={styles.totals}>
-      {totals.map(({ value, change: difference, decimals, ...stat }) => (
-        <Stat
-          key={stat.label}
-          {...stat}
-          onDark
-          value={value.toFixed(decimals)}
-          style={isPortrait && styles.third}
-        >
-          {change && (
-            <AppText variant="caption" color={colors.onDark}>
-              {describeChange(difference, decimals)}
-            </AppText>
-          )}
-        </Stat>
-      ))}
+    <GradientPanel style={[styles.panel, isPortrait && styles.row, style]}>
+      {records.length > 0 ? (
+        <NewRecord records={records} style={leadStyle} />
+      ) : (
+        <TotalReps {...reps} style={leadStyle} />
+      )}
+      <View style={[styles.stats, isPortrait && styles.fill]}>
+        {stats.map(({ caption, ...stat }) => (
+          <Stat key={stat.label} {...stat} small onDark style={styles.half}>
+            {caption && (
+              <AppText variant="caption" color={colors.onDark}>
+                {caption}
+              </AppText>
+            )}
+          </Stat>
+        ))}
+      </View>
     </GradientPanel>
   );
 }
 
+function TotalReps({ label, value, caption, style }) {
+  return (
+    <View role="group" aria-label={label} style={[styles.reps, style]}>
+      <PlateRings />
+      <AppText variant="heading" color={colors.onDark}>
+        {label}
+      </AppText>
+      <AppText variant="hero" color={colors.onDark}>
+        {value}
+      </AppText>
+      {caption && (
+        <AppText variant="strong" color={colors.onDark}>
+          {caption}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  totals: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, paddingVertical: space.md },
-  third: { flexGrow: 0, width: '33%' },
+  panel: { padding: space.md + space.xs, gap: space.md, overflow: 'hidden' },
+  row: { flexDirection: 'row', gap: space.xl },
+  fill: { flex: 1 },
+  leadAbove: { flexGrow: 1 },
+  leadBeside: { width: 320 },
+  reps: { alignItems: 'center', justifyContent: 'center' },
+  stats: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    rowGap: space.md - space.xs,
+  },
+  half: { flexGrow: 0, width: '50%' },
 });
