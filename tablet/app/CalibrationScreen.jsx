@@ -1,5 +1,5 @@
 import { UNTOUCHED_TECHNICIAN_MS } from '@gym-station/core/limits';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { AppText } from '../components/ui/AppText.jsx';
 import { Button } from '../components/ui/Button.jsx';
 import { CalibratedValues } from '../components/ui/Calibration/CalibratedValues.jsx';
@@ -7,69 +7,68 @@ import { RawValues } from '../components/ui/Calibration/RawValues.jsx';
 import { STEPS } from '../components/ui/Calibration/steps.js';
 import { Dialog } from '../components/ui/Dialog.jsx';
 import { Notice } from '../components/ui/Notice.jsx';
+import { LastField } from '../components/ui/Technician/fields.jsx';
 import { FormScreen } from '../components/ui/Technician/FormScreen.jsx';
-import { LastField } from '../components/ui/Technician/LastField.jsx';
 import { useServices } from '../context/ServicesContext.jsx';
+import { useLocale } from '../hooks/useLocale.js';
 import { useStore } from '../hooks/useStore.js';
 import { useUntouched } from '../hooks/useUntouched.js';
-import { CALIBRATION_STEPS, createCalibrator } from '../services/technician/createCalibrator.js';
+import { CALIBRATION_STEPS } from '../services/technician/createCalibrator.js';
 import { toast } from '../services/toast.js';
 
-const LABELS = CALIBRATION_STEPS.map((step) => STEPS[step].label);
-
 export function CalibrationScreen() {
-  const services = useServices();
-  const { station, technician } = services;
-  const [calibrator] = useState(() => createCalibrator(services));
+  const { t, format } = useLocale();
+  const { station, technician } = useServices();
+  // Held here, since the screen is still drawn while it fades out.
+  const [calibrator] = useState(technician.getState().calibrator);
   const [isLeaving, setIsLeaving] = useState(false);
-  const { step, isStartLost } = useStore(calibrator);
+  const { step, tare, isStartLost } = useStore(calibrator);
   const { config, machine } = useStore(station);
-  useEffect(() => calibrator.watchSensor(), [calibrator]);
-  useUntouched(UNTOUCHED_TECHNICIAN_MS, technician.close);
+  useUntouched(UNTOUCHED_TECHNICIAN_MS, technician.pauseCalibration);
 
-  const { title, instruction, field, submitLabel, submit } = STEPS[step];
+  const figure = STEPS[step].figureFor?.({ t, format });
   const doneCount = CALIBRATION_STEPS.indexOf(step);
-  const isFirst = doneCount === 0;
-  const isLast = step === CALIBRATION_STEPS.at(-1);
-  const cancel = () => (isFirst ? technician.leaveCalibration() : setIsLeaving(true));
+  const steps = CALIBRATION_STEPS.map((each) => t(`calibration.step.${each}`));
+  const cancel = () => (tare ? setIsLeaving(true) : technician.leaveCalibration());
 
-  async function takeStep({ amount }) {
-    await submit(calibrator, amount);
-    if (!isLast) return;
-    toast.success('Calibration saved');
+  async function takeStep({ typed }) {
+    await STEPS[step].submit(calibrator, figure?.read(typed).amount);
+    if (step !== 'check') return;
+    toast.success(t('calibration.saved'));
     technician.leaveCalibration();
   }
 
   return (
     <FormScreen
       key={step}
-      title={title}
+      title={t(`calibration.heading.${step}`)}
       subtitle={machine.name}
-      progress={{ title: 'Calibration', steps: LABELS, doneCount }}
-      aside={<Button kind="quiet" label="Cancel" onPress={cancel} />}
-      initialValues={{ amount: '' }}
-      schema={field?.schema}
-      submitLabel={submitLabel}
+      progress={{ title: t('calibration.title'), steps, doneCount }}
+      aside={<Button kind="quiet" label={t('common.cancel')} onPress={cancel} />}
+      initialValues={{ typed: '' }}
+      schema={figure?.schema}
+      submitLabel={t(`calibration.submit.${step}`)}
       onSubmit={takeStep}
-      onBack={isFirst ? undefined : calibrator.back}
+      onBack={doneCount > 0 ? calibrator.back : null}
     >
-      {isStartLost && step === 'start' && (
-        <Notice
-          tone="warning"
-          title="The sensor dropped out and lost count. Mark the start again."
-        />
+      {isStartLost && ['start', 'check'].includes(step) && (
+        <Notice tone="warning" title={t(`calibration.startLost.${step}`)} />
       )}
-      <AppText variant="strong">{instruction(calibrator.liftingFunction)}</AppText>
-      {field && (
-        <LastField name="amount" label={field.label} unit={field.unit} inputMode="decimal" />
+      {!(isStartLost && step === 'check') && (
+        <AppText variant="strong">
+          {t(`calibration.instruction.${step}`, { name: calibrator.liftingFunction.name })}
+        </AppText>
       )}
-      {isLast && <CalibratedValues calibrator={calibrator} />}
+      {figure && (
+        <LastField name="typed" label={figure.label} unit={figure.unit} inputMode="decimal" />
+      )}
+      {step === 'check' && <CalibratedValues calibrator={calibrator} />}
       <RawValues sensorName={config.sensorName} />
       {isLeaving && (
         <Dialog
-          title="Leave without saving?"
-          message="These readings will be lost, and the machine stays as it was."
-          confirmLabel="Leave"
+          title={t('calibration.leave.ask')}
+          message={t('calibration.leave.askDetail')}
+          confirmLabel={t('calibration.leave.confirm')}
           onConfirm={technician.leaveCalibration}
           onCancel={() => setIsLeaving(false)}
         />

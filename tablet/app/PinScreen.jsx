@@ -1,4 +1,4 @@
-import { UNTOUCHED_SCREEN_MS } from '@gym-station/core/limits';
+import { UNTOUCHED_SCREEN_MS, UNTOUCHED_TECHNICIAN_MS } from '@gym-station/core/limits';
 import { useState } from 'react';
 import { NewPinForm } from '../components/ui/Pin/NewPinForm.jsx';
 import { PinPad } from '../components/ui/Pin/PinPad.jsx';
@@ -8,7 +8,8 @@ import { useUntouched } from '../hooks/useUntouched.js';
 export function PinScreen() {
   const { technician } = useServices();
   const [isForgotten, setIsForgotten] = useState(false);
-  useUntouched(UNTOUCHED_SCREEN_MS, technician.close);
+  // The admin may have to be fetched, or look the password up.
+  useUntouched(isForgotten ? UNTOUCHED_TECHNICIAN_MS : UNTOUCHED_SCREEN_MS, technician.close);
 
   return isForgotten ? (
     <NewPinForm onBack={() => setIsForgotten(false)} />

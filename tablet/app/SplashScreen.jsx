@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/ui/AppText.jsx';
 import { GradientPanel } from '../components/ui/GradientPanel.jsx';
+import { Notice } from '../components/ui/Notice.jsx';
 import { PlateRings } from '../components/ui/PlateRings.jsx';
 import { Screen } from '../components/ui/Screen.jsx';
 import { BluetoothBlocked, isBlocked } from '../components/ui/Technician/BluetoothBlocked.jsx';
@@ -8,12 +9,12 @@ import { SensorChip } from '../components/ui/Technician/SensorChip.jsx';
 import { TechnicianLogo } from '../components/ui/Technician/TechnicianLogo.jsx';
 import { colors, radius, space } from '../constants/theme.js';
 import { useServices } from '../context/ServicesContext.jsx';
+import { useLocale } from '../hooks/useLocale.js';
 import { useSensorState } from '../hooks/useSensorState.js';
 import { useStore } from '../hooks/useStore.js';
 
 export function SplashScreen() {
-  const { config, machine } = useStore(useServices().station);
-  const { status } = useSensorState();
+  const { config, machine, retirement } = useStore(useServices().station);
   if (!config) return null;
 
   return (
@@ -34,25 +35,32 @@ export function SplashScreen() {
             {machine.name}
           </AppText>
           <AppText variant="heading" color={colors.onDark} align="center">
-            {config.gymName}
+            {machine.gym.name}
           </AppText>
         </View>
         <View style={styles.sensor}>
-          {isBlocked(status) ? (
-            <BluetoothBlocked status={status} />
-          ) : (
-            <View role="status" style={styles.link}>
-              <SensorChip large />
-              <AppText color={colors.onDark} align="center">
-                {status === 'lost'
-                  ? `Sensor ${config.sensorName} does not answer. Ask the staff to check its power.`
-                  : `Sensor ${config.sensorName}`}
-              </AppText>
-            </View>
-          )}
+          <StationState sensor={config.sensorName} retirement={retirement} />
         </View>
       </GradientPanel>
     </Screen>
+  );
+}
+
+function StationState({ sensor, retirement }) {
+  const { t } = useLocale();
+  const { status } = useSensorState();
+  if (retirement) {
+    const reason = t(`technician.problem.${retirement}`);
+    return <Notice tone="warning" title={t('splash.outOfService')} detail={reason} />;
+  }
+  if (isBlocked(status)) return <BluetoothBlocked status={status} />;
+  return (
+    <View role="status" style={styles.link}>
+      <SensorChip large />
+      <AppText color={colors.onDark} align="center">
+        {status === 'lost' ? t('splash.sensorLost', { sensor }) : t('splash.sensor', { sensor })}
+      </AppText>
+    </View>
   );
 }
 

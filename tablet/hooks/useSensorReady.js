@@ -11,7 +11,7 @@ const FORGIVE_LOSS_MS = 5_000;
 export function useSensorReady() {
   const { station, technician } = useServices();
   const isConnected = useSensorState().status === 'connected';
-  const isEnrolled = useStore(station, ({ config }) => config !== null);
+  const isEnrolled = useStore(station, ({ config, retirement }) => config !== null && !retirement);
   const isBeingServiced = useStore(technician, ({ screen }) => screen !== null);
   const isInService = isEnrolled && !isBeingServiced;
   const [isReady, setIsReady] = useState(false);

@@ -51,7 +51,6 @@ export function createStation({ records, secrets, newId, randomHex }) {
         serverUrl: admin.connection.serverUrl,
         tabletId: await link.enrol(admin, { machineId: machine.id, replace }),
         gymId: admin.gym.id,
-        gymName: admin.gym.name,
         machineId: machine.id,
         sensorDeviceId: sensor.id,
         sensorName: sensor.name,
@@ -76,7 +75,10 @@ export function createStation({ records, secrets, newId, randomHex }) {
       sync.refresh();
     },
 
-    markRevoked: () => record.change(({ config }) => config && { revoked: true }).catch(() => {}),
+    hasCalibrationFor({ name }) {
+      const { calibrations, unsentCalibrations } = record.getStored();
+      return [...calibrations, ...unsentCalibrations].some(({ sensorName }) => sensorName === name);
+    },
 
     pairSensor: ({ id, name }) =>
       record.change(({ config }) => ({

@@ -1,10 +1,10 @@
-import { ApiError } from '../api/ApiError.js';
 import { listMachines, logInAccount, logOutAccount, lookUpGym } from '../api/stationApi.js';
+import { StationError } from './StationError.js';
 
 /** Rethrows an error, in the admin's own terms if the API refused with one of `statuses`. */
-const explain = (statuses, message) => (error) => {
+const explain = (statuses, code, details) => (error) => {
   const isRefusal = statuses.includes(error.status) && !error.isOffline;
-  throw isRefusal ? new ApiError({ ...error, message }) : error;
+  throw isRefusal ? new StationError(code, details) : error;
 };
 
 /**
@@ -13,12 +13,9 @@ const explain = (statuses, message) => (error) => {
  */
 export async function signInAdmin({ serverUrl, gymCode, gym: knownGym, email, password }) {
   const gym =
-    knownGym ??
-    (await lookUpGym({ serverUrl }, gymCode).catch(
-      explain([404], 'No gym on this server has that code.'),
-    ));
+    knownGym ?? (await lookUpGym({ serverUrl }, gymCode).catch(explain([404], 'unknown_gym')));
   const { token } = await logInAccount({ serverUrl }, { email, password }).catch(
-    explain([401], 'Wrong email or password.'),
+    explain([401], 'wrong_admin_login'),
   );
   const connection = { serverUrl, token };
   // If this fails the token is forgotten all the same, and the server lets it expire.
@@ -27,7 +24,7 @@ export async function signInAdmin({ serverUrl, gymCode, gym: knownGym, email, pa
   // Only an admin may list a gym's machines, so the list is also the proof of the role.
   const machines = await listMachines(connection, gym.id).catch(async (error) => {
     await signOut();
-    explain([403, 404], `This account is not an admin of ${gym.name}.`)(error);
+    explain([403, 404], 'not_an_admin', { gym: gym.name })(error);
   });
   return { connection, gym, machines, signOut };
 }

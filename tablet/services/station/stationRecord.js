@@ -12,13 +12,17 @@ export const UNBOXED = {
   retirement: null,
 };
 
-const fromFormat1 = ({ config, machine, calibration, isCalibrationUnsent, revoked }) => ({
-  ...UNBOXED,
-  config,
-  revoked,
-  machine: machine && withGym(machine),
-  [isCalibrationUnsent ? 'unsentCalibrations' : 'calibrations']: calibration ? [calibration] : [],
-});
+function fromFormat1({ config, machine, calibration, isCalibrationUnsent, revoked }) {
+  if (!config) return UNBOXED;
+  const { gymName, ...lasting } = config;
+  return {
+    ...UNBOXED,
+    config: lasting,
+    machine: withGym({ gymName, ...machine }),
+    [isCalibrationUnsent ? 'unsentCalibrations' : 'calibrations']: calibration ? [calibration] : [],
+    revoked,
+  };
+}
 
 /** What screens see. `calibration` is only ever one that was made for the paired sensor. */
 function stateOf({ calibrations, unsentCalibrations, ...shown }) {

@@ -11,7 +11,10 @@ import { createStore } from '../store.js';
 
 export const CALIBRATION_STEPS = ['tare', 'weight', 'start', 'distance', 'check'];
 
-/** One pass through calibration. A step that rejects can be tried again; only `save` stores. */
+/**
+ * One pass through calibration, until `stop`. A step that rejects can be tried again, and only
+ * `save` stores.
+ */
 export function createCalibrator({ sensorLink, station }) {
   const { getState, setState, subscribe } = createStore({ step: 'tare', isStartLost: false });
   const [liftingFunction] = station.getState().machine.functions;
@@ -21,7 +24,7 @@ export function createCalibrator({ sensorLink, station }) {
   function requireSensor(samples = []) {
     const isUnbroken = !samples.some(({ afterGap }) => afterGap);
     if (sensorLink.getState().status === 'connected' && isUnbroken) return;
-    throw new CalibrationError('no_sensor', 'The sensor is not connected. Check its power.');
+    throw new CalibrationError('no_sensor');
   }
 
   /** Gathers a moment of samples, and moves on with the state that `patchFor` makes of them. */
@@ -29,25 +32,32 @@ export function createCalibrator({ sensorLink, station }) {
     requireSensor();
     const before = getState();
     const samples = [];
-    const stop = sensorLink.onSample((sample) => samples.push(sample));
+    const stopGathering = sensorLink.onSample((sample) => samples.push(sample));
     await new Promise((resolve) => setTimeout(resolve, READING_MS));
-    stop();
+    stopGathering();
     requireSensor(samples);
     if (getState() === before) setState(patchFor(samples, before));
+  }
+
+  // A sensor that drops out loses count, and with that the marked start. A finished scale holds.
+  const stop = sensorLink.onSample(({ afterGap }) => {
+    const { step, start } = getState();
+    if (!afterGap || !start) return;
+    setState({ step: step === 'distance' ? 'start' : step, start: null, isStartLost: true });
+  });
+
+  function back() {
+    const { step, start } = getState();
+    const previous = CALIBRATION_STEPS[CALIBRATION_STEPS.indexOf(step) - 1];
+    setState({ step: previous === 'distance' && !start ? 'start' : previous });
   }
 
   return {
     getState,
     subscribe,
     liftingFunction,
-
-    /** Until it is stopped: a sensor that drops out loses count, and with that the marked start. */
-    watchSensor: () =>
-      sensorLink.onSample(({ afterGap }) => {
-        if (afterGap && getState().step === 'distance') {
-          setState({ step: 'start', isStartLost: true });
-        }
-      }),
+    back,
+    stop,
 
     readTare: () => read((samples) => ({ step: 'weight', tare: measureTare(samples) })),
 
@@ -63,13 +73,12 @@ export function createCalibrator({ sensorLink, station }) {
         travel: measureTravel(start, samples, { distanceCm, reversed }),
       })),
 
-    back: () =>
-      setState({ step: CALIBRATION_STEPS[CALIBRATION_STEPS.indexOf(getState().step) - 1] }),
-
-    /** What the unsaved calibration makes of a sample: `{ cm, kg }`, from the marked start. */
+    /** What the unsaved calibration makes of a sample: `kg`, and `cm` if the start is known. */
     preview(sample) {
       const convert = createSampleConverter(calibration(), { reversed });
-      convert({ ...sample, counts: getState().start.value });
+      const { start } = getState();
+      if (!start) return { ...convert(sample), cm: null };
+      convert({ ...sample, counts: start.value });
       return convert(sample);
     },
 

@@ -1,54 +1,76 @@
+import { listMachines } from '../api/stationApi.js';
 import { signInAdmin } from '../station/signInAdmin.js';
 import { createStore } from '../store.js';
 
-const NEW_MACHINE_STEPS = ['gym', 'machine', 'functions', 'pin', 'sensor'];
-
 /** A machine that is taken over already has its functions. */
-export const onboardingStepsFor = ({ machineId }) =>
-  NEW_MACHINE_STEPS.filter((step) => step !== 'functions' || !machineId);
+export function onboardingStepsFor({ machineId, secondFunction }) {
+  const functionSteps = secondFunction ? ['firstFunction', 'secondFunction'] : ['firstFunction'];
+  return ['gym', 'machine', ...(machineId ? [] : functionSteps), 'pin', 'sensor'];
+}
+
+function machineOf({ machineId, machineName, firstFunction, secondFunction }) {
+  if (machineId) return { id: machineId };
+  return { name: machineName, functions: [firstFunction, secondFunction].filter(Boolean) };
+}
 
 /** The admin's way through onboarding. Nothing is stored, or made on the server, until `finish`. */
 export function createOnboarding({ technician }) {
+  // `setback` is why it has gone back to this step: 'timed_out' or 'name_taken'.
   const { getState, setState, subscribe } = createStore({
     step: 'gym',
     answers: {},
     admin: null,
-    hasTimedOut: false,
+    setback: null,
   });
+  const answersWith = (values) => ({ ...getState().answers, ...values });
 
   function move(by, values) {
-    const answers = { ...getState().answers, ...values };
+    const answers = answersWith(values);
     const steps = onboardingStepsFor(answers);
-    setState({ answers, step: steps[steps.indexOf(getState().step) + by] });
+    setState({ answers, step: steps[steps.indexOf(getState().step) + by], setback: null });
   }
 
   async function signIn({ password, ...gymAnswers }) {
     const admin = await signInAdmin({ ...gymAnswers, password });
     const { admin: earlierAdmin, answers } = getState();
     earlierAdmin?.signOut();
-    setState({ admin, hasTimedOut: false });
+    setState({ admin });
     const isStillOffered = admin.machines.some(({ id }) => id === answers.machineId);
     move(+1, { ...gymAnswers, machineId: isStillOffered ? answers.machineId : '' });
   }
 
   async function finish({ sensor }) {
     const { admin, answers } = getState();
-    const { machineId, machineName, functions, pin } = answers;
-    const machine = machineId ? { id: machineId } : { name: machineName, functions };
-    await technician.finishOnboarding({ admin, machine, sensor, pin });
-    setState({ step: 'done', answers: {}, admin: null });
+    const enrolment = { admin, machine: machineOf(answers), sensor, pin: answers.pin };
+    try {
+      await technician.finishOnboarding({ ...enrolment, replace: true });
+      setState({ step: 'done', answers: { machineId: answers.machineId }, admin: null });
+    } catch (error) {
+      if (error.code !== 'machine_name_taken') throw error;
+      const machines = await listMachines(admin.connection, admin.gym.id);
+      setState({ step: 'machine', admin: { ...admin, machines }, setback: 'name_taken' });
+    }
   }
 
-  /** For a tablet left alone: whoever comes next must not find an admin signed in. */
+  /** For a tablet left alone: whoever comes next finds nothing of the admin's. */
   function timeOut() {
     const { step, admin } = getState();
     if (step === 'done') technician.close();
     if (!admin) return;
     admin.signOut();
-    setState({ step: 'gym', admin: null, hasTimedOut: true });
+    const answers = answersWith({ email: '', pin: '', pinAgain: '' });
+    setState({ step: 'gym', answers, admin: null, setback: 'timed_out' });
   }
 
-  const next = (values) => move(+1, values);
-  const back = (values) => move(-1, values);
-  return { getState, subscribe, signIn, next, back, finish, timeOut };
+  return {
+    getState,
+    subscribe,
+    signIn,
+    finish,
+    timeOut,
+    next: (values) => move(+1, values),
+    back: (values) => move(-1, values),
+    removeSecondFunction: () =>
+      setState({ step: 'firstFunction', answers: answersWith({ secondFunction: null }) }),
+  };
 }

@@ -1,21 +1,22 @@
 import { PIN_LOCKOUT } from '@gym-station/core/limits';
 import { createLockout } from '../lockout.js';
 import { signInAdmin } from '../station/signInAdmin.js';
+import { StationError } from '../station/StationError.js';
 import { createStore } from '../store.js';
-
-const CLOSED = { screen: null, afterCalibration: null };
+import { createCalibrator } from './createCalibrator.js';
 
 /** The screens that members never see, and the PIN that guards them. */
-export function createTechnician({ records, station }) {
-  const { getState, setState, subscribe } = createStore(CLOSED);
+export function createTechnician({ records, station, sensorLink }) {
+  const { getState, setState, subscribe } = createStore({ screen: null, calibrator: null });
   const lockout = createLockout({ records, key: 'lockout.pin', ...PIN_LOCKOUT });
-  const close = () => setState(CLOSED);
+  const close = () => setState({ screen: null });
+  let afterCalibration = null;
 
   /** Does `job` on the word of this gym's admin, who is signed out again whatever happens. */
   async function asAdmin({ email, password }, job) {
-    const { serverUrl, gymId, gymName } = station.getState().config;
-    const gym = { id: gymId, name: gymName };
-    const admin = await signInAdmin({ serverUrl, gym, email, password });
+    const { config, machine } = station.getState();
+    const gym = { id: config.gymId, name: machine.gym.name };
+    const admin = await signInAdmin({ serverUrl: config.serverUrl, gym, email, password });
     try {
       await job(admin);
     } finally {
@@ -25,7 +26,28 @@ export function createTechnician({ records, station }) {
 
   async function letIn() {
     await lockout.recordSuccess();
-    if (getState().screen === 'Pin') setState({ screen: 'Admin' });
+    const { screen, calibrator } = getState();
+    if (screen === 'Pin') setState({ screen: calibrator ? 'Calibration' : 'Admin' });
+  }
+
+  /** Resolves once `sensor` streams. Rejects if the attempt to reach it fails. */
+  function requireAnswer(sensor) {
+    sensorLink.connect(sensor);
+    return new Promise((resolve, reject) => {
+      const stop = sensorLink.onState(decide);
+      function decide({ status }) {
+        if (status === 'scanning') return;
+        stop();
+        if (status === 'connected') resolve();
+        else reject(new StationError('sensor_silent', { sensor: sensor.name }));
+      }
+      decide(sensorLink.getState());
+    });
+  }
+
+  function endCalibration(screen) {
+    getState().calibrator?.stop();
+    setState({ screen, calibrator: null });
   }
 
   return {
@@ -34,6 +56,7 @@ export function createTechnician({ records, station }) {
     lockout,
     load: lockout.load,
     close,
+    requireAnswer,
 
     askForPin: () => setState({ screen: 'Pin' }),
 
@@ -51,6 +74,7 @@ export function createTechnician({ records, station }) {
 
     /** Onboarding stays on screen once the tablet is enrolled, to offer calibration. */
     async finishOnboarding(enrolment) {
+      await requireAnswer(enrolment.sensor);
       setState({ screen: 'Onboarding' });
       await station.enrol(enrolment);
       await lockout.recordSuccess();
@@ -59,11 +83,20 @@ export function createTechnician({ records, station }) {
     enrolAgain: (credentials) => asAdmin(credentials, station.enrolAgain),
 
     openCalibration() {
-      const afterCalibration = getState().screen === 'Admin' ? 'Admin' : null;
-      setState({ screen: 'Calibration', afterCalibration });
+      const { screen, calibrator } = getState();
+      if (calibrator) return;
+      afterCalibration = screen === 'Admin' ? 'Admin' : null;
+      setState({ screen: 'Calibration', calibrator: createCalibrator({ sensorLink, station }) });
     },
 
-    leaveCalibration: () => setState({ ...CLOSED, screen: getState().afterCalibration }),
+    leaveCalibration: () => endCalibration(afterCalibration),
+
+    /** For a calibration left alone, as when a weight is fetched: its readings wait behind the PIN. */
+    pauseCalibration() {
+      if (!getState().calibrator.getState().tare) return endCalibration(null);
+      afterCalibration = 'Admin';
+      return setState({ screen: 'Pin' });
+    },
 
     async resetTablet() {
       await station.reset();

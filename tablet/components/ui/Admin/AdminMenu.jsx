@@ -1,66 +1,75 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../constants/theme.js';
 import { useServices } from '../../../context/ServicesContext.jsx';
 import { useLayout } from '../../../hooks/useLayout.js';
-import { useStore } from '../../../hooks/useStore.js';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { Button } from '../Button.jsx';
+import { Guarded } from '../Guarded.jsx';
 import { Header } from '../Header.jsx';
 import { Notice } from '../Notice.jsx';
 import { Screen } from '../Screen.jsx';
+import { Failure } from '../Technician/Failure.jsx';
 import { UploadsPanel } from '../Uploads/UploadsPanel.jsx';
 import { FunctionsCard } from './FunctionsCard.jsx';
 import { SensorCard } from './SensorCard.jsx';
 import { TabletCard } from './TabletCard.jsx';
 
-/** `onOpen` gets the job that was chosen: `{ form, machineFunction? }`. */
-export function AdminMenu({ onOpen }) {
-  const { station, technician } = useServices();
-  const { config, machine, calibration, isCalibrationUnsent, revoked } = useStore(station);
+/** `state` is the station's. `onOpen` gets the job that was chosen: `{ form, machineFunction? }`. */
+export function AdminMenu({ state, onOpen }) {
+  const { t } = useLocale();
+  const { technician } = useServices();
   const { isPortrait } = useLayout();
+  const [failure, setFailure] = useState(null);
+  const { machine } = state;
   const column = [styles.column, !isPortrait && styles.half];
+  const card = { state, onOpen, onFailure: setFailure };
 
   return (
-    <Screen
-      header={
-        <Header title="Admin menu" subtitle={`${machine.name} · ${config.gymName}`}>
-          <Button
-            kind="secondary"
-            icon="lock-closed-outline"
-            label="Close"
-            onPress={technician.close}
-          />
-        </Header>
-      }
+    <Guarded>
+      <Screen
+        header={
+          <Header title={t('admin.title')} subtitle={`${machine.name} · ${machine.gym.name}`}>
+            <Button
+              kind="secondary"
+              icon="lock-closed-outline"
+              label={t('admin.close')}
+              onPress={technician.close}
+            />
+          </Header>
+        }
+        footer={failure && <Failure error={failure} />}
+      >
+        <OutOfService {...state} onEnrol={() => onOpen({ form: 'enrol' })} />
+        <View style={[styles.column, !isPortrait && styles.sideBySide]}>
+          <View style={column}>
+            <SensorCard {...card} />
+            <FunctionsCard {...card} />
+          </View>
+          <View style={column}>
+            <TabletCard {...card} />
+            <UploadsPanel />
+          </View>
+        </View>
+      </Screen>
+    </Guarded>
+  );
+}
+
+function OutOfService({ retirement, revoked, onEnrol }) {
+  const { t } = useLocale();
+  if (!retirement && !revoked) return null;
+  const reason = retirement ?? 'revoked';
+  return (
+    <Notice
+      tone="error"
+      title={t(`admin.outOfService.title.${reason}`)}
+      detail={t(`admin.outOfService.detail.${reason}`)}
     >
-      {revoked && (
-        <Notice
-          tone="error"
-          title="This tablet was revoked"
-          detail="Nobody can log in. Workouts are kept, and upload once it is enrolled again."
-        >
-          <Button kind="secondary" label="Enrol again" onPress={() => onOpen({ form: 'enrol' })} />
-        </Notice>
+      {reason !== 'machine_retired' && (
+        <Button kind="secondary" label={t('admin.enrol.open')} onPress={onEnrol} />
       )}
-      <View style={[styles.column, !isPortrait && styles.sideBySide]}>
-        <View style={column}>
-          <SensorCard
-            sensorName={config.sensorName}
-            calibration={calibration}
-            isCalibrationUnsent={isCalibrationUnsent}
-            onPair={() => onOpen({ form: 'pair' })}
-          />
-          <FunctionsCard
-            functions={machine.functions}
-            onEdit={(machineFunction) => onOpen({ form: 'function', machineFunction })}
-            onAdd={() => onOpen({ form: 'function' })}
-          />
-        </View>
-        <View style={column}>
-          <UploadsPanel />
-          <TabletCard serverUrl={config.serverUrl} isCalibrationUnsent={isCalibrationUnsent} />
-        </View>
-      </View>
-    </Screen>
+    </Notice>
   );
 }
 

@@ -2,75 +2,84 @@ import { FUNCTIONS_PER_MACHINE } from '@gym-station/core/limits';
 import { useState } from 'react';
 import { colors } from '../../../constants/theme.js';
 import { useServices } from '../../../context/ServicesContext.jsx';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { toast } from '../../../services/toast.js';
-import { capitalise } from '../../../utils/format.js';
 import { AppText } from '../AppText.jsx';
 import { Button } from '../Button.jsx';
-import { Card } from '../Card.jsx';
 import { Dialog } from '../Dialog.jsx';
-import { Failure } from '../Technician/Failure.jsx';
-import { Row } from './Row.jsx';
+import { MenuCard, Row } from './MenuCard.jsx';
 
-function summaryOf({ muscleGroup, startsAt, reversed }) {
-  const start = startsAt === 'top' ? 'starts with the load up' : 'starts with the load down';
-  return [capitalise(muscleGroup), start, reversed && 'encoder reversed']
-    .filter(Boolean)
-    .join(' · ');
-}
+const summaryOf = ({ muscleGroup, startsAt, reversed }, t) =>
+  [
+    t(`common.muscleGroup.${muscleGroup}`),
+    t(`admin.functions.startsAt.${startsAt}`),
+    ...(reversed ? [t('admin.functions.reversed')] : []),
+  ].join(' · ');
 
-export function FunctionsCard({ functions, onEdit, onAdd }) {
+export function FunctionsCard({ state, onOpen, onFailure }) {
+  const { t } = useLocale();
   const { station } = useServices();
+  const { functions } = state.machine;
   const [toDelete, setToDelete] = useState(null);
-  const [failure, setFailure] = useState(null);
+  const [deletingId, setDeletingId] = useState(null);
   const isLast = functions.length <= FUNCTIONS_PER_MACHINE.min;
 
-  function confirmDelete() {
+  async function confirmDelete() {
+    const { id, name } = toDelete;
     setToDelete(null);
-    setFailure(null);
-    station
-      .saveFunctions(functions.filter(({ id }) => id !== toDelete.id))
-      .then(() => toast.success(`${toDelete.name} is deleted`), setFailure);
+    setDeletingId(id);
+    onFailure(null);
+    await station
+      .removeFunction(id)
+      .then(() => toast.success(t('admin.functions.deleted', { name })), onFailure);
+    setDeletingId(null);
   }
 
   return (
-    <Card title="Functions">
+    <MenuCard title={t('admin.functions.title')}>
       {functions.map((each) => (
-        <Row key={each.id} title={each.name} detail={summaryOf(each)}>
+        <Row key={each.id} title={each.name} detail={summaryOf(each, t)}>
           <Button
             kind="secondary"
             iconOnly
             icon="create-outline"
-            label={`Edit ${each.name}`}
-            onPress={() => onEdit(each)}
+            label={t('admin.functions.edit', { name: each.name })}
+            disabled={deletingId !== null}
+            onPress={() => onOpen({ form: 'function', machineFunction: each })}
           />
           <Button
             kind="danger"
             iconOnly
             icon="trash-outline"
-            label={`Delete ${each.name}`}
-            disabled={isLast}
+            label={t('admin.functions.delete', { name: each.name })}
+            busy={deletingId === each.id}
+            disabled={isLast || deletingId !== null}
             onPress={() => setToDelete(each)}
           />
         </Row>
       ))}
       {isLast && (
         <AppText variant="caption" color={colors.muted}>
-          A machine’s last function cannot be deleted.
+          {t('technician.problem.last_function')}
         </AppText>
       )}
-      {failure && <Failure error={failure} />}
       {functions.length < FUNCTIONS_PER_MACHINE.max && (
-        <Button kind="secondary" icon="add" label="Add a function" onPress={onAdd} />
+        <Button
+          kind="secondary"
+          icon="add"
+          label={t('admin.functions.add')}
+          onPress={() => onOpen({ form: 'function' })}
+        />
       )}
       {toDelete && (
         <Dialog
-          title={`Delete ${toDelete.name}?`}
-          message="It will no longer be offered here. Workouts already done on it are kept."
-          confirmLabel="Delete"
+          title={t('admin.functions.askDelete', { name: toDelete.name })}
+          message={t('admin.functions.askDeleteDetail')}
+          confirmLabel={t('admin.functions.confirmDelete')}
           onConfirm={confirmDelete}
           onCancel={() => setToDelete(null)}
         />
       )}
-    </Card>
+    </MenuCard>
   );
 }

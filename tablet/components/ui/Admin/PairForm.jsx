@@ -1,36 +1,37 @@
-import { useState } from 'react';
 import { useServices } from '../../../context/ServicesContext.jsx';
-import { toast } from '../../../services/toast.js';
+import { useLocale } from '../../../hooks/useLocale.js';
+import { useQuestion } from '../../../hooks/useQuestion.js';
 import { Dialog } from '../Dialog.jsx';
 import { SensorForm } from '../Technician/SensorForm.jsx';
 
-export function PairForm({ sensorName, isCalibrated, onClose }) {
-  const { station } = useServices();
-  const [toConfirm, setToConfirm] = useState(null);
+export function PairForm({ state: { config, calibration }, onClose }) {
+  const { t } = useLocale();
+  const { station, technician } = useServices();
+  const [question, ask] = useQuestion();
 
-  const pair = (sensor) =>
-    station
-      .pairSensor(sensor)
-      .then(onClose, ({ message }) => toast.error(`The pairing was not saved. ${message}`));
-
-  const askOrPair = ({ sensor }) =>
-    isCalibrated && sensor.name !== sensorName ? setToConfirm(sensor) : pair(sensor);
+  async function pair({ sensor }) {
+    await technician.requireAnswer(sensor);
+    const stopsTraining = calibration !== null && !station.hasCalibrationFor(sensor);
+    if (stopsTraining && !(await ask(sensor))) return;
+    await station.pairSensor(sensor);
+    onClose();
+  }
 
   return (
     <>
       <SensorForm
-        subtitle={`Now paired with ${sensorName}`}
-        submitLabel="Pair"
-        onSubmit={askOrPair}
+        subtitle={t('admin.pair.now', { sensor: config.sensorName })}
+        submitLabel={t('admin.pair.submit')}
+        onSubmit={pair}
         onBack={onClose}
       />
-      {toConfirm && (
+      {question && (
         <Dialog
-          title={`Pair ${toConfirm.name}?`}
-          message={`The calibration was made for ${sensorName}. Nobody can train until you calibrate again.`}
-          confirmLabel="Change sensor"
-          onConfirm={() => pair(toConfirm)}
-          onCancel={() => setToConfirm(null)}
+          title={t('admin.pair.ask', { sensor: question.about.name })}
+          message={t('admin.pair.askDetail', { sensor: config.sensorName })}
+          confirmLabel={t('admin.pair.confirm')}
+          onConfirm={() => question.answer(true)}
+          onCancel={() => question.answer(false)}
         />
       )}
     </>

@@ -1,29 +1,37 @@
-import { format } from 'date-fns/format';
 import { useServices } from '../../../context/ServicesContext.jsx';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { Button } from '../Button.jsx';
-import { Card } from '../Card.jsx';
 import { SensorChip } from '../Technician/SensorChip.jsx';
-import { Row } from './Row.jsx';
+import { MenuCard, Row } from './MenuCard.jsx';
 
-function calibrationRow(calibration, isUnsent) {
-  if (!calibration) return { title: 'Needs calibration', detail: 'Nobody can train until then' };
-  const date = format(calibration.updatedAt, 'd MMM yyyy, HH:mm');
+function calibrationRow({ calibration, isCalibrationUnsent }, { t, format }) {
+  if (!calibration) {
+    return { title: t('admin.sensor.needsCalibration'), detail: t('admin.sensor.nobodyCanTrain') };
+  }
+  const date = format.dateAndTime(calibration.madeAt ?? calibration.updatedAt);
   return {
-    title: 'Calibrated',
-    detail: `${date} · ${isUnsent ? 'waiting to upload' : 'on the server'}`,
+    title: t('admin.sensor.calibrated'),
+    detail: isCalibrationUnsent
+      ? t('admin.sensor.unsent', { date })
+      : t('admin.sensor.sent', { date }),
   };
 }
 
-export function SensorCard({ sensorName, calibration, isCalibrationUnsent, onPair }) {
+export function SensorCard({ state, onOpen }) {
+  const { t, format } = useLocale();
   const { technician } = useServices();
   return (
-    <Card title="Sensor" aside={<SensorChip />}>
-      <Row {...calibrationRow(calibration, isCalibrationUnsent)}>
-        <Button label="Calibrate" onPress={technician.openCalibration} />
+    <MenuCard title={t('admin.sensor.title')} aside={<SensorChip />}>
+      <Row {...calibrationRow(state, { t, format })}>
+        <Button label={t('admin.sensor.calibrate')} onPress={technician.openCalibration} />
       </Row>
-      <Row title={sensorName} detail="Another sensor needs a new calibration">
-        <Button kind="secondary" label="Re-pair" onPress={onPair} />
+      <Row title={state.config.sensorName} detail={t('admin.pair.needsCalibration')}>
+        <Button
+          kind="secondary"
+          label={t('admin.pair.open')}
+          onPress={() => onOpen({ form: 'pair' })}
+        />
       </Row>
-    </Card>
+    </MenuCard>
   );
 }

@@ -1,35 +1,56 @@
 import { useState } from 'react';
 import { useServices } from '../../../context/ServicesContext.jsx';
-import { toast } from '../../../services/toast.js';
+import { useLocale } from '../../../hooks/useLocale.js';
+import { useStore } from '../../../hooks/useStore.js';
 import { Button } from '../Button.jsx';
-import { Card } from '../Card.jsx';
 import { Dialog } from '../Dialog.jsx';
-import { Row } from './Row.jsx';
+import { MenuCard, Row } from './MenuCard.jsx';
 
-const WHAT_A_RESET_DOES =
-  'It forgets its gym, machine, sensor and PIN. Unsent workouts are kept, and still reach this gym.';
-const UNSENT_CALIBRATION = ' The latest calibration has not reached the server, and will be lost.';
-
-export function TabletCard({ serverUrl, isCalibrationUnsent }) {
+export function TabletCard({ state, onOpen, onFailure }) {
+  const { t } = useLocale();
   const { technician } = useServices();
   const [isAsking, setIsAsking] = useState(false);
+
   const reset = () =>
-    technician.resetTablet().catch(({ message }) => toast.error(`The reset failed. ${message}`));
+    technician.resetTablet().catch((error) => {
+      setIsAsking(false);
+      onFailure(error);
+    });
 
   return (
-    <Card title="This tablet">
-      <Row title="Server" detail={serverUrl}>
-        <Button kind="danger" label="Reset the tablet" onPress={() => setIsAsking(true)} />
-      </Row>
-      {isAsking && (
-        <Dialog
-          title="Reset this tablet?"
-          message={WHAT_A_RESET_DOES + (isCalibrationUnsent ? UNSENT_CALIBRATION : '')}
-          confirmLabel="Reset"
-          onConfirm={reset}
-          onCancel={() => setIsAsking(false)}
+    <MenuCard title={t('admin.tablet.title')}>
+      <Row title={t('admin.tablet.machine')} detail={state.machine.name}>
+        <Button
+          kind="secondary"
+          label={t('admin.rename.open')}
+          onPress={() => onOpen({ form: 'rename' })}
         />
-      )}
-    </Card>
+      </Row>
+      <Row title={t('admin.tablet.server')} detail={state.config.serverUrl}>
+        <Button kind="danger" label={t('admin.reset.open')} onPress={() => setIsAsking(true)} />
+      </Row>
+      {isAsking && <ResetDialog {...state} onConfirm={reset} onCancel={() => setIsAsking(false)} />}
+    </MenuCard>
+  );
+}
+
+function ResetDialog({ revoked, isCalibrationUnsent, onConfirm, onCancel }) {
+  const { t } = useLocale();
+  const { sessions } = useServices();
+  const hasUnsentWorkouts = useStore(sessions, () => sessions.queueLength() > 0);
+  const sentences = [
+    t('admin.reset.forgets'),
+    hasUnsentWorkouts &&
+      (revoked ? t('admin.reset.workoutsWait') : t('admin.reset.workoutsUpload')),
+    isCalibrationUnsent && t('admin.reset.calibrationLost'),
+  ];
+  return (
+    <Dialog
+      title={t('admin.reset.ask')}
+      message={sentences.filter(Boolean).join(' ')}
+      confirmLabel={t('admin.reset.confirm')}
+      onConfirm={onConfirm}
+      onCancel={onCancel}
+    />
   );
 }

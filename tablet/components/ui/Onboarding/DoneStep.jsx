@@ -1,5 +1,6 @@
 import { colors } from '../../../constants/theme.js';
 import { useServices } from '../../../context/ServicesContext.jsx';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { useStore } from '../../../hooks/useStore.js';
 import { AppText } from '../AppText.jsx';
 import { Button } from '../Button.jsx';
@@ -7,33 +8,36 @@ import { Notice } from '../Notice.jsx';
 import { FormScreen } from '../Technician/FormScreen.jsx';
 
 export function DoneStep({ frame }) {
+  const { t } = useLocale();
   const { station, technician } = useServices();
   const { config, machine, calibration } = useStore(station);
   const calibrate = {
-    label: calibration ? 'Calibrate again' : 'Calibrate now',
+    label: calibration ? t('onboarding.done.calibrateAgain') : t('onboarding.done.calibrateNow'),
     onPress: technician.openCalibration,
   };
-  const leave = { label: calibration ? 'Done' : 'Later', onPress: technician.close };
+  const leave = {
+    label: calibration ? t('common.done') : t('onboarding.done.later'),
+    onPress: technician.close,
+  };
   const [main, other] = calibration ? [leave, calibrate] : [calibrate, leave];
 
   return (
     <FormScreen
       {...frame}
-      title="The tablet is enrolled"
-      subtitle={config.gymName}
+      title={t('onboarding.done.title')}
+      subtitle={machine.gym.name}
       submitLabel={main.label}
       onSubmit={main.onPress}
+      onBack={null}
       otherAction={<Button kind="secondary" {...other} />}
     >
       <Notice
         tone="success"
         title={machine.name}
-        detail={`Paired with ${config.sensorName}. The admin is signed out.`}
+        detail={t('onboarding.done.paired', { sensor: config.sensorName })}
       />
       <AppText color={colors.muted}>
-        {calibration
-          ? 'This machine’s calibration was made for this sensor, so it is ready to train on.'
-          : 'Nobody can train here until the machine is calibrated. That takes a few minutes, a known weight and a tape measure.'}
+        {calibration ? t('onboarding.done.ready') : t('onboarding.done.needsCalibration')}
       </AppText>
     </FormScreen>
   );

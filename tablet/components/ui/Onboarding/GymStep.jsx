@@ -1,26 +1,28 @@
 import { string } from 'yup';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { SERVER_RULES } from '../../../services/native/serverRules';
 import { serverUrlFrom } from '../../../services/station/serverAddress.js';
 import { FormField } from '../FormField.jsx';
 import { Notice } from '../Notice.jsx';
-import { AdminFields } from '../Technician/AdminFields.jsx';
-import { FieldRow } from '../Technician/FieldRow.jsx';
+import { AdminFields, FieldRow } from '../Technician/fields.jsx';
 import { FormScreen } from '../Technician/FormScreen.jsx';
 import { adminSchema } from '../Technician/schemas.js';
 import { Wordmark } from '../Wordmark.jsx';
 
-const schema = adminSchema.shape({
-  serverUrl: string().test((typed = '', { createError }) => {
-    try {
-      return Boolean(serverUrlFrom(typed, SERVER_RULES));
-    } catch ({ message }) {
-      return createError({ message });
-    }
-  }),
-  gymCode: string().trim().required('Enter the gym’s code.'),
-});
+const gymSchema = (t) =>
+  adminSchema(t).shape({
+    serverUrl: string().test((typed = '', { createError }) => {
+      try {
+        return Boolean(serverUrlFrom(typed, SERVER_RULES));
+      } catch ({ code }) {
+        return createError({ message: t(`technician.problem.${code}`) });
+      }
+    }),
+    gymCode: string().trim().required(t('onboarding.gym.codeMissing')),
+  });
 
-export function GymStep({ onboarding, answers, hasTimedOut, frame }) {
+export function GymStep({ onboarding, answers, setback, frame }) {
+  const { t } = useLocale();
   const { serverUrl = SERVER_RULES.initialAddress, gymCode = '', email = '' } = answers;
   const signIn = (values) =>
     onboarding.signIn({ ...values, serverUrl: serverUrlFrom(values.serverUrl, SERVER_RULES) });
@@ -28,30 +30,27 @@ export function GymStep({ onboarding, answers, hasTimedOut, frame }) {
   return (
     <FormScreen
       {...frame}
-      title="Sign in to your gym"
+      title={t('onboarding.gym.title')}
       aside={<Wordmark size={32} />}
       initialValues={{ serverUrl, gymCode, email, password: '' }}
-      schema={schema}
-      submitLabel="Next"
+      schema={gymSchema(t)}
       onSubmit={signIn}
+      onBack={null}
     >
-      {hasTimedOut && (
-        <Notice
-          title="You were signed out while the tablet was left alone"
-          detail="Sign in again. Your other answers are kept."
-        />
+      {setback && (
+        <Notice title={t('onboarding.gym.timedOut')} detail={t('onboarding.gym.signInAgain')} />
       )}
       <FieldRow>
         <FormField
           name="serverUrl"
-          label="Server address"
+          label={t('onboarding.gym.server')}
           icon="globe-outline"
           inputMode="url"
-          placeholder="gym.example.com"
+          placeholder={t('onboarding.gym.serverExample')}
         />
         <FormField
           name="gymCode"
-          label="Gym code"
+          label={t('onboarding.gym.code')}
           icon="business-outline"
           autoCapitalize="characters"
         />

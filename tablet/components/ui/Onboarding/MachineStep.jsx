@@ -1,68 +1,104 @@
+import { inNaturalOrder, matchesSearch } from '@gym-station/core/names';
 import { useFormikContext } from 'formik';
+import { memo, useCallback, useState } from 'react';
 import { object, string } from 'yup';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { AppText } from '../AppText.jsx';
+import { Notice } from '../Notice.jsx';
+import { FieldRow, LastField } from '../Technician/fields.jsx';
 import { FormScreen } from '../Technician/FormScreen.jsx';
-import { LastField } from '../Technician/LastField.jsx';
 import { PickList } from '../Technician/PickList.jsx';
-import { nameSchema } from '../Technician/schemas.js';
+import { machineNameSchema } from '../Technician/schemas.js';
+import { TextField } from '../TextField.jsx';
 
-/** A tablet that was reset belongs on its old machine, and not on a twin with the same name. */
-function schemaFor(machines) {
-  const names = machines.map(({ name }) => name.toLowerCase());
-  const newName = nameSchema('Name the machine, such as Leg press 02.').test({
-    message: 'The gym already has this machine. Choose it below, or use another name.',
-    test: (name = '') => !names.includes(name.toLowerCase()),
-  });
-  return object({ machineName: string().when('machineId', ([id], any) => (id ? any : newName)) });
-}
-
-export function MachineStep({ onboarding, answers, admin, frame }) {
+export function MachineStep({ answers, admin: { machines }, setback, frame }) {
+  const { t } = useLocale();
   const { machineId, machineName = '' } = answers;
+  // A tablet that was reset belongs on its old machine, and not on a twin with the same name.
+  const newName = machineNameSchema(t, machines);
   return (
     <FormScreen
       {...frame}
-      title="Which machine is this?"
+      title={t('onboarding.machine.title')}
       initialValues={{ machineId, machineName }}
-      schema={schemaFor(admin.machines)}
-      submitLabel="Next"
-      onSubmit={onboarding.next}
-      onBack={onboarding.back}
+      schema={object({
+        machineName: string().when('machineId', ([id], any) => (id ? any : newName)),
+      })}
+      pinned={<Consequence machines={machines} setback={setback} />}
     >
-      <MachineFields machines={admin.machines} />
+      <MachineFields machines={machines} initialSearch={setback ? machineName : ''} />
     </FormScreen>
   );
 }
 
-function MachineFields({ machines }) {
+function Consequence({ machines, setback }) {
+  const { t } = useLocale();
+  const { values, dirty } = useFormikContext();
+  const chosen = machines.find(({ id }) => id === values.machineId);
+  if (setback && !dirty) return <Notice tone="warning" title={t('onboarding.machine.justAdded')} />;
+  if (!chosen) return null;
+  const detail = chosen.tablets.length > 0 && t('onboarding.machine.replacesTablet');
+  return <Notice icon="swap-horizontal" title={chosen.name} detail={detail} />;
+}
+
+function MachineFields({ machines, initialSearch }) {
+  const { t } = useLocale();
   const { values, setValues } = useFormikContext();
-  const rows = machines
+  const [search, setSearch] = useState(initialSearch);
+  const choose = useCallback(
+    ({ id }) => setValues({ machineId: id, machineName: '' }),
+    [setValues],
+  );
+  const hasMachines = machines.length > 0;
+
+  return (
+    <>
+      <FieldRow>
+        <LastField
+          name="machineName"
+          label={t('onboarding.machine.newName')}
+          icon="pricetag-outline"
+          autoCapitalize="sentences"
+          onChangeText={(machineName) => setValues({ machineId: '', machineName })}
+        />
+        {hasMachines && (
+          <TextField
+            label={t('onboarding.machine.search')}
+            icon="search-outline"
+            enterKeyHint="search"
+            value={search}
+            onChangeText={setSearch}
+          />
+        )}
+      </FieldRow>
+      {hasMachines && (
+        <MachineList
+          machines={machines}
+          search={search}
+          chosenId={values.machineId}
+          onChoose={choose}
+        />
+      )}
+    </>
+  );
+}
+
+// A large gym's list must not be drawn again for each letter of a new name.
+const MachineList = memo(function MachineList({ machines, search, ...choice }) {
+  const { t } = useLocale();
+  const rows = inNaturalOrder(machines)
     .map(({ id, name, functions }) => ({
       id,
       name,
       detail: functions.map((each) => each.name).join(', '),
     }))
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .filter(({ name, detail }) => matchesSearch(`${name} ${detail}`, search));
 
+  if (rows.length === 0) return <AppText role="status">{t('onboarding.machine.noMatch')}</AppText>;
   return (
     <>
-      <LastField
-        name="machineName"
-        label="Name of a new machine"
-        icon="pricetag-outline"
-        autoCapitalize="sentences"
-        onChangeText={(machineName) => setValues({ machineId: '', machineName })}
-      />
-      {rows.length > 0 && (
-        <>
-          <AppText variant="label">Or replace the tablet of an existing machine</AppText>
-          <PickList
-            label="Existing machines"
-            rows={rows}
-            chosenId={values.machineId}
-            onChoose={({ id }) => setValues({ machineId: id, machineName: '' })}
-          />
-        </>
-      )}
+      <AppText variant="label">{t('onboarding.machine.orExisting')}</AppText>
+      <PickList label={t('onboarding.machine.existing')} rows={rows} {...choice} />
     </>
   );
-}
+});

@@ -1,24 +1,21 @@
 import { colors } from '../../../constants/theme.js';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { AppText } from '../AppText.jsx';
+import { NewPinFields } from '../Technician/fields.jsx';
 import { FormScreen } from '../Technician/FormScreen.jsx';
-import { NewPinFields } from '../Technician/NewPinFields.jsx';
 import { newPinSchema } from '../Technician/schemas.js';
 
-export function PinStep({ onboarding, answers, frame }) {
+export function PinStep({ answers, frame }) {
+  const { t } = useLocale();
   const { pin = '', pinAgain = '' } = answers;
   return (
     <FormScreen
       {...frame}
-      title="Choose a technician PIN"
+      title={t('onboarding.pin.title')}
       initialValues={{ pin, pinAgain }}
-      schema={newPinSchema}
-      submitLabel="Next"
-      onSubmit={onboarding.next}
-      onBack={onboarding.back}
+      schema={newPinSchema(t)}
     >
-      <AppText color={colors.muted}>
-        It opens calibration and the Admin menu. To enter it, hold the Gym Station logo.
-      </AppText>
+      <AppText color={colors.muted}>{t('onboarding.pin.purpose')}</AppText>
       <NewPinFields />
     </FormScreen>
   );

@@ -1,10 +1,14 @@
+import { useLocale } from '../../../hooks/useLocale.js';
 import { SensorForm } from '../Technician/SensorForm.jsx';
 
-export const SensorStep = ({ onboarding, frame }) => (
-  <SensorForm
-    {...frame}
-    submitLabel="Finish"
-    onSubmit={onboarding.finish}
-    onBack={onboarding.back}
-  />
-);
+export function SensorStep({ onboarding, answers, admin, frame }) {
+  const { t } = useLocale();
+  return (
+    <SensorForm
+      {...frame}
+      otherMachines={admin.machines.filter(({ id }) => id !== answers.machineId)}
+      submitLabel={t('onboarding.finish')}
+      onSubmit={onboarding.finish}
+    />
+  );
+}

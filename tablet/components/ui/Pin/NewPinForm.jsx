@@ -1,27 +1,26 @@
 import { useServices } from '../../../context/ServicesContext.jsx';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { toast } from '../../../services/toast.js';
-import { AdminFields, NO_ADMIN } from '../Technician/AdminFields.jsx';
+import { AdminFields, NewPinFields, NO_ADMIN } from '../Technician/fields.jsx';
 import { FormScreen } from '../Technician/FormScreen.jsx';
-import { NewPinFields } from '../Technician/NewPinFields.jsx';
 import { adminSchema, newPinSchema } from '../Technician/schemas.js';
 
-const schema = adminSchema.concat(newPinSchema);
-
 export function NewPinForm({ onBack }) {
+  const { t } = useLocale();
   const { technician } = useServices();
 
   async function replacePin(values) {
     await technician.replacePin(values);
-    toast.success('The new PIN is set');
+    toast.success(t('pin.replace.done'));
   }
 
   return (
     <FormScreen
-      title="Set a new PIN"
-      subtitle="This needs the gym’s admin, and the network"
+      title={t('pin.replace.title')}
+      subtitle={t('pin.replace.needs')}
       initialValues={{ ...NO_ADMIN, pin: '', pinAgain: '' }}
-      schema={schema}
-      submitLabel="Set the PIN"
+      schema={adminSchema(t).concat(newPinSchema(t))}
+      submitLabel={t('pin.replace.submit')}
       onSubmit={replacePin}
       onBack={onBack}
     >

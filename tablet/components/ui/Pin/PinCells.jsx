@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 import { colors, radius, space, target } from '../../../constants/theme.js';
 import { TouchContext } from '../../../context/TouchContext.jsx';
+import { useLocale } from '../../../hooks/useLocale.js';
 
 /** Masked PIN entry. It has a cell for every digit allowed, so as not to give the length away. */
 export function PinCells({ value, onChange, onSubmit }) {
+  const { t } = useLocale();
   const touches = useContext(TouchContext);
 
   function type(text) {
@@ -16,7 +18,7 @@ export function PinCells({ value, onChange, onSubmit }) {
 
   return (
     <CodeField
-      aria-label="PIN"
+      aria-label={t('pin.label')}
       value={value}
       onChangeText={type}
       onSubmitEditing={onSubmit}

@@ -1,12 +1,23 @@
+import { CalibrationError } from '@gym-station/core/calibration';
+import { CM_PER_COUNT } from '@gym-station/core/limits';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { Notice } from '../Notice.jsx';
 
-function adviceFor({ isOffline, code }) {
-  if (isOffline) return 'Check the tablet’s network and the server’s address, then try again.';
-  if (code === 'tablet_revoked') return 'Enrol this tablet again from the Admin menu.';
-  return null;
+function causeOf(error, { t, describeError }) {
+  const { code, details } = error;
+  if (error instanceof CalibrationError) return t(`calibration.problem.${code}`, CM_PER_COUNT);
+  return t(`technician.problem.${code}`, { ...details, defaultValue: describeError(error) });
+}
+
+function adviceFor({ isOffline, code, message }, { t }) {
+  if (isOffline) return t('technician.checkNetwork');
+  if (code === 'tablet_revoked') return t('technician.enrolAgain');
+  // The system's own words, as for a full disk, are all that is known of such a failure.
+  return code ? null : message;
 }
 
 /** Why a technician's action failed, and what to do about it. */
-export const Failure = ({ error }) => (
-  <Notice tone="error" title={error.message} detail={adviceFor(error)} />
-);
+export function Failure({ error }) {
+  const locale = useLocale();
+  return <Notice tone="error" title={causeOf(error, locale)} detail={adviceFor(error, locale)} />;
+}

@@ -2,8 +2,10 @@ import { Formik } from 'formik';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../../constants/theme.js';
 import { useLayout } from '../../../hooks/useLayout.js';
+import { useOneAtATime } from '../../../hooks/useOneAtATime.js';
 import { Button } from '../Button.jsx';
 import { Card } from '../Card.jsx';
+import { Guarded } from '../Guarded.jsx';
 import { Header } from '../Header.jsx';
 import { Screen } from '../Screen.jsx';
 import { Failure } from './Failure.jsx';
@@ -32,61 +34,57 @@ export function FormScreen({
   const { isPortrait } = useLayout();
   const isBesideRail = progress && !isPortrait;
 
-  async function submit(values, { setStatus }) {
+  const submit = useOneAtATime(async (values, { setStatus }) => {
     setStatus(null);
     try {
       await onSubmit(schema ? schema.cast(values) : values);
     } catch (error) {
       setStatus(error);
     }
-  }
+  });
 
   return (
     <Formik initialValues={initialValues} validationSchema={schema} onSubmit={submit}>
-      {({ values, status, isSubmitting, handleSubmit }) => (
-        <Screen
-          style={[
-            styles.page,
-            progress ? styles.guided : styles.centred,
-            isBesideRail && styles.row,
-          ]}
-        >
-          {progress && <StepRail {...progress} />}
-          <View style={[styles.column, !progress && styles.narrow, isBesideRail && styles.fill]}>
-            <Header
-              title={title}
-              subtitle={subtitle}
-              onBack={onBack && (() => isSubmitting || onBack(values))}
-            >
-              {aside}
-            </Header>
-            <Card style={[styles.card, isBesideRail && styles.fill]}>
-              <ScrollView
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.fields}
+      {({ values, status, isSubmitting, submitForm }) => (
+        <Guarded>
+          <Screen style={[styles.page, !progress && styles.centred, isBesideRail && styles.row]}>
+            {progress && <StepRail {...progress} />}
+            <View style={[styles.column, !progress && styles.narrow, isBesideRail && styles.fill]}>
+              <Header
+                title={title}
+                subtitle={subtitle}
+                onBack={onBack && (() => isSubmitting || onBack(values))}
               >
-                {children}
-              </ScrollView>
-              {pinned}
-              {status && <Failure error={status} />}
-              <View style={styles.actions}>
-                {otherAction}
-                <Button
-                  label={submitLabel}
-                  busy={isSubmitting}
-                  disabled={disabled}
-                  onPress={() => {
-                    // The keyboard would hide the fields that an error points at.
-                    Keyboard.dismiss();
-                    handleSubmit();
-                  }}
-                  style={styles.submit}
-                />
-              </View>
-            </Card>
-          </View>
-        </Screen>
+                {aside}
+              </Header>
+              <Card style={[styles.card, isBesideRail && styles.fill]}>
+                <ScrollView
+                  tabIndex={0}
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={styles.fields}
+                >
+                  {children}
+                </ScrollView>
+                {pinned}
+                {status && <Failure error={status} />}
+                <View style={styles.actions}>
+                  <View style={styles.otherAction}>{otherAction}</View>
+                  <Button
+                    label={submitLabel}
+                    busy={isSubmitting}
+                    disabled={disabled}
+                    onPress={() => {
+                      // The keyboard would hide the fields that an error points at.
+                      Keyboard.dismiss();
+                      return submitForm();
+                    }}
+                    style={styles.submit}
+                  />
+                </View>
+              </Card>
+            </View>
+          </Screen>
+        </Guarded>
       )}
     </Formik>
   );
@@ -96,7 +94,6 @@ export function FormScreen({
 const styles = StyleSheet.create({
   page: { flex: 1 },
   centred: { alignItems: 'center', justifyContent: 'center' },
-  guided: { gap: space.lg, paddingVertical: space.lg },
   row: { flexDirection: 'row' },
   column: { flexShrink: 1, gap: space.md },
   narrow: { width: '100%', maxWidth: 840 },
@@ -104,5 +101,6 @@ const styles = StyleSheet.create({
   card: { flexShrink: 1 },
   fields: { gap: space.md },
   actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.md },
+  otherAction: { flexShrink: 1 },
   submit: { minWidth: 220 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../../constants/theme.js';
 import { useLayout } from '../../../hooks/useLayout.js';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { AppText } from '../AppText.jsx';
 import { GradientPanel } from '../GradientPanel.jsx';
 import { Icon } from '../Icon.jsx';
@@ -8,16 +9,22 @@ import { PlateRings } from '../PlateRings.jsx';
 
 /** Where a job of several `steps` stands, `doneCount` of them being behind it. */
 export function StepRail({ title, steps, doneCount }) {
-  const { isPortrait } = useLayout();
+  const { t } = useLocale();
+  const { isPortrait, isCompact } = useLayout();
+  const beside = isCompact ? styles.narrow : styles.wide;
   return (
-    <GradientPanel style={[styles.panel, !isPortrait && styles.beside]}>
+    <GradientPanel style={[styles.panel, !isPortrait && beside]}>
       <View style={styles.corner}>
         <PlateRings />
       </View>
-      <AppText variant="title" color={colors.onDark}>
+      <AppText variant={isCompact ? 'heading' : 'title'} color={colors.onDark}>
         {title}
       </AppText>
-      <View role="list" aria-label="Steps" style={isPortrait ? styles.across : styles.down}>
+      <View
+        role="list"
+        aria-label={t('technician.steps')}
+        style={isPortrait ? styles.across : styles.down}
+      >
         {steps.map((label, index) => (
           <View
             key={label}
@@ -26,7 +33,7 @@ export function StepRail({ title, steps, doneCount }) {
             style={styles.step}
           >
             <Marker number={index + 1} isDone={index < doneCount} isNow={index === doneCount} />
-            <AppText variant={isPortrait ? 'label' : 'strong'} color={colors.onDark}>
+            <AppText variant={isCompact ? 'label' : 'strong'} color={colors.onDark}>
               {label}
             </AppText>
           </View>
@@ -50,7 +57,8 @@ const Marker = ({ number, isDone, isNow }) => (
 
 const styles = StyleSheet.create({
   panel: { borderRadius: radius.dialog, gap: space.lg, overflow: 'hidden' },
-  beside: { width: 232 },
+  wide: { width: 232 },
+  narrow: { width: 184, paddingHorizontal: space.md },
   corner: {
     position: 'absolute',
     right: 0,

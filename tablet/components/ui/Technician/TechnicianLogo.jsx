@@ -1,6 +1,7 @@
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useServices } from '../../../context/ServicesContext.jsx';
+import { useLocale } from '../../../hooks/useLocale.js';
 import { Wordmark } from '../Wordmark.jsx';
 
 // Long enough that a member who leans on the screen does not find it.
@@ -11,6 +12,7 @@ const FINGER_DRIFT_DP = 40;
 /** The wordmark. It sinks while it is held, and then opens the technician's PIN pad. */
 export function TechnicianLogo({ size }) {
   const { technician } = useServices();
+  const { t } = useLocale();
   const scale = useSharedValue(1);
   const sinking = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const hold = Gesture.LongPress()
@@ -26,7 +28,7 @@ export function TechnicianLogo({ size }) {
       <Animated.View
         accessible
         role="button"
-        aria-label="Gym Station: hold for the technician PIN"
+        aria-label={t('technician.holdLogo')}
         accessibilityActions={[{ name: 'longpress' }]}
         onAccessibilityAction={technician.askForPin}
         style={sinking}

@@ -1,32 +1,46 @@
 import { NAME_LENGTH, PIN_DIGITS } from '@gym-station/core/limits';
+import { isSameName, tidyName } from '@gym-station/core/names';
 import { object, ref, string } from 'yup';
 
-export const nameSchema = (whenEmpty) =>
+/** A name that none of the `others` has. */
+const nameSchema = (t, others, { whenEmpty, whenTaken }) =>
   string()
-    .trim()
+    .transform(tidyName)
     .required(whenEmpty)
-    .max(NAME_LENGTH.max, `Use ${NAME_LENGTH.max} characters or fewer.`);
+    .max(NAME_LENGTH.max, t('technician.rule.nameLength', NAME_LENGTH))
+    .test('free', whenTaken, (typed = '') => !others.some(({ name }) => isSameName(name, typed)));
 
-export const adminSchema = object({
-  email: string().trim().required('Enter the admin’s email.'),
-  password: string().required('Enter the admin’s password.'),
-});
+export const machineNameSchema = (t, otherMachines = []) =>
+  nameSchema(t, otherMachines, {
+    whenEmpty: t('technician.rule.machineName'),
+    whenTaken: t('technician.rule.machineNameTaken'),
+  });
 
-const PIN_RULE = `Enter ${PIN_DIGITS.min} to ${PIN_DIGITS.max} digits.`;
+export const functionSchema = (t, otherFunctions) =>
+  object({
+    name: nameSchema(t, otherFunctions, {
+      whenEmpty: t('technician.rule.functionName'),
+      whenTaken: t('technician.problem.function_name_taken'),
+    }),
+    muscleGroup: string().required(t('technician.rule.muscleGroup')),
+  });
 
-export const pinSchema = object({
-  pin: string()
-    .required(PIN_RULE)
-    .matches(new RegExp(`^\\d{${PIN_DIGITS.min},${PIN_DIGITS.max}}$`), PIN_RULE),
-});
+export const adminSchema = (t) =>
+  object({
+    email: string().trim().required(t('technician.rule.email')),
+    password: string().required(t('technician.rule.password')),
+  });
 
-export const newPinSchema = pinSchema.shape({
-  pinAgain: string()
-    .required('Enter the PIN again.')
-    .oneOf([ref('pin')], 'The two PINs differ.'),
-});
+const PIN = new RegExp(`^\\d{${PIN_DIGITS.min},${PIN_DIGITS.max}}$`);
 
-export const functionSchema = object({
-  name: nameSchema('Name the exercise, such as Chest press.'),
-  muscleGroup: string().required('Choose a muscle group.'),
-});
+export function pinSchema(t) {
+  const rule = t('pin.rule', PIN_DIGITS);
+  return object({ pin: string().required(rule).matches(PIN, rule) });
+}
+
+export const newPinSchema = (t) =>
+  pinSchema(t).shape({
+    pinAgain: string()
+      .required(t('pin.repeatMissing'))
+      .oneOf([ref('pin')], t('pin.repeatDiffers')),
+  });
