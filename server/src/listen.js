@@ -1,12 +1,6 @@
-import { buildMissingTotals, refreshTotals } from './totals/rebuild.js';
+import { completeTotals } from './totals/rebuild.js';
 
 const SHUTDOWN_GRACE_MS = 2_000;
-
-/** After an upgrade, or a stop in the middle of a change of time zone. */
-async function bringTotalsUpToDate(database) {
-  await buildMissingTotals(database, () => console.log('Adding up the stored workouts, once.'));
-  await refreshTotals(database);
-}
 
 /** Listens until SIGINT or SIGTERM, then finishes the requests under way and closes. */
 export async function listenUntilSignalled(app, database, { port, host }) {
@@ -19,7 +13,7 @@ export async function listenUntilSignalled(app, database, { port, host }) {
   }
 
   try {
-    await database.withoutTimeLimit(bringTotalsUpToDate);
+    await completeTotals(database, () => console.log('Adding up the stored workouts, once.'));
     await app.listen({ port, host });
   } catch (error) {
     await close();

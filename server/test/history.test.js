@@ -54,12 +54,17 @@ test('each filter narrows the list', async () => {
     [`gymId=${other.gym.id}`]: [away],
     [`machineId=${anonymous.machineId}`]: [anonymous],
     [`functionId=${row.id}`]: [back],
+    [`machineId=${press.machineId}&muscleGroup=back`]: [back],
+    [`machineId=${press.machineId}&gymId=${other.gym.id}`]: [],
+    [`userId=${ana.id}&machineId=${press.machineId}`]: [back, press],
     'muscleGroup=chest': [away, anonymous, press],
     'from=2025-03-02&to=2025-03-03': [anonymous, back],
     'from=2025-03-02T12:00:01Z&to=2025-03-04T09:00:00-03:00': [away, anonymous],
   };
   for (const [query, items] of Object.entries(expected)) {
     assert.deepEqual(idsOf(await gym.admin.get(`/sessions?${query}`)), idsOf({ items }), query);
+    const hers = items.filter((session) => session !== anonymous);
+    assert.deepEqual(idsOf(await ana.get(`/sessions?${query}`)), idsOf({ items: hers }), query);
   }
 });
 
@@ -81,6 +86,66 @@ test('a session from 23:55 to 00:10 belongs to the gym’s day on which it began
     const { items } = await ana.get(`/users/${ana.id}/progress?by=week`);
     assert.equal(items[0].period, '2025-03-03');
   }
+});
+
+test('a workout keeps the names from its day, also if it arrives after they changed', async () => {
+  const { gym, ana, tablet } = await api.newStation();
+  const { id, name, functions } = tablet.machine;
+  const anHourOn = () => {
+    api.skipTime(3_600_000);
+    return new Date(api.context.now()).toISOString();
+  };
+  const before = await tablet.train(ana, { startedAt: anHourOn() });
+  const longBefore = await tablet.train(ana, onDay(1));
+  const whileOffline = anHourOn();
+
+  anHourOn();
+  const curl = { id: functions[0].id, name: 'Biceps curl', muscleGroup: 'biceps' };
+  await gym.admin.put(`/machines/${id}`, { name, functions: [curl] });
+  const curled = await tablet.train(ana, { startedAt: anHourOn(), muscleGroup: 'biceps' });
+  const beforeRenaming = anHourOn();
+  anHourOn();
+  await gym.admin.patch(`/machines/${id}`, { name: 'Arms' });
+
+  const expected = [
+    [before, name, 'Chest press'],
+    [longBefore, name, 'Chest press'],
+    [await tablet.train(ana, { startedAt: whileOffline }), name, 'Chest press'],
+    [await tablet.train(ana, { startedAt: anHourOn() }), name, 'Chest press'], // It missed the edit.
+    [curled, name, 'Biceps curl'],
+    [
+      await tablet.train(ana, { startedAt: beforeRenaming, muscleGroup: 'biceps' }),
+      name,
+      'Biceps curl',
+    ],
+    [
+      await tablet.train(ana, { startedAt: anHourOn(), muscleGroup: 'biceps' }),
+      'Arms',
+      'Biceps curl',
+    ],
+    [await tablet.train(ana, { ...onDay(2), muscleGroup: 'biceps' }), 'Arms', 'Biceps curl'],
+  ];
+  for (const [session, ...names] of expected) {
+    const { machineName, functionName } = await ana.get(`/sessions/${session.id}`);
+    assert.deepEqual([machineName, functionName], names);
+  }
+  const { items } = await ana.get(`/users/${ana.id}/progress?muscleGroup=chest`);
+  assert.deepEqual(
+    new Set(items.map(({ functionName }) => functionName)),
+    new Set(['Chest press']),
+  );
+});
+
+test('a gym that adds a former member again sees no name until they accept', async () => {
+  const { gym, ana, tablet } = await api.newStation();
+  const { id } = await tablet.train(ana);
+  await ana.delete(`/me/gyms/${gym.id}`);
+  await gym.invite(ana, { role: 'student' });
+
+  assert.equal((await gym.admin.get(`/sessions/${id}`)).userName, null);
+  assert.equal((await ana.get(`/sessions/${id}`)).userName, ana.name);
+  await ana.put(`/me/gyms/${gym.id}`);
+  assert.equal((await gym.admin.get(`/sessions/${id}`)).userName, ana.name);
 });
 
 test('a cursor is good only unaltered, and only for its own list', async () => {

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { FEEDBACK_CODES, UPLOAD } from '@gym-station/core/limits';
+import { REP_FIELDS } from '@gym-station/core/workout';
 import { startApi } from './support/api.js';
-import { assertRefused, bearer, countStatuses, idsOf, times } from './support/client.js';
+import { allPages, assertRefused, bearer, countStatuses, idsOf, times } from './support/client.js';
 import { sessionOn, TABLET_REP_FIELDS } from './support/sessions.js';
 import { PASSWORD } from './support/world.js';
 
@@ -48,6 +50,84 @@ test('any honest session is taken: short id, indexes from 0, no load, an empty l
   const longest = { setCount: 10, repCount: 50, repFields: TABLET_REP_FIELDS };
   const indented = JSON.stringify(sessionOn(tablet.machine, longest), null, 4);
   assert.equal((await tablet.upload(indented)).status, 201);
+});
+
+test('a session keeps its targets, a plan that is gone, and what a newer tablet adds', async () => {
+  const { ana, tablet, token, session } = await afterWorkout({
+    planId: 'since-deleted',
+    plannedSets: [{ kind: 'work', reps: 8, loadKg: null, restS: 90 }],
+    heartRate: { peak: 151, zones: [1, 2] },
+    repFields: { holdMs: 400, peakForceN: 231.5, feedback: ['dropped', 'wobbly'], gripCm: 40 },
+  });
+  const targets = { kind: 'drop', targetReps: 8, targetLoadKg: null, unconfirmed: true };
+  Object.assign(session.sets[1], targets, { effort: 'hard' });
+
+  assert.equal((await tablet.upload(session, token)).status, 201);
+
+  const stored = await ana.get(`/sessions/${session.id}`);
+  for (const field of ['planId', 'plannedSets', 'heartRate', 'sets']) {
+    assert.deepEqual(stored[field], session[field]);
+  }
+  assert.deepEqual((await ana.get('/sessions/changes')).items[0].session, stored);
+  await assertRefused(tablet.upload({ ...session, heartRate: null }, token), 409, 'conflict');
+});
+
+test('no field that the server sets is taken from an upload', async () => {
+  const { gym, tablet } = await api.newStation();
+  const honest = await tablet.train(null);
+  const expected = await gym.admin.get(`/sessions/${honest.id}`);
+  const added = [...Object.keys(expected).filter((field) => !(field in honest)), 'wrongClock'];
+
+  const { id } = await tablet.train(
+    null,
+    Object.fromEntries(added.map((field) => [field, 'forged'])),
+  );
+
+  const stored = await gym.admin.get(`/sessions/${id}`);
+  assert.deepEqual(stored, { ...expected, id, receivedAt: stored.receivedAt });
+  const row = await api.context.db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('id', '=', id)
+    .execute();
+  assert.doesNotMatch(JSON.stringify([stored, row]), /forged/);
+});
+
+test('an unknown field too deep for other apps to parse is refused', async () => {
+  const { tablet, session } = await afterWorkout();
+  const nested = (depth) =>
+    JSON.stringify({ ...session, extra: 'here' }).replace(
+      '"here"',
+      '['.repeat(depth) + ']'.repeat(depth),
+    );
+  await assertRefused(tablet.upload(nested(50_000)), 400, 'invalid_request', 'body');
+  assert.equal((await tablet.upload(nested(10))).status, 201);
+});
+
+test('the largest session is taken, and pages of such stay small and miss none', async () => {
+  const { gym, tablet } = await api.newStation();
+  const numbers = Object.entries({ ...REP_FIELDS.required, ...REP_FIELDS.optional })
+    .filter(([, { type }]) => type === 'number')
+    .map(([name]) => [name, 100 / 3]);
+  const largest = {
+    setCount: UPLOAD.totalReps.max / UPLOAD.repsPerSet.max,
+    repCount: UPLOAD.repsPerSet.max,
+    repFields: { ...Object.fromEntries(numbers), feedback: FEEDBACK_CODES },
+    targetSets: 10,
+    targetReps: 50,
+  };
+  const ids = [];
+  for (const fields of [{}, largest, largest, {}]) ids.push((await tablet.train(null, fields)).id);
+
+  const pages = await allPages(gym.admin, '/sessions?limit=200');
+  assert.deepEqual(pages.map(idsOf), [
+    [ids[3], ids[2]],
+    [ids[1], ids[0]],
+  ]);
+  const first = await gym.admin.get('/sessions/changes?limit=200');
+  const second = await gym.admin.get(`/sessions/changes?cursor=${first.nextCursor}`);
+  assert.deepEqual([idsOf(first), first.hasMore], [ids.slice(0, 2), true]);
+  assert.deepEqual([idsOf(second), second.hasMore], [ids.slice(2), false]);
 });
 
 test('50 simultaneous copies store one session', async () => {
@@ -133,6 +213,34 @@ test('a wrong tablet clock never costs a workout', async () => {
     const { startedAt, endedAt } = await ana.get(`/sessions/${id}`);
     assert.deepEqual({ startedAt, endedAt }, clock);
   }
+});
+
+test('a session dated before 2020 or over a day ahead is filed by its arrival, and marked', async () => {
+  const { gym, ana, tablet } = await api.newStation();
+  const inHours = (hours) => new Date(api.context.now() + hours * 3_600_000).toISOString();
+  const starts = [
+    '2020-01-01T00:00:00Z',
+    '2099-01-01T00:00:00Z',
+    inHours(25),
+    '2019-12-31T23:59:59Z',
+    inHours(23),
+  ];
+  for (const startedAt of starts) await tablet.train(ana, { startedAt });
+
+  const { items } = await ana.get('/sessions');
+  assert.deepEqual(
+    items.map(({ startedAt }) => startedAt),
+    starts.toReversed(),
+  );
+  assert.deepEqual(
+    items.map(({ wrongClock }) => wrongClock),
+    [undefined, true, true, true, undefined],
+  );
+  assert.equal(items[1].day, items[1].receivedAt.slice(0, 10));
+
+  const aroundNow = `from=${inHours(-1)}&to=${inHours(1)}`;
+  assert.equal((await gym.admin.get(`/gyms/${gym.id}/usage?${aroundNow}`)).totals.sessions, 3);
+  assert.equal((await ana.get(`/users/${ana.id}/progress?${aroundNow}`)).totals.sessions, 3);
 });
 
 test('a deleted session stays deleted when the tablet sends it again', async () => {

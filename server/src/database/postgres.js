@@ -7,8 +7,8 @@ import { CHANNEL, listenForEvents } from './postgresEvents.js';
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-// Lost or refused connections, deadlocks, a full disk, and a row deleted under a foreign key.
-const TRANSIENT_CODES = /^(08|40|53|57|23503$|E(?!RR_)[A-Z_]{4,}$)/;
+// Lost or refused connections, deadlocks, a full or read-only disk, and a row deleted under a key.
+const TRANSIENT_CODES = /^(08|40|53|57|23503$|25006$|E(?!RR_)[A-Z_]{4,}$)/;
 const TRANSIENT_MESSAGES = /connection terminated|not queryable|timeout/i;
 
 const FEED_LOCK = 470_113;

@@ -1,5 +1,5 @@
 import { availableParallelism } from 'node:os';
-import { createTurns } from './turns.js';
+import { createRoundRobin } from './roundRobin.js';
 
 // Half the cores at most, so that logins, uploads and a database on this computer keep theirs.
 const THREADS = Math.min(4, Math.max(2, Math.floor(availableParallelism() / 2)));
@@ -23,7 +23,7 @@ async function startPool(location) {
 
 /** Threads for long reads, each with a connection of its own. They start when first needed. */
 export function createReaders({ url, folder }, engine, timeLimitMs = TIME_LIMIT_MS) {
-  const inTurn = createTurns(THREADS);
+  const inTurn = createRoundRobin(THREADS);
   let pool;
   let lastOutage;
 

@@ -55,16 +55,6 @@ function namesDuring({ startedAt, receivedAt, muscleGroup }, history) {
 export async function loadNames(context, sessions) {
   const machineIds = [...new Set(sessions.map(({ machineId }) => machineId))];
   const histories = machineIds.length > 0 && (await historiesOf(context, machineIds));
-  // Until every machine write calls noteNames.
-  for (const { machineId, functionId } of sessions) {
-    if (histories.has(functionKey({ machineId, functionId }))) continue;
-    const present = context.db
-      .selectFrom('functions')
-      .innerJoin('machines', 'machines.id', 'functions.machineId')
-      .select(['machines.name as machineName', 'functions.name as functionName'])
-      .where((eb) => eb.and({ machineId, 'functions.id': functionId }));
-    histories.set(functionKey({ machineId, functionId }), await present.execute());
-  }
 
   return (session) => {
     const { machineName, functionName } = namesDuring(session, histories.get(functionKey(session)));

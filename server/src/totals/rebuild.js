@@ -18,7 +18,7 @@ export const rebuildTotals = (outer) =>
   });
 
 /** Builds the totals of sessions that were stored before totals were kept. */
-export const buildMissingTotals = (outer, onStart) =>
+const buildMissingTotals = (outer, onStart) =>
   inTransaction(outer, async (context) => {
     const note = context.db.deleteFrom('settings').where('name', '=', 'totalsMissing');
     if (!(await note.returning('name').executeTakeFirst())) return;
@@ -69,3 +69,10 @@ async function refreshOneMonth(context) {
 export async function refreshTotals(context) {
   while (await withSessionsHeld(context, refreshOneMonth)) await giveWay();
 }
+
+/** Before serving: finishes what an upgrade, or a stop during a change of time zone, left to do. */
+export const completeTotals = (database, onUpgrade) =>
+  database.withoutTimeLimit(async (context) => {
+    await buildMissingTotals(context, onUpgrade);
+    await refreshTotals(context);
+  });

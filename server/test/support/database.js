@@ -7,8 +7,8 @@ import pg from 'pg';
 /** An admin connection. When it is set the tests run on PostgreSQL, and otherwise on SQLite. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL || undefined;
 
-async function administer(adminUrl, statement) {
-  const client = new pg.Client(adminUrl);
+export async function runSql(url, statement) {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement);
   await client.end();
@@ -18,13 +18,13 @@ async function administer(adminUrl, statement) {
 export async function emptyDatabase({ adminUrl } = { adminUrl: POSTGRES_URL }) {
   const folder = await mkdtemp(path.join(tmpdir(), 'gym-station-'));
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  if (adminUrl) await administer(adminUrl, `create database ${name}`);
+  if (adminUrl) await runSql(adminUrl, `create database ${name}`);
 
   return {
     folder,
     url: adminUrl && Object.assign(new URL(adminUrl), { pathname: name }).href,
     async remove() {
-      if (adminUrl) await administer(adminUrl, `drop database ${name} with (force)`);
+      if (adminUrl) await runSql(adminUrl, `drop database ${name} with (force)`);
       await rm(folder, { recursive: true });
     },
   };

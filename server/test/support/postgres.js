@@ -7,7 +7,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-function programPath(name) {
+export function programPath(name) {
   const binFolder = spawnSync('pg_config', ['--bindir'], { encoding: 'utf8' }).stdout?.trim();
   return binFolder ? path.join(binFolder, name) : null;
 }

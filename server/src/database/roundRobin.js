@@ -2,7 +2,7 @@
  * Gives `inTurn(caller, job)`. At most `places` jobs run at once, and only one of each caller's.
  * A caller who has been served goes to the back, however many more jobs they have waiting.
  */
-export function createTurns(places) {
+export function createRoundRobin(places) {
   const waitingByCaller = new Map();
   const beingServed = new Set();
 
