@@ -100,9 +100,9 @@ test('a workout keeps the names from its day, also if it arrives after they chan
   const whileOffline = anHourOn();
 
   anHourOn();
-  const curl = { id: functions[0].id, name: 'Biceps curl', muscleGroup: 'biceps' };
+  const curl = { id: functions[0].id, name: 'Biceps curl', muscleGroup: 'arms' };
   await gym.admin.put(`/machines/${id}`, { name, functions: [curl] });
-  const curled = await tablet.train(ana, { startedAt: anHourOn(), muscleGroup: 'biceps' });
+  const curled = await tablet.train(ana, { startedAt: anHourOn(), muscleGroup: 'arms' });
   const beforeRenaming = anHourOn();
   anHourOn();
   await gym.admin.patch(`/machines/${id}`, { name: 'Arms' });
@@ -114,16 +114,16 @@ test('a workout keeps the names from its day, also if it arrives after they chan
     [await tablet.train(ana, { startedAt: anHourOn() }), name, 'Chest press'], // It missed the edit.
     [curled, name, 'Biceps curl'],
     [
-      await tablet.train(ana, { startedAt: beforeRenaming, muscleGroup: 'biceps' }),
+      await tablet.train(ana, { startedAt: beforeRenaming, muscleGroup: 'arms' }),
       name,
       'Biceps curl',
     ],
     [
-      await tablet.train(ana, { startedAt: anHourOn(), muscleGroup: 'biceps' }),
+      await tablet.train(ana, { startedAt: anHourOn(), muscleGroup: 'arms' }),
       'Arms',
       'Biceps curl',
     ],
-    [await tablet.train(ana, { ...onDay(2), muscleGroup: 'biceps' }), 'Arms', 'Biceps curl'],
+    [await tablet.train(ana, { ...onDay(2), muscleGroup: 'arms' }), 'Arms', 'Biceps curl'],
   ];
   for (const [session, ...names] of expected) {
     const { machineName, functionName } = await ana.get(`/sessions/${session.id}`);

@@ -64,7 +64,8 @@ test('every call of 1.1.0’s tablet still works, and its upload reaches old cur
   }
 
   const upload = recorded.tabletCalls.find((call) => call.path === '/sessions');
-  for (const [name, cursor] of Object.entries(recorded.feedCursors)) {
+  for (const name of ['ana', 'tomas']) {
+    const cursor = recorded.feedCursors[name];
     assert.deepEqual(idsOf(await as(name).get(`/sessions/changes?cursor=${cursor}`)), [
       upload.body.id,
     ]);

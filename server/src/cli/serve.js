@@ -19,7 +19,7 @@ function readCertificate({ tlsCert, tlsKey }) {
 }
 
 /** Only this computer can reach a server on loopback, so whatever forwards to it is its own proxy. */
-async function defaultProxyFor(host) {
+export async function defaultProxyFor(host) {
   const { address } = await lookup(host);
   return ipaddr.process(address).range() === 'loopback' && 'loopback';
 }

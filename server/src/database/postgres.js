@@ -92,6 +92,7 @@ function createEngine(db, settings) {
     isMissingTable: ({ code }) => code === '42P01',
     identity: sql`'settings'::regclass::oid::text`,
     requireSpace() {},
+    dropDeletedData() {},
 
     lockRows: (query) => query.forUpdate(),
 

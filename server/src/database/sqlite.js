@@ -1,9 +1,11 @@
 import { EventEmitter } from 'node:events';
 import { appendFileSync, existsSync, mkdirSync, statfsSync } from 'node:fs';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { Kysely, sql, SqliteAdapter, SqliteDialect } from 'kysely';
 
+const BUSY_TIMEOUT_MS = 5_000;
 const MIN_FREE_BYTES = 1_048_576;
 const MAX_KEPT_STATEMENTS = 1_000;
 
@@ -12,7 +14,7 @@ export const sqliteFileIn = (folder) => path.resolve(folder, 'gym-station.sqlite
 export function connectSqlite(file, purpose, log) {
   const database = () => (purpose === 'longReads' ? openToRead(file) : openToWrite(file));
   const db = new Kysely({ dialect: new Dialect({ database }), log });
-  return { db, engine: createEngine(file), description: `SQLite at ${file}` };
+  return { db, engine: createEngine(db, file), description: `SQLite at ${file}` };
 }
 
 const openToRead = (file) => new Connection(file, { readonly: true });
@@ -21,15 +23,16 @@ function openToWrite(file) {
   mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
   // It holds password hashes, and a folder that was already there may be open to all.
   if (!existsSync(file)) appendFileSync(file, '', { mode: 0o600 });
-  const connection = new Connection(file);
+  const connection = new Connection(file, { timeout: BUSY_TIMEOUT_MS });
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL'); // An upload is on disk before it is acknowledged.
   connection.pragma('foreign_keys = ON');
   connection.pragma('secure_delete = ON');
+  connection.pragma(`journal_size_limit = ${64 * 1_048_576}`);
   return connection;
 }
 
-function createEngine(file) {
+function createEngine(db, file) {
   const events = new EventEmitter();
   const lastPosition = sql`(select coalesce(max(position), 0) from sessions)`;
 
@@ -49,6 +52,8 @@ function createEngine(file) {
         throw new Database.SqliteError('the disk is full', 'SQLITE_FULL');
       }
     },
+
+    dropDeletedData: () => emptyLog(db),
 
     // A transaction here already excludes every other writer.
     lockRows: (query) => query,
@@ -75,11 +80,25 @@ function createEngine(file) {
   };
 }
 
+/** The log holds old copies of deleted rows. Waiting inside SQLite for its readers would block. */
+async function emptyLog(db) {
+  const tryOnce = () =>
+    db.connection().execute(async (held) => {
+      await sql`pragma busy_timeout = 0`.execute(held);
+      const { rows } = await sql`pragma wal_checkpoint(truncate)`
+        .execute(held)
+        .finally(() => sql`pragma busy_timeout = ${sql.lit(BUSY_TIMEOUT_MS)}`.execute(held));
+      return !rows[0].busy;
+    });
+  for (let tries = 0; tries < 100 && !(await tryOnce()); tries += 1) await sleep(20);
+}
+
 /** Keeps its statements, which Kysely would prepare anew for each query. */
 class Connection extends Database {
   #statements = new Map();
 
   prepare(text) {
+    if (text.startsWith('pragma')) return super.prepare(text); // Some act as they are prepared.
     if (!this.#statements.has(text)) {
       if (this.#statements.size === MAX_KEPT_STATEMENTS) this.#statements.clear();
       // A plain BEGIN fails, rather than waits, if an operator's command writes meanwhile.
