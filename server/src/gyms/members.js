@@ -1,6 +1,7 @@
 import { isActive, nameAtGym, requireRole } from '../access.js';
 import { findUser } from '../accounts/users.js';
 import { notFound } from '../http/errors.js';
+import { longRead } from '../http/longRead.js';
 import { readPage } from '../http/pages.js';
 import { presentStanding } from './memberships.js';
 import { matchesSearch } from './search.js';
@@ -40,15 +41,18 @@ export async function findMember(context, { gymId, userId }) {
   return row && presentStanding(context, row);
 }
 
-export const listMembers = (context, gymId, { role, active, pending, q, ...paging }) =>
-  readPage(context, {
-    query: members(context.db, gymId)
-      .$if(role !== undefined, (query) => query.where('role', '=', role))
-      .$if(active === true, (query) => query.where(isActive(context)))
-      .$if(active === false, (query) => query.where((eb) => eb.not(isActive(context))))
-      .$if(pending !== undefined, (query) => query.where('pending', '=', Number(pending)))
-      .$if(Boolean(q), (query) => query.where(matchesSearch('memberships', q))),
-    keys: ['memberships.joinedAt', 'memberships.userId'],
-    paging,
-    present: (rows) => rows.map((row) => presentStanding(context, row)),
-  });
+export const listMembers = longRead(
+  import.meta,
+  (context, callerId, gymId, { role, active, pending, q, ...paging }) =>
+    readPage(context, {
+      query: members(context.db, gymId)
+        .$if(role !== undefined, (query) => query.where('role', '=', role))
+        .$if(active === true, (query) => query.where(isActive(context)))
+        .$if(active === false, (query) => query.where((eb) => eb.not(isActive(context))))
+        .$if(pending !== undefined, (query) => query.where('pending', '=', Number(pending)))
+        .$if(Boolean(q), (query) => query.where(matchesSearch('memberships', q))),
+      keys: ['memberships.joinedAt', 'memberships.userId'],
+      paging,
+      present: (rows) => rows.map((row) => presentStanding(context, row)),
+    }),
+);

@@ -82,7 +82,7 @@ export async function gymRoutes(app, { context }) {
     },
     async handler({ caller, params, query }) {
       await requireRole(context, caller, params.id, ['admin']);
-      return listMembers(context, params.id, query);
+      return listMembers(context, caller.account.userId, params.id, query);
     },
   });
 
@@ -135,7 +135,11 @@ export async function gymRoutes(app, { context }) {
     },
     async handler({ caller, params, query }) {
       await requireRole(context, caller, params.id, ROLES);
-      return listMembers(context, params.id, { ...query, role: 'trainer', active: true });
+      return listMembers(context, caller.account.userId, params.id, {
+        ...query,
+        role: 'trainer',
+        active: true,
+      });
     },
   });
 }

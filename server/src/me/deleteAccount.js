@@ -1,19 +1,29 @@
 import { inTransaction } from '../database/transaction.js';
-import { isLastingAdmin, requireAnotherAdmin } from '../gyms/admins.js';
-import { lockGym, membershipsOf } from '../gyms/memberships.js';
+import { isLastingAdmin } from '../gyms/admins.js';
+import { membershipsOf, removeMembership } from '../gyms/memberships.js';
 import { eraseSessionsOf } from '../sessions/erase.js';
 
-/** Memberships, grants and sign-ins go with the user's row. */
-export const deleteAccount = (outer, userId) =>
+/** Leaves all the gyms that count on this person as an admin, or none if one has no other. */
+const stepDown = (outer, userId) =>
   inTransaction(outer, async (context) => {
-    const { db, engine } = context;
-    const adminOf = (await membershipsOf(context, userId)).filter(isLastingAdmin);
-    for (const gymId of adminOf.map((membership) => membership.gymId).sort()) {
-      await requireAnotherAdmin(context, await lockGym(context, gymId), userId);
+    const run = (await membershipsOf(context, userId)).filter(isLastingAdmin);
+    // Gyms are always locked in one order, so that two admins of a chain cannot deadlock.
+    for (const gymId of run.map((membership) => membership.gymId).sort()) {
+      await removeMembership(context, { gymId, userId });
     }
+  });
 
-    // The lock holds back an upload that would otherwise slip in after the erasing.
+/** What can refuse comes before anything is erased. All else that names them goes with their row. */
+export async function deleteAccount(outer, userId) {
+  await stepDown(outer, userId);
+  await eraseSessionsOf(outer, userId);
+
+  // That took a while, in short steps. With the row locked, this finds what slipped in meanwhile.
+  await inTransaction(outer, async (context) => {
+    const { db, engine } = context;
+    await stepDown(context, userId);
     await engine.lockRows(db.selectFrom('users').select('id').where('id', '=', userId)).execute();
     await eraseSessionsOf(context, userId);
     await db.deleteFrom('users').where('id', '=', userId).execute();
   });
+}

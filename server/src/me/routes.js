@@ -1,15 +1,21 @@
+import { Readable } from 'node:stream';
 import { NewUser } from '../accounts/schemas.js';
 import { sourceOf } from '../accounts/throttle.js';
 import { acceptMembership, membershipsOf, removeMembership } from '../gyms/memberships.js';
 import { LastAdmin, Membership } from '../gyms/schemas.js';
 import { notFound } from '../http/errors.js';
 import { NotFound, refusal, TooManyAttempts } from '../http/refusals.js';
-import { IdParams, NoContent } from '../http/schemas.js';
+import { IdParams, NoContent, object, oneOf, string } from '../http/schemas.js';
 import { changeAccount, readAccount, signUp } from './account.js';
 import { deleteAccount } from './deleteAccount.js';
-import { Account, AccountChange } from './schemas.js';
+import { exportAsCsv, exportAsJson } from './export.js';
+import { Account, AccountChange, AccountExport, ExportWithoutSessions } from './schemas.js';
 
 const tags = ['Accounts'];
+const EXPORTS = {
+  json: { type: 'application/json', write: exportAsJson },
+  csv: { type: 'text/csv', write: exportAsCsv },
+};
 
 export async function meRoutes(app, { context }) {
   app.post('/users', {
@@ -69,6 +75,33 @@ export async function meRoutes(app, { context }) {
     async handler({ caller }, reply) {
       await deleteAccount(context, caller.account.userId);
       reply.code(204);
+    },
+  });
+
+  app.get('/me/export', {
+    config: { caller: 'account' },
+    exposeHeadRoute: false, // HEAD would read the whole history, to send none of it.
+    schema: {
+      operationId: 'exportAccount',
+      tags,
+      summary: 'Download all that is held about you, or your sets as a spreadsheet',
+      querystring: object({}, { format: { ...oneOf(Object.keys(EXPORTS)), default: 'json' } }),
+      response: {
+        200: {
+          description: 'It is streamed, so a failure part-way breaks the connection.',
+          content: {
+            'application/json': { schema: AccountExport },
+            'text/csv': { schema: string, example: 'session_id,day,started_at,gym,machine,…' },
+          },
+        },
+      },
+    },
+    async handler({ caller, query: { format } }, reply) {
+      const { type, write } = EXPORTS[format];
+      const serialize = reply.compileSerializationSchema(ExportWithoutSessions);
+      reply.type(`${type}; charset=utf-8`);
+      reply.header('content-disposition', `attachment; filename="gym-station.${format}"`);
+      return Readable.from(write(context, caller.account.userId, serialize), { objectMode: false });
     },
   });
 

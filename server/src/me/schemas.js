@@ -1,6 +1,7 @@
-import { preferences, Visitor } from '../accounts/schemas.js';
+import { personProperties, preferences, Visitor } from '../accounts/schemas.js';
 import { Membership } from '../gyms/schemas.js';
-import { arrayOf, Name, named, object, orNull, string } from '../http/schemas.js';
+import { arrayOf, Name, named, object, orNull, string, Time } from '../http/schemas.js';
+import { Session } from '../sessions/schemas.js';
 
 export const Account = named(
   'Account',
@@ -12,3 +13,28 @@ export const AccountChange = named('AccountChange', object({}, { name: Name, ...
   language: 'pt',
   weightUnit: 'lb',
 });
+
+const Grants = arrayOf(object({ ...personProperties, grantedAt: Time }));
+
+export const ExportWithoutSessions = object({
+  exportedAt: Time,
+  account: Account,
+  accountCreatedAt: Time,
+  rosterEntries: arrayOf(object({ gymId: string, externalId: string, name: string })),
+  trainers: Grants,
+  students: Grants,
+});
+
+export const AccountExport = named(
+  'AccountExport',
+  object({ ...ExportWithoutSessions.properties, sessions: arrayOf(Session) }),
+  {
+    exportedAt: '2026-03-02T08:00:00.000Z',
+    account: Account.example,
+    accountCreatedAt: Membership.example.joinedAt,
+    rosterEntries: [{ gymId: Membership.example.gymId, externalId: '00417', name: 'Ana Souza' }],
+    trainers: [],
+    students: [],
+    sessions: [Session.example],
+  },
+);

@@ -4,6 +4,7 @@ import { inTransaction } from '../database/transaction.js';
 import { lockGym, removeMembership } from '../gyms/memberships.js';
 import { matchesSearch } from '../gyms/search.js';
 import { ApiError, notFound } from '../http/errors.js';
+import { longRead } from '../http/longRead.js';
 import { readPage } from '../http/pages.js';
 
 /** A claimed entry has no terms of its own: they are its membership's. */
@@ -36,15 +37,20 @@ export const findEntries = async ({ db }, gymId, externalIds) =>
     ? []
     : presentEntries(await entries(db, gymId).where('externalId', 'in', externalIds).execute());
 
-export const listEntries = (context, gymId, { q, claimed, ...paging }) =>
-  readPage(context, {
-    query: entries(context.db, gymId)
-      .$if(claimed !== undefined, (query) => query.where('userId', claimed ? 'is not' : 'is', null))
-      .$if(Boolean(q), (query) => query.where(matchesSearch('entry', q))),
-    keys: ['entry.createdAt', 'entry.externalId'],
-    paging,
-    present: presentEntries,
-  });
+export const listEntries = longRead(
+  import.meta,
+  (context, callerId, gymId, { q, claimed, ...paging }) =>
+    readPage(context, {
+      query: entries(context.db, gymId)
+        .$if(claimed !== undefined, (query) =>
+          query.where('userId', claimed ? 'is not' : 'is', null),
+        )
+        .$if(Boolean(q), (query) => query.where(matchesSearch('entry', q))),
+      keys: ['entry.createdAt', 'entry.externalId'],
+      paging,
+      present: presentEntries,
+    }),
+);
 
 /** Runs `change(context, entry)` in a transaction, during which nobody can claim the entry. */
 const changeEntry = (outer, { gymId, externalId }, change) =>

@@ -87,7 +87,7 @@ export async function rosterRoutes(app, { context }) {
     },
     async handler({ caller, params, query }) {
       await requireRosterKeeper(context, caller, params.id);
-      return listEntries(context, params.id, query);
+      return listEntries(context, caller.gymKey?.id ?? caller.account.userId, params.id, query);
     },
   });
 
