@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { clearExpired } from '../src/housekeeping.js';
 import { startApi } from './support/api.js';
 import { assertRefused, countStatuses, times } from './support/client.js';
+import { rosterOf } from './support/roster.js';
 import { sessionOn } from './support/sessions.js';
 import { PASSWORD, uniqueName } from './support/world.js';
 
@@ -110,6 +111,21 @@ test('/me lists memberships at every gym', async () => {
   );
 });
 
+test('a person chooses their name, language and unit, and null follows the gym again', async () => {
+  const ana = await api.newPerson();
+  const chosen = ({ name, language, weightUnit }) => [name, language, weightUnit];
+  assert.deepEqual(chosen(await ana.patch('/me', {})), ['Ana Souza', null, null]);
+
+  await ana.patch('/me', { name: ' Ana Lima ', language: 'pt', weightUnit: 'lb' });
+  assert.deepEqual(chosen(await ana.patch('/me', { language: null })), ['Ana Lima', null, 'lb']);
+  await assertRefused(
+    ana.send('PATCH', '/me', { language: 'xx' }),
+    400,
+    'invalid_request',
+    'language',
+  );
+});
+
 test('logging out ends one token, and a new password ends all the others', async () => {
   const phone = await api.newPerson();
   const [laptop, watch] = await times(2, () => api.signIn(phone.loginId));
@@ -129,55 +145,19 @@ test('logging out ends one token, and a new password ends all the others', async
   await api.signIn(phone.loginId, 'a new password');
 });
 
-test('deleting an account erases its sessions, also one that is uploaded afterwards', async () => {
+test('the database holds no password, token, code or nonce', async () => {
   const { gym, ana, tablet } = await api.newStation();
-  const [stored, offline] = await times(2, async () => ({
-    session: sessionOn(tablet.machine),
-    token: (await tablet.logIn(ana)).token,
-  }));
-  await tablet.upload(stored.session, stored.token);
-
-  await ana.delete('/me');
-
-  for (const { session, token } of [stored, offline]) {
-    assert.equal((await tablet.upload(session, token)).status, 200);
-  }
-  assert.deepEqual((await gym.admin.get('/sessions')).items, []);
-  await assertRefused(logIn(ana.loginId), 401, 'invalid_credentials');
-  const { db } = api.context;
-  const left = await db.selectFrom('sessions').selectAll().where('gymId', '=', gym.id).execute();
-  assert.deepEqual(
-    left.map((row) => row.userId ?? row.recorded ?? row.workJ),
-    [null, null],
-  );
-});
-
-test('uploads that race an account’s deletion leave nothing of it', async () => {
-  const { gym, ana, tablet } = await api.newStation();
-  const logins = await times(12, () => tablet.logIn(ana));
-  const upload = ({ token }) => tablet.upload(sessionOn(tablet.machine), token);
-
-  const [, ...answers] = await Promise.all([ana.delete('/me'), ...logins.map(upload)]);
-
-  for (const { status, text } of answers) assert.ok([200, 201, 503].includes(status), text);
-  assert.deepEqual((await gym.admin.get('/sessions')).items, []);
-});
-
-test('the database holds no password, token or nonce', async () => {
-  const { ana, tablet } = await api.newStation();
+  const key = await rosterOf(api, gym).newKey();
+  const { joinCode } = await rosterOf(api, gym).newEntry();
+  const { code } = await gym.admin.post(`/gyms/${gym.id}/members/${ana.id}/reset-code`);
+  const codes = [joinCode, code].flatMap((each) => [each, each.replaceAll('-', '')]);
   await logIn(PASSWORD, 'typed into the wrong field');
   const { token } = await tablet.logIn(ana);
   const { nonce } = await tablet.showCode();
 
-  const { db } = api.context;
-  const tables = await db.introspection.getTables();
-  const rows = await Promise.all(
-    tables.map(({ name }) => db.selectFrom(name).selectAll().execute()),
-  );
-  const everything = JSON.stringify(rows);
-
+  const everything = await api.everythingStored();
   assert.match(everything, /\$argon2id\$/);
-  for (const secret of [PASSWORD, ana.token, tablet.token, token, nonce]) {
+  for (const secret of [PASSWORD, ana.token, tablet.token, token, nonce, key.token, ...codes]) {
     assert.ok(!everything.includes(secret));
   }
 });

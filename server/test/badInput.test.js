@@ -14,6 +14,7 @@ const { paths: documented } = await api.anyone.get('/openapi.json');
 const NEVER_VALID = ['x'.repeat(5_000), 1e300, -1e300, { a: [] }, [[]]];
 const AWKWARD_TEXT = ['a\u0000b', '\ud800', '', ' ', '%', "'; drop table users; --", '__proto__'];
 const AWKWARD = [...AWKWARD_TEXT, null, true, -1, 0.5];
+const KEEP_UNKNOWN_FIELDS = ['POST /sessions'];
 const IGNORED_FIELDS = ['userId', 'anonymous', 'syncState'];
 
 /** Every place in a body, as a list of keys. One item stands for each array. */
@@ -35,7 +36,7 @@ const assertNoFailure = ({ status, text }, what) => assert.ok(status < 500, `${w
 for (const [route, { allowed, request, endsToken }] of Object.entries(accessTable(fixture))) {
   const operation =
     documented[route.split(' ')[1].replace(/:(\w+)/g, '{$1}')]?.[route.split(' ')[0].toLowerCase()];
-  if (endsToken || !(operation?.requestBody || operation?.parameters)) continue;
+  if (endsToken || !operation || operation.responses[200]?.content['text/html']) continue;
 
   test(`${route} answers bad input with a 4xx that names it`, async () => {
     const callers = {
@@ -48,6 +49,21 @@ for (const [route, { allowed, request, endsToken }] of Object.entries(accessTabl
     const caller = callers[Object.keys(callers).find((name) => allowed.includes(name))];
     const { params = [], body } = (await request?.(caller)) ?? {};
     const [method, path] = addressOf(route, params);
+
+    await assertRefused(
+      caller.send(method, `${path}?typo=1`, body),
+      400,
+      'invalid_request',
+      'typo',
+    );
+    if (method !== 'GET' && !KEEP_UNKNOWN_FIELDS.includes(route)) {
+      await assertRefused(
+        caller.send(method, path, { ...body, typo: 1 }),
+        400,
+        'invalid_request',
+        'typo',
+      );
+    }
 
     for (const place of placesIn(body ?? {}).filter(([key]) => !IGNORED_FIELDS.includes(key))) {
       const send = (value) => caller.send(method, path, withValueAt(body, place, value));
@@ -81,6 +97,40 @@ for (const [route, { allowed, request, endsToken }] of Object.entries(accessTabl
     }
   });
 }
+
+test('what a route answered can be sent back to it, but a misspelt field changes nothing', async () => {
+  const member = `/gyms/${gym.id}/members/${(await gym.newMember()).id}`;
+  const misspelt = gym.admin.send('PUT', member, { role: 'trainer', isActive: false });
+  await assertRefused(misspelt, 400, 'invalid_request', 'isActive');
+
+  const read = await gym.admin.put(member, {});
+  assert.deepEqual([read.role, read.active], ['student', true]);
+  assert.deepEqual(await gym.admin.put(member, { ...read, active: false }), {
+    ...read,
+    active: false,
+  });
+
+  const machine = await gym.newMachine();
+  assert.deepEqual(await gym.admin.put(`/machines/${machine.id}`, machine), machine);
+  const deep = withValueAt(machine, ['functions', 1, 'muscle'], 'back');
+  const refused = gym.admin.send('PUT', `/machines/${machine.id}`, deep);
+  await assertRefused(refused, 400, 'invalid_request', 'functions[1].muscle');
+});
+
+test('a field that is sent back cannot set what the route does not offer', async () => {
+  const ana = await api.newPerson();
+  const me = await ana.patch('/me', {
+    id: owner.id,
+    loginId: 'other',
+    email: 'a@b.c',
+    weightUnit: 'lb',
+  });
+  assert.deepEqual(
+    [me.id, me.loginId, me.email, me.weightUnit],
+    [ana.id, ana.loginId, ana.email, 'lb'],
+  );
+  assert.equal((await gym.admin.patch(`/gyms/${gym.id}`, { code: 'OTHER' })).code, gym.code);
+});
 
 test('a body that is not a JSON object of a sane size is refused', async () => {
   const upload = (body, headers) => tablet.send('POST', '/sessions', body, headers);

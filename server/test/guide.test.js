@@ -19,8 +19,9 @@ async function qrOnDemoTablet(origin) {
   return `${origin}/confirm#challenge=${id}&nonce=${nonce}`;
 }
 
-test('the examples in docs/api.md print what their comments say', async (t) => {
-  const guide = await readFile(new URL('../../docs/api.md', import.meta.url), 'utf8');
+/** Runs a page's examples on a new demo: what they `printed`, and what their comments `promised`. */
+async function runExamples(t, page) {
+  const guide = await readFile(new URL(page, import.meta.url), 'utf8');
   const program = [...guide.matchAll(/```js\n(.*?)```/gs)].map(([, code]) => code).join('\n');
   const promised = [...program.matchAll(/^console\.log.*; \/\/ (.*)$/gm)].map(([, line]) => line);
   assert.notEqual(promised.length, 0);
@@ -31,8 +32,17 @@ test('the examples in docs/api.md print what their comments say', async (t) => {
 
   const printed = [];
   const run = new AsyncFunction('server', 'scanned', 'console', program);
-  const log = (...values) => printed.push(values.join(' '));
+  const log = (...values) => printed.push(values.map(String).join(' '));
   await run(demo.origin, await qrOnDemoTablet(demo.origin), { log });
+  return { printed, promised };
+}
 
+test('the examples in docs/api.md print what their comments say', async (t) => {
+  const { printed, promised } = await runExamples(t, '../../docs/api.md');
   assert.deepEqual(printed, promised);
+});
+
+test('those of release 1.1.0 still do, but for the name of a member who is pending', async (t) => {
+  const { printed, promised } = await runExamples(t, 'fixtures/api-program-1.1.0.md');
+  assert.deepEqual(printed, promised.with(promised.indexOf('Eva Rocha trainer'), 'null trainer'));
 });

@@ -22,6 +22,36 @@ test('a gym is found by its code as people type it', async () => {
   await assertRefused(lookUp('nowhere'), 404, 'not_found');
 });
 
+test('an admin changes a gym, and its days follow the new time zone', async () => {
+  const { gym, ana, tablet } = await api.newStation();
+  await tablet.train(ana, { startedAt: '2025-03-31T18:00:00Z', endedAt: '2025-03-31T18:05:00Z' });
+  const change = (body) => gym.admin.send('PATCH', `/gyms/${gym.id}`, body);
+  await assertRefused(
+    change({ name: 'Lost', timeZone: 'Mars/Base' }),
+    400,
+    'invalid_request',
+    'timeZone',
+  );
+
+  await change({ name: ' Norte ', language: 'pt', weightUnit: 'lb' });
+  const { body } = await change({ timeZone: 'asia/tokyo' });
+  const { id, code } = gym;
+  assert.deepEqual(body, {
+    id,
+    code,
+    name: 'Norte',
+    timeZone: 'Asia/Tokyo',
+    language: 'pt',
+    weightUnit: 'lb',
+  });
+
+  const { byDay } = await gym.admin.get(`/gyms/${id}/usage`);
+  assert.deepEqual(
+    byDay.map(({ day, sessions }) => [day, sessions]),
+    [['2025-04-01', 1]],
+  );
+});
+
 test('an admin adds a member by login ID, and never by email', async () => {
   const [gym, ana] = [await api.newGym(), await api.newPerson()];
   await assertRefused(setMember(gym.admin, gym, ana.email, {}), 404, 'not_found');

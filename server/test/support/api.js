@@ -27,6 +27,13 @@ export async function startApi({ beforeListen, ...appOptions } = {}) {
     ...worldAt(origin, database),
     location,
     context: { ...database, now },
+    /** Every row of every table, as one text. */
+    async everythingStored() {
+      const { db } = database;
+      const tables = await db.introspection.getTables();
+      const rows = tables.map(({ name }) => db.selectFrom(name).selectAll().execute());
+      return JSON.stringify(await Promise.all(rows));
+    },
     skipTime: (ms) => void (skippedMs += ms),
   };
 }

@@ -6,6 +6,7 @@ export default () => ({
     body: { loginId: uniqueName('new'), name: 'New', password: PASSWORD },
   })),
   'GET /me': accounts(),
+  'GET /me/export': accounts(),
   'PATCH /me': accounts(() => ({ body: { name: 'Ana Souza', language: 'pt', weightUnit: 'lb' } })),
   'PUT /me/password': accounts(() => ({
     body: { currentPassword: PASSWORD, newPassword: PASSWORD },
