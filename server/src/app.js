@@ -9,6 +9,7 @@ import { keepHouse } from './housekeeping.js';
 import { requireCallers } from './http/callers.js';
 import { errorHandlerFor, notFound } from './http/errors.js';
 import { CORS, sendStandingHeaders } from './http/headers.js';
+import { acceptOnlyJson } from './http/json.js';
 import { publishOpenApi } from './http/openApi.js';
 import { loadCursors } from './http/pages.js';
 import { serviceRoutes } from './http/serviceRoutes.js';
@@ -82,13 +83,4 @@ export function buildApp({ database, now = Date.now, trustProxy, https, log = fa
   });
   keepHouse(app, context);
   return app;
-}
-
-/** Many clients label every request as JSON, also a DELETE or a PUT that has no body. */
-function acceptOnlyJson(app) {
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null) : parseJson(request, body, done),
-  );
 }

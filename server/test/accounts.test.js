@@ -5,7 +5,6 @@ import { clearExpired } from '../src/housekeeping.js';
 import { startApi } from './support/api.js';
 import { assertRefused, countStatuses, times } from './support/client.js';
 import { rosterOf } from './support/roster.js';
-import { sessionOn } from './support/sessions.js';
 import { PASSWORD, uniqueName } from './support/world.js';
 
 const DAY_MS = 86_400_000;
