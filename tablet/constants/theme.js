@@ -26,7 +26,9 @@ export const colors = {
 
   ocean: '#297DB3',
   night: '#183243',
+  gold: '#FFD700',
   onDark: '#FFFFFF',
+  onDarkWell: 'rgba(0, 0, 0, 0.2)',
   onDarkLine: 'rgba(255, 255, 255, 0.22)',
 };
 
