@@ -1,6 +1,7 @@
 import { createRepDetector, feedbackFor, kcalFor } from '@gym-station/core/motion';
 import { round } from '@gym-station/core/numbers';
 import { createRecordingReader, RECORDING_LAYOUT } from '@gym-station/core/tables';
+import { toRepRecord } from '@gym-station/core/workout';
 import { readTable } from '../readTable.js';
 
 /** What someone should know about the load behind the work figures. */
@@ -20,7 +21,6 @@ export async function replay(file, { startsAt, kg = null }) {
 
   const detector = createRepDetector({
     startsAt,
-    onCount() {},
     onSettle: (rep) => reps.push({ ...rep, feedback: feedbackFor(rep, reps) }),
     onDiscard: ({ startedAtMs }) =>
       notices.push(`the rep begun ${at(startedAtMs)} took over 15 s, and is not counted.`),
@@ -41,7 +41,10 @@ export async function replay(file, { startsAt, kg = null }) {
   detector.settle();
 
   const result = {
-    reps: reps.map((rep) => ({ ...rep, countedAtMs: Math.round(rep.countedAtMs - firstMs) })),
+    reps: reps.map((rep) => ({
+      ...toRepRecord(rep),
+      countedAtMs: Math.round(rep.countedAtMs - firstMs),
+    })),
     totalWorkJ: round(detector.workJ, 1),
     kcal: round(kcalFor(detector.workJ), 3),
   };
