@@ -29,8 +29,8 @@ const skipped = [
 ].filter(Boolean);
 
 const apiTests = testsIn('server/test');
-const queueTests = testsIn('e2e/faults');
-const browserTests = testsIn('e2e').filter((file) => !queueTests.includes(file));
+const serviceTests = testsIn('e2e/faults');
+const browserTests = testsIn('e2e').filter((file) => !serviceTests.includes(file));
 
 // The slowest come first, so that no core is left with a long one at the end.
 const waiting = [
@@ -40,7 +40,7 @@ const waiting = [
   ...nodeTests('Browser', hasBrowser ? browserTests : []),
   check('Tablet', 'npx jest --runInBand -c tablet/jest.config.cjs'),
   check('Prettier', 'npx prettier --check .'),
-  ...nodeTests('Upload queue', queueTests),
+  ...nodeTests('Tablet services', serviceTests),
   ...nodeTests('API on PostgreSQL', postgres ? apiTests : [], { TEST_DATABASE_URL: postgres.url }),
   ...nodeTests('API on SQLite', apiTests),
   ...nodeTests('Core', testsIn('core/test')),

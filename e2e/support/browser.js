@@ -23,11 +23,9 @@ export function launchBrowser() {
  */
 export async function openTablet(t, options = {}) {
   const { unboxed, drawer = false, fakeClock = true, viewport = VIEWPORTS.landscape } = options;
-  const [browser, server] = await Promise.all([
-    launchBrowser(),
-    options.server ?? startDemo({ unboxed }),
-  ]);
-  const page = await browser.newPage({ viewport });
+  const server = options.server ?? (await startDemo({ unboxed }));
+  const browser = await launchBrowser();
+  const page = await browser.newPage({ viewport, locale: options.locale ?? 'en-US' });
   const pageErrors = [];
   page.on('pageerror', (error) => pageErrors.push(error.stack));
   t.after(async () => {
