@@ -1,3 +1,4 @@
+import { version as appVersion } from '../package.json';
 import { alerts } from './native/alerts.js';
 import { onForeground } from './native/appState.js';
 import { reportError } from './native/crashReports';
@@ -12,6 +13,7 @@ import { createLocale } from './locale/createLocale.js';
 import { translations } from './locale/translations.js';
 import { createLogin } from './login/createLogin.js';
 import { createSessions } from './sessions/createSessions.js';
+import { startCheckIns } from './station/checkIns.js';
 import { createStation } from './station/createStation.js';
 import { createTechnician } from './technician/createTechnician.js';
 import { toast } from './toast.js';
@@ -19,18 +21,13 @@ import { createCoach } from './training/createCoach.js';
 import { createTraining } from './training/createTraining.js';
 import { createVisit } from './visit/createVisit.js';
 
-function onProblem(message, error) {
-  toast.error(message);
-  if (error) reportError(error);
-}
-
 /** Builds every service of the app around a sensor link, real or simulated. */
 export function createServices({ sensorLink }) {
   const records = createRecords(storage);
   const secrets = createRecords(secretStorage);
   const copies = createRecords(fileStorage);
 
-  const station = createStation({ records, secrets, sensorLink, newId, randomHex });
+  const station = createStation({ records, secrets, newId, randomHex });
   const technician = createTechnician({ records, station, sensorLink });
   const visit = createVisit({ station });
   const locale = createLocale({ translations, deviceLanguages, station, visit });
@@ -43,11 +40,10 @@ export function createServices({ sensorLink }) {
     locale,
     toast,
     reportError,
-    onProblem,
   });
   const login = createLogin({ records, station, visit, sessions, locale });
-  const coach = createCoach({ records, alerts, visit, locale });
-  const training = createTraining({ sensorLink, station, visit, sessions, coach, newId });
+  const coach = createCoach({ alerts, visit, locale });
+  const training = createTraining({ sensorLink, station, visit, sessions, coach, locale, newId });
 
   function connectPairedSensor() {
     const { config } = station.getState();
@@ -62,14 +58,16 @@ export function createServices({ sensorLink }) {
     connectPairedSensor();
   });
 
-  function tryServerAgain() {
-    sessions.upload();
-    login.renewCode();
-  }
-
   async function load() {
     await station.load();
-    await Promise.all([technician.load(), login.load(), sessions.load(), coach.load()]);
+    await Promise.all([technician.load(), login.load(), sessions.load()]);
+    const { checkIn } = startCheckIns({ station, sensorLink, sessions, visit, appVersion });
+
+    function tryServerAgain() {
+      sessions.upload();
+      login.renewCode();
+      checkIn();
+    }
     onNetworkFound(tryServerAgain);
     onForeground(tryServerAgain);
   }
@@ -78,7 +76,8 @@ export function createServices({ sensorLink }) {
   function recover(error) {
     technician.close();
     visit.end();
-    onProblem(locale.getState().t('common.recovered'), error);
+    toast.error(locale.getState().t('common.recovered'));
+    reportError(error);
   }
 
   return {

@@ -3,8 +3,8 @@ import Toast from 'react-native-toast-message';
 import { shadow, space, tones } from '../../constants/theme.js';
 import { Notice } from './Notice.jsx';
 
-const renderToast = ({ type, text1 }) =>
-  text1 ? (
+const renderToast = ({ type, text1, isVisible }) =>
+  isVisible ? (
     <Notice tone={type} title={text1} style={[styles.toast, { borderColor: tones[type].text }]} />
   ) : null;
 
