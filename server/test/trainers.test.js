@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startApi } from './support/api.js';
 import { allPages, assertRefused, idsOf } from './support/client.js';
+import { coachedStation, lifted, setOf } from './support/lifted.js';
 
 const api = await startApi();
 
@@ -50,4 +51,37 @@ test('the roster spans gyms, with each student’s last session that the trainer
   const [beginner, regular] = pages.map(({ items }) => items[0]);
   assert.equal(beginner.lastSession, null);
   assert.deepEqual([regular.lastSession.id, regular.gyms.length], [last.id, 2]);
+});
+
+test('the overview gives each student’s week, and flags who needs a word', async () => {
+  const { gym, ana, tomas, tablet, path } = await coachedStation(api);
+  const { id: planId } = await tomas.put(path, { sets: [{ reps: 8, loadKg: 40 }] });
+  const other = await api.newStation();
+  await other.gym.setMember(ana, {});
+  async function overviewOf(student) {
+    const { recent, flags } = (await tomas.get('/me/students')).items.find(
+      ({ id }) => id === student.id,
+    );
+    return [Object.values(recent), flags];
+  }
+
+  await other.tablet.train(ana, lifted(1, [setOf(1, 99)], { planId: 'theirs' }));
+  await tablet.train(ana, lifted(15, [setOf(8, 40)], { planId }));
+  assert.deepEqual(await overviewOf(ana), [[0, 0, 0, 0], ['absent']]);
+
+  await tablet.train(ana, lifted(8, [setOf(7, 40)], { planId }));
+  assert.deepEqual(await overviewOf(ana), [[0, 0, 0, 0], ['missed_targets']]);
+
+  await tablet.train(ana, lifted(2, [setOf(8, 40)], { planId }));
+  await tablet.train(ana, lifted(6, [setOf(8, 35)], { planId }));
+  assert.deepEqual(await overviewOf(ana), [[2, 16, 2, 1], []]);
+
+  await tablet.train(ana, lifted(1, [setOf(3, 45)]));
+  assert.deepEqual(await overviewOf(ana), [[3, 19, 2, 1], ['new_record']]);
+
+  const diego = await gym.newMember();
+  await diego.put(`/me/trainers/${tomas.id}`);
+  assert.deepEqual(await overviewOf(diego), [[0, 0, 0, 0], ['absent']]);
+  await tablet.train(diego, { startedAt: '1970-01-01T00:05:00Z' });
+  assert.deepEqual((await overviewOf(diego))[0], [1, 6, 0, 0]);
 });

@@ -1,47 +1,29 @@
-import { personProperties } from '../accounts/schemas.js';
 import { findUser } from '../accounts/users.js';
 import { notFound } from '../http/errors.js';
-import {
-  arrayOf,
-  described,
-  NoContent,
-  object,
-  orNull,
-  pageOf,
-  PageQuery,
-  string,
-  Time,
-  UserRef,
-} from '../http/schemas.js';
-import { SessionSummary } from '../sessions/schemas.js';
-import { listStudents } from './roster.js';
-import { grantAccess, listTrainers, withdrawAccess } from './trainers.js';
+import { Forbidden, NotFound } from '../http/refusals.js';
+import { NoContent, object, pageOf, PageQuery, UserRef } from '../http/schemas.js';
+import { listStudents } from './overview.js';
+import { GrantedTrainer, Student } from './schemas.js';
+import { giveUpAccess, grantAccess, listTrainers, withdrawAccess } from './trainers.js';
 
 const tags = ['Trainers'];
 const UserParams = object({ user: UserRef });
 
-const grant = {
-  ...personProperties,
-  grantedAt: Time,
-  gyms: described(arrayOf(object({ id: string, name: string })), 'Where both are active'),
-};
-const Trainer = object(grant);
-const Student = object({ ...grant, lastSession: orNull(SessionSummary) });
-
 export async function trainerRoutes(app, { context }) {
-  async function trainerIdIn(params) {
+  async function idIn(params, role) {
     const user = await findUser(context, params.user);
-    if (!user) throw notFound('trainer');
+    if (!user) throw notFound(role);
     return user.id;
   }
 
   app.get('/me/trainers', {
     config: { caller: 'account' },
     schema: {
+      operationId: 'listMyTrainers',
       tags,
       summary: 'The trainers to whom you granted access',
       querystring: PageQuery,
-      response: { 200: pageOf(Trainer) },
+      response: { 200: pageOf(GrantedTrainer) },
     },
     handler: ({ caller, query }) => listTrainers(context, caller.account.userId, query),
   });
@@ -49,25 +31,27 @@ export async function trainerRoutes(app, { context }) {
   app.put('/me/trainers/:user', {
     config: { caller: 'account' },
     schema: {
+      operationId: 'grantTrainer',
       tags,
       summary: 'Let a trainer read your sessions at the gyms that you share',
       params: UserParams,
-      response: { 200: Trainer },
+      response: { 200: GrantedTrainer, 404: NotFound },
     },
     handler: async ({ caller, params }) =>
-      grantAccess(context, caller.account.userId, await trainerIdIn(params)),
+      grantAccess(context, caller.account.userId, await idIn(params, 'trainer')),
   });
 
   app.delete('/me/trainers/:user', {
     config: { caller: 'account' },
     schema: {
+      operationId: 'withdrawTrainer',
       tags,
       summary: 'Withdraw a trainer’s access',
       params: UserParams,
-      response: { 204: NoContent },
+      response: { 204: NoContent, 404: NotFound },
     },
     async handler({ caller, params }, reply) {
-      await withdrawAccess(context, caller.account.userId, await trainerIdIn(params));
+      await withdrawAccess(context, caller.account.userId, await idIn(params, 'trainer'));
       reply.code(204);
     },
   });
@@ -75,11 +59,27 @@ export async function trainerRoutes(app, { context }) {
   app.get('/me/students', {
     config: { caller: 'account' },
     schema: {
+      operationId: 'listStudents',
       tags,
-      summary: 'Your students at all gyms, as a trainer',
+      summary: 'Your students at all gyms and how their week went, as a trainer',
       querystring: PageQuery,
-      response: { 200: pageOf(Student) },
+      response: { 200: pageOf(Student), 403: Forbidden },
     },
     handler: ({ caller, query }) => listStudents(context, caller.account.userId, query),
+  });
+
+  app.delete('/me/students/:user', {
+    config: { caller: 'account' },
+    schema: {
+      operationId: 'releaseStudent',
+      tags,
+      summary: 'Give up your access to a student. Their plans stay with them',
+      params: UserParams,
+      response: { 204: NoContent, 404: NotFound },
+    },
+    async handler({ caller, params }, reply) {
+      await giveUpAccess(context, caller.account.userId, await idIn(params, 'student'));
+      reply.code(204);
+    },
   });
 }

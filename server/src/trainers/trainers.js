@@ -1,18 +1,19 @@
-import { coaching, trainersAndStudents } from '../access.js';
+import { coaching, nameKnownTo, trainersAndStudents } from '../access.js';
 import { notFound } from '../http/errors.js';
 import { readPage } from '../http/pages.js';
 import { toIso } from '../time.js';
 
 /** The grants in which `side` (studentId or trainerId) is the other person, with their names. */
-export const grantsNaming = (db, side) =>
+export const grantsNaming = ({ db }, side, readerId) =>
   db
     .selectFrom('grants')
     .innerJoin('users', 'users.id', `grants.${side}`)
-    .select(['users.id', 'loginId', 'name', 'grantedAt', 'studentId', 'trainerId']);
+    .select(['users.id', 'loginId', 'grantedAt', 'studentId', 'trainerId'])
+    .select(nameKnownTo(readerId, 'users.id').as('name'));
 
 /** Adds the gyms at which each grant is in force. `ownSide` is what all the rows share. */
-export async function withGyms({ db }, grants, ownSide) {
-  const gyms = await coaching(db)
+export async function withGyms(context, grants, ownSide) {
+  const gyms = await coaching(context)
     .innerJoin('gyms', 'gyms.id', 'trainer.gymId')
     .select(['gyms.id', 'gyms.name', 'studentId', 'trainerId'])
     .where(ownSide, '=', grants[0][ownSide])
@@ -26,20 +27,20 @@ export async function withGyms({ db }, grants, ownSide) {
   }));
 }
 
-const trainersOf = (db, studentId) =>
-  grantsNaming(db, 'trainerId').where('studentId', '=', studentId);
+const trainersOf = (context, studentId) =>
+  grantsNaming(context, 'trainerId', studentId).where('studentId', '=', studentId);
 
 /** Dormant grants are listed too, with no gyms, since a renewed membership would wake them. */
 export const listTrainers = (context, studentId, paging) =>
   readPage(context, {
-    query: trainersOf(context.db, studentId),
+    query: trainersOf(context, studentId),
     keys: ['grants.grantedAt', 'grants.trainerId'],
     paging,
     present: (rows) => withGyms(context, rows, 'studentId'),
   });
 
-async function requireTrainerAtSharedGym({ db }, studentId, trainerId) {
-  const shared = await trainersAndStudents(db)
+async function requireTrainerAtSharedGym(context, studentId, trainerId) {
+  const shared = await trainersAndStudents(context)
     .select('trainer.gymId')
     .where('trainer.userId', '=', trainerId)
     .where('student.userId', '=', studentId)
@@ -56,19 +57,27 @@ export async function grantAccess(context, studentId, trainerId) {
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 
-  const grant = await trainersOf(db, studentId)
+  const grant = await trainersOf(context, studentId)
     .where('trainerId', '=', trainerId)
     .executeTakeFirst();
   if (!grant) throw notFound('trainer');
   return (await withGyms(context, [grant], 'studentId'))[0];
 }
 
-/** A grant can always be withdrawn, also from someone who is no longer a trainer. */
-export async function withdrawAccess(context, studentId, trainerId) {
-  const withdrawn = await context.db
+const deleteGrant = ({ db }, grant) =>
+  db
     .deleteFrom('grants')
-    .where((eb) => eb.and({ studentId, trainerId }))
+    .where((eb) => eb.and(grant))
     .returning('trainerId')
     .executeTakeFirst();
+
+/** A grant can always be withdrawn, also from someone who is no longer a trainer. */
+export async function withdrawAccess(context, studentId, trainerId) {
+  const withdrawn = await deleteGrant(context, { studentId, trainerId });
   if (!withdrawn) await requireTrainerAtSharedGym(context, studentId, trainerId);
+}
+
+/** With no grant it is 404 whoever is named, since a trainer may not ask who is a member. */
+export async function giveUpAccess(context, trainerId, studentId) {
+  if (!(await deleteGrant(context, { studentId, trainerId }))) throw notFound('student');
 }
