@@ -1,7 +1,7 @@
 import { scriptSet } from '@gym-station/core/simulation';
 import { createSensorLink } from '../services/sensor/sensorLink.js';
 import { createStore } from '../services/store.js';
-import { createMachine, FACTORY_HARDWARE } from './machine.js';
+import { createMachines, FACTORY_HARDWARE } from './machine.js';
 import { installNetworkSwitch } from './network.js';
 import { createSimulatedRadio, DEMO_SENSOR, NEXT_SENSOR } from './radio.js';
 
