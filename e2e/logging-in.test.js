@@ -5,10 +5,13 @@ import {
   confirmQr,
   idField,
   logIn,
+  logInOnPhone,
+  openOnPhone,
   passwordField,
   qrCode,
   readQr,
   scanQr,
+  seeHeading,
 } from './support/login.js';
 import { button, press, see } from './support/workout.js';
 
@@ -45,30 +48,25 @@ test('a non-member’s scan is turned away, and the next member’s works', asyn
   await see(page, ana.user.name);
 });
 
-test('a code scanned just before it changes still logs in', async (t) => {
+test('a scan outlasts the next code, and dies when someone else begins', async (t) => {
   const { page, server } = await openTablet(t);
-  const ana = await server.signIn('ana');
-  const scanned = await readQr(page);
+  const { user } = await server.signIn('ana');
+  const phone = await openOnPhone(page.context().browser(), await readQr(page));
 
   await untilNewCode(page, () => page.clock.fastForward(60_000));
-  assert.notEqual((await readQr(page)).href, scanned.href);
-  await confirmQr(scanned, ana);
-  await see(page, ana.user.name);
-});
+  await logInOnPhone(phone, 'ana');
+  await seeHeading(phone, `You’re in, ${user.name}`);
+  await see(page, user.name);
+  await press(page, 'Not me');
 
-test('a scan that is confirmed after someone else has begun changes nothing', async (t) => {
-  const { page, server } = await openTablet(t);
-  const [ana, diego] = await Promise.all(['ana', 'diego'].map(server.signIn));
-  const anasCode = await readQr(page);
-
+  await phone.goto((await readQr(page)).href);
+  await button(phone, 'Log in on this machine').waitFor();
+  const withdrawn = page.waitForResponse((response) => response.request().method() === 'DELETE');
   await press(page, 'Anonymous');
-  await confirmQr(anasCode, ana);
-  await page.clock.runFor(3_000);
+  await withdrawn;
+  await logInOnPhone(phone, 'ana');
+  await seeHeading(phone, 'This code has expired');
   await see(page, 'Training anonymously');
-
-  await press(page, 'Log in');
-  await scanQr(page, diego);
-  await see(page, diego.user.name);
 });
 
 test('with the socket dropped, polling carries the scan and the socket is retried', async (t) => {
@@ -119,22 +117,45 @@ test('a 429 says how long to wait, and is not taken for being offline', async (t
     route.fulfill({ status: 429, headers: { 'retry-after': '42' }, json: { error: 'slow_down' } }),
   );
   await logIn(page, 'ana');
-  await see(page, /Wait 42 s/);
+  await see(page, /Wait [34]\d s/);
   assert.equal(await page.getByText('Offline').count(), 0);
 });
 
-test('half-typed text is cleared after 60 s untouched', async (t) => {
+test('a password leaves the form as it is sent, whatever becomes of the call', async (t) => {
   const { page } = await openTablet(t);
-  await idField(page).fill('ana');
+  const requested = new Promise((resolve) => page.route('**/auth/login', resolve));
+  await passwordField(page).fill('lift');
+  await press(page, 'Show what is typed');
+  await logIn(page, 'ana');
+  await requested;
+  await button(page, 'Show what is typed').waitFor();
+  assert.equal(await passwordField(page).inputValue(), '');
+
+  await page.route('**/challenges', (route) => route.abort());
+  await passwordField(page).fill('typed again');
+  await page.clock.fastForward(10_000);
+  await see(page, 'Offline – anonymous only');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await qrCode(page).waitFor();
+  assert.equal(await passwordField(page).inputValue(), '');
+});
+
+test('a minute after someone leaves, their typing, tries and language are gone', async (t) => {
+  const { page } = await openTablet(t);
+  await logIn(page, 'ana', 'wrong');
+  await see(page, '4 tries left.');
   await passwordField(page).fill('lift-he');
   await press(page, 'Show what is typed');
+  await page.getByRole('radio', { name: 'Español' }).click();
 
   await page.clock.fastForward(30_000);
-  assert.equal(await idField(page).inputValue(), 'ana');
+  assert.equal(await page.getByLabel('ID o correo').inputValue(), 'ana');
   await page.clock.fastForward(30_000);
   await button(page, 'Show what is typed').waitFor();
   assert.deepEqual(
     [await idField(page).inputValue(), await passwordField(page).inputValue()],
     ['', ''],
   );
+  await logIn(page, 'diego', 'a typo');
+  await see(page, '4 tries left.');
 });

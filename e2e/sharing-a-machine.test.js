@@ -25,8 +25,12 @@ test('the next person inherits neither the login, the plan nor the figures', asy
   await press(page, 'Anonymous');
   await trainBriefly(page);
   await see(page, 'Saved anonymously');
-  const owners = (await storedSessions(page)).map(({ userId }) => userId);
+  const admin = await server.signIn('admin');
+  const ownerOf = async ({ id }) => (await admin.api('GET', `/sessions/${id}`)).userId;
+  const owners = await Promise.all((await storedSessions(page)).map(ownerOf));
   assert.deepEqual(owners.sort(), [user.id, null].sort());
+  const stored = await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
+  assert.doesNotMatch(stored, new RegExp(`${user.id}|${user.name}`));
 });
 
 test('someone who walks away is logged out after 60 s', async (t) => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { VERSION_HEADER } from '@gym-station/core/limits';
 import { checkAccessibility, openTablet } from './support/browser.js';
 import { idField, logIn, qrCode, scanQr, storedSessions, trainBriefly } from './support/login.js';
 import { openAdmin } from './support/technician.js';
@@ -100,8 +101,9 @@ test('a tablet revoked mid-set lets the set end, says so, and keeps the workout'
 
 test('a refused workout is listed for the admin with its reason, and can be retried', async (t) => {
   const { page, server } = await openTablet(t);
-  const json = { error: 'invalid_request', message: 'restS is out of range.' };
-  await page.route('**/sessions', (route) => route.fulfill({ status: 400, json }));
+  const json = { error: 'invalid_request', message: 'restS is too long.', field: 'restS' };
+  const headers = { [VERSION_HEADER]: (await server.api('GET', '/health')).version };
+  await page.route('**/sessions', (route) => route.fulfill({ status: 400, headers, json }));
   await press(page, 'Anonymous');
   await trainBriefly(page);
   await see(page, 'Kept here but not uploaded: tell the staff');
@@ -109,14 +111,14 @@ test('a refused workout is listed for the admin with its reason, and can be retr
   await page.unrouteAll();
 
   await openAdmin(page, server.demo);
-  await see(page, 'Set aside: restS is out of range.');
+  await see(page, /Set aside: the server did not accept restS/);
   await checkAccessibility(page);
   await press(page, 'Retry now');
   await see(page, 'All uploaded');
   assert.equal((await storedSessions(page))[0].syncState, 'synced');
 });
 
-test('a write that fails is shown to the person lifting', async (t) => {
+test('a failed write is told while lifting, and never beside "Saved"', async (t) => {
   const { page } = await openTablet(t);
   await press(page, 'Anonymous');
   await chooseFunction(page);
@@ -128,4 +130,7 @@ test('a write that fails is shown to the person lifting', async (t) => {
   });
   await lift(page, { reps: 1 });
   await see(page, /could not store the workout/);
+  await press(page, 'End');
+  await see(page, 'Saved anonymously');
+  assert.equal(await page.getByText(/could not store/).count(), 0);
 });

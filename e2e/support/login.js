@@ -44,3 +44,23 @@ export const storedSessions = (page) =>
       .filter((key) => key.startsWith('session.'))
       .map((key) => JSON.parse(localStorage.getItem(key)).value.session),
   );
+
+/** Opens an address on a phone: a small screen, with its own storage, network and clock. */
+export async function openOnPhone(browser, url, options) {
+  const phone = await browser.newPage({ viewport: { width: 360, height: 640 }, ...options });
+  await phone.goto(String(url));
+  return phone;
+}
+
+/** Fills in a phone's form by its labels, and presses `action`. */
+export async function submit(phone, fields, action) {
+  for (const [label, text] of Object.entries(fields)) {
+    await phone.getByLabel(label, { exact: true }).fill(text);
+  }
+  await press(phone, action);
+}
+
+export const logInOnPhone = (phone, id, password = 'lift-heavy') =>
+  submit(phone, { 'Login ID or email': id, Password: password }, 'Log in on this machine');
+
+export const seeHeading = (page, name) => page.getByRole('heading', { name }).waitFor();

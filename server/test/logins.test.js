@@ -7,6 +7,12 @@ import { PASSWORD, scan } from './support/world.js';
 
 const api = await startApi();
 
+async function logInByScan(tablet, person) {
+  const code = await tablet.showCode();
+  await scan(person, code);
+  return tablet.get(`/challenges/${code.id}`);
+}
+
 test('a login on a tablet needs that tablet’s own token', async () => {
   const { gym, ana, tablet } = await api.newStation();
   const login = { id: ana.loginId, password: PASSWORD, tabletId: tablet.id };
@@ -68,13 +74,7 @@ test('last time has each set as it was, and none that someone else may have lift
 
 test('either way in accepts a pending membership, and brings the member’s settings', async () => {
   const { gym, tablet } = await api.newStation();
-  async function byScan(person) {
-    const code = await tablet.showCode();
-    await scan(person, code);
-    return tablet.get(`/challenges/${code.id}`);
-  }
-
-  for (const logIn of [tablet.logIn, byScan]) {
+  for (const logIn of [tablet.logIn, (person) => logInByScan(tablet, person)]) {
     const person = await gym.invite(await api.newPerson('Bruno Lima'), {});
     await person.patch('/me', { language: 'pt', weightUnit: 'lb' });
     const isPending = async () => (await person.get('/me')).memberships[0].pending;
@@ -83,5 +83,29 @@ test('either way in accepts a pending membership, and brings the member’s sett
     const { user } = await logIn(person);
     assert.deepEqual([user.name, user.language, user.weightUnit], ['Bruno Lima', 'pt', 'lb']);
     assert.equal(await isPending(), false);
+  }
+});
+
+test('a login’s one answer has the member’s plans and records for that machine alone', async () => {
+  const { gym, ana, tablet } = await api.newStation();
+  for (const [each, loadKg] of [
+    [tablet, 40],
+    [await gym.newTablet(), 90],
+  ]) {
+    const { id, functions } = each.machine;
+    const sets = [{ kind: 'work', reps: 8, loadKg: loadKg + 5, restS: 60 }];
+    await ana.put(`/users/${ana.id}/plans/${id}/${functions[0].id}`, { sets });
+    await each.train(ana, { loadKg });
+  }
+
+  for (const { plans, records } of [await tablet.logIn(ana), await logInByScan(tablet, ana)]) {
+    assert.deepEqual(
+      plans.map(({ sets }) => sets[0].loadKg),
+      [45],
+    );
+    assert.deepEqual(
+      records.map(({ heaviest }) => heaviest.loadKg),
+      [40],
+    );
   }
 });

@@ -39,12 +39,5 @@ export function createRecords(backend) {
     };
   }
 
-  return {
-    single,
-    collection,
-    read: (key) => single(key).read(),
-    write: (key, value) => single(key).write(value),
-    remove: (key) => single(key).remove(),
-    keys: async (prefix) => (await backend.getAllKeys()).filter((key) => key.startsWith(prefix)),
-  };
+  return { single, collection };
 }

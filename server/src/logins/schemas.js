@@ -12,6 +12,7 @@ import {
   string,
   Time,
 } from '../http/schemas.js';
+import { coachingProperties } from '../plans/schemas.js';
 
 const LastSet = named(
   'LastSet',
@@ -61,6 +62,7 @@ const onMachineProperties = {
     arrayOf(LastSession),
     'The user’s last session on each of the machine’s functions, less its unconfirmed sets',
   ),
+  ...coachingProperties,
 };
 
 export const tabletLoginProperties = { token: string, user: Visitor, ...onMachineProperties };

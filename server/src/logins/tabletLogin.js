@@ -4,6 +4,7 @@ import { holdsRole } from '../access.js';
 import { acceptMembership } from '../gyms/memberships.js';
 import { notRegistered } from '../http/errors.js';
 import { functionsOf } from '../machines/functions.js';
+import { coachingOnMachine } from '../plans/onMachine.js';
 import { hashSecret, newSecret } from '../secrets.js';
 import { latestFirst } from '../sessions/history.js';
 import { having } from '../sessions/search.js';
@@ -49,9 +50,10 @@ export async function logInOnTablet(context, { gymId, machineId }, user, token =
   if (!(await holdsRole(context, user.id, gymId))) throw notRegistered();
 
   await acceptMembership(context, member);
-  const [lastSessions] = await Promise.all([
+  const [lastSessions, coaching] = await Promise.all([
     lastSessionsOn(context, user.id, machineId),
+    coachingOnMachine(context, { userId: user.id, machineId }),
     storeWorkoutToken(context, token, member),
   ]);
-  return { token, user, lastSessions };
+  return { token, user, lastSessions, ...coaching };
 }
