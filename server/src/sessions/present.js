@@ -54,31 +54,3 @@ export async function sessionsAt(context, readerId, positions) {
       }),
     );
 }
-
-// The two below go once the trainer's roster calls sessionsAt.
-const nameFrom = (db, table, idColumn) =>
-  db.selectFrom(table).select('name').whereRef(`${table}.id`, '=', `sessions.${idColumn}`);
-
-export const namedSessions = (db) =>
-  db
-    .selectFrom('sessions')
-    .select(['id', 'position', 'startedAt', 'userId', 'receivedAt', 'recorded'])
-    .select([
-      nameAtGym('sessions.userId', 'sessions.gymId').as('userName'),
-      nameFrom(db, 'gyms', 'gymId').as('gymName'),
-      nameFrom(db, 'gyms', 'gymId').clearSelect().select('timeZone').as('timeZone'),
-      nameFrom(db, 'machines', 'machineId').as('machineName'),
-      nameFrom(db, 'functions', 'functionId')
-        .whereRef('functions.machineId', '=', 'sessions.machineId')
-        .as('functionName'),
-    ]);
-
-export const sessionJson = (row) =>
-  JSON.stringify({
-    ...row,
-    ...JSON.parse(row.recorded),
-    anonymous: row.userId === null,
-    day: localTime(row.startedAt, row.timeZone).day,
-    receivedAt: toIso(row.receivedAt),
-    syncState: 'synced',
-  });

@@ -1,4 +1,5 @@
 import { giveWay, inTransaction } from '../database/transaction.js';
+import { addMissingResults } from '../records/results.js';
 import { rebuildAttendance } from './attendance.js';
 import { addMonths } from './calendar.js';
 import { rebuildUsage, recountMonth } from './usage.js';
@@ -15,6 +16,7 @@ export const rebuildTotals = (outer) =>
   withSessionsHeld(outer, async (context) => {
     await rebuildUsage(context);
     await rebuildAttendance(context);
+    await addMissingResults(context);
   });
 
 /** Builds the totals of sessions that were stored before totals were kept. */

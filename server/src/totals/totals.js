@@ -2,6 +2,7 @@
  * All that is worked out from the sessions and kept: a gym's use, who attended, and their records.
  * Each call belongs in the transaction that stores or erases those sessions' rows.
  */
+import { addResults, removeResults } from '../records/results.js';
 import { addAttendance, recountAttendance } from './attendance.js';
 import { addUsage, removeUsage } from './usage.js';
 
@@ -9,12 +10,15 @@ const identified = (sessions) => sessions.filter(({ userId }) => userId !== null
 
 /** The rows come in order of arrival, each with its upload as `session`. */
 export async function addToTotals(context, sessions) {
+  await addResults(context, identified(sessions));
   await addUsage(context, sessions);
   await addAttendance(context, identified(sessions));
 }
 
 /** The rows are as they were before they were erased. */
 export async function removeFromTotals(context, sessions) {
+  // First, since it may wait for an upload, which must not then find the totals locked.
+  await removeResults(context, identified(sessions));
   await removeUsage(context, sessions);
   const visitors = new Map(identified(sessions).map((row) => [`${row.gymId} ${row.userId}`, row]));
   for (const key of [...visitors.keys()].sort())
