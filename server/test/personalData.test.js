@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
 import { startApi } from './support/api.js';
@@ -67,6 +69,11 @@ test('once an account is deleted, nothing that is stored names the person', asyn
 
   await person.delete('/me');
   assert.deepEqual(tracesIn(await api.everythingStored()), []);
+
+  const { folder } = api.location;
+  for (const sqliteFile of readdirSync(folder)) {
+    assert.deepEqual(tracesIn(readFileSync(path.join(folder, sqliteFile))), [], sqliteFile);
+  }
 });
 
 test('a deletion that is refused erases nothing', async () => {

@@ -14,6 +14,8 @@ gymCommand
     '--time-zone <zone>',
     'IANA time zone that decides the gym’s days (default: this computer’s)',
   )
+  .option('--language <code>', 'language of its stations', 'en')
+  .option('--weight-unit <unit>', 'kg or lb, as its stacks are marked', 'kg')
   .addOption(dataOption)
   .action(async (options) => {
     const { createGym } = await import('../gyms/gyms.js');

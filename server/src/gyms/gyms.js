@@ -27,12 +27,15 @@ async function freeLoginId(context, email) {
   return loginId;
 }
 
-export async function createGym(outer, { name, code, timeZone, adminEmail: email, password }) {
+export async function createGym(outer, details) {
+  const { name, code, timeZone, language, weightUnit, adminEmail: email, password } = details;
   const gym = {
     id: randomUUID(),
     name,
     code: canonicalCode(code),
     timeZone: canonicalTimeZone(timeZone),
+    language,
+    weightUnit,
     createdAt: outer.now(),
   };
 

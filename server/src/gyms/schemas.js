@@ -22,14 +22,13 @@ import {
 
 const TimeZone = described(Name, 'An IANA name. It decides the gym’s days');
 
+const settings = { name: Name, timeZone: TimeZone, language: Language, weightUnit: WeightUnit };
+
 export const NewGym = object({
-  name: Name,
+  ...settings,
   code: trimmed(text(GYM_CODE_LENGTH)),
-  timeZone: TimeZone,
   adminEmail: Email,
 });
-
-const settings = { name: Name, timeZone: TimeZone, language: Language, weightUnit: WeightUnit };
 
 export const Gym = named('Gym', object({ id: string, code: string, ...settings }), {
   id: EXAMPLE_IDS.gym,

@@ -26,4 +26,5 @@ export async function deleteAccount(outer, userId) {
     await eraseSessionsOf(context, userId);
     await db.deleteFrom('users').where('id', '=', userId).execute();
   });
+  await outer.engine.dropDeletedData();
 }
