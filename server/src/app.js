@@ -20,6 +20,7 @@ import { loginRoutes } from './logins/routes.js';
 import { machineRoutes } from './machines/routes.js';
 import { meRoutes } from './me/routes.js';
 import { phoneRoutes } from './phone/routes.js';
+import { planRoutes } from './plans/routes.js';
 import { reportRoutes } from './reports/routes.js';
 import { gymKeyRoutes } from './roster/gymKeyRoutes.js';
 import { rosterRoutes } from './roster/routes.js';
@@ -43,6 +44,7 @@ const ROUTES = [
   phoneRoutes,
   sessionRoutes,
   reportRoutes,
+  planRoutes,
   serviceRoutes,
 ];
 
