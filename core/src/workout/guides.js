@@ -40,7 +40,7 @@ function waypoints(start, legs, { leg, leftMs }) {
   return points;
 }
 
-export function createGuides({ detector, sensorMs, startsAt }) {
+export function createGuides({ detector, sensorMs }, startsAt) {
   const outward = startsAt === 'top' ? -1 : 1;
   let restCm = 0;
   let drawn = null;
@@ -76,8 +76,12 @@ export function createGuides({ detector, sensorMs, startsAt }) {
 
   return {
     /** Where a rep of the member's usual range reaches. */
-    usualMarkCm: ({ usualRangeCm }) =>
-      usualRangeCm === null ? null : restingCm() + outward * usualRangeCm,
+    usualMarkCm({ usualRangeCm, sets }) {
+      if (usualRangeCm === null) return null;
+      const [firstRep] = sets.at(-1).reps;
+      const fromCm = (outward > 0 ? firstRep?.lowCm : firstRep?.highCm) ?? restingCm();
+      return fromCm + outward * usualRangeCm;
+    },
 
     /**
      * The path to follow, laid from where the load is. It is laid again at each phase and whenever
@@ -85,6 +89,7 @@ export function createGuides({ detector, sensorMs, startsAt }) {
      * to move, its times count from now.
      */
     tempoPath(snapshot) {
+      if (snapshot.state !== 'active' || !snapshot.plan.tempo) return null;
       const [nearCm, farCm] = endsOf(snapshot);
       const legs = legsOf(snapshot.plan.tempo, nearCm, farCm);
       const progress = progressOn(legs, nearCm, farCm);

@@ -1,13 +1,15 @@
 // A set can have three loads: a target, one that the lifter entered, and the one measured.
 // A target is never recorded as lifted. An entered load is, until the measured one changes.
 import { ENTERED_LOAD_KG, LOADS_PER_SET, SMALL_PLATE_KG } from '../limits.js';
-import { median, round } from '../numbers.js';
+import { median } from '../numbers.js';
 import { fromKg, toKg } from '../units.js';
 
 // How far two readings of one pin can differ: from one stroke, one rep, or a whole set.
 const NOISE_SHARE = { stroke: 0.05, rep: 0.03, set: 0.015 };
 const PIN_MOVE_MS = 1_000;
 const REPS_TO_COMPARE = 5;
+// No load cell tells finer, and further digits would only show its noise.
+const MEASURED_STEP = { kg: 0.1, lb: 0.5 };
 
 const differ = (aKg, bKg, noiseShare) =>
   Math.abs(aKg - bKg) > Math.max(SMALL_PLATE_KG, noiseShare * Math.min(aKg, bKg));
@@ -18,9 +20,10 @@ export const isAnotherLoad = (aKg, bKg) => differ(aKg, bKg, NOISE_SHARE.set);
 export const asTarget = (loadKg) =>
   loadKg >= ENTERED_LOAD_KG.min && loadKg <= ENTERED_LOAD_KG.max ? loadKg : null;
 
+const nearest = (step, unit, loadKg) => toKg(Math.round(fromKg(loadKg, unit) / step) * step, unit);
+
 /** A measured load as a pin is marked: in halves of its unit at the finest. */
-export const nearestPinKg = (loadKg, weightUnit) =>
-  toKg(Math.round(2 * fromKg(loadKg, weightUnit)) / 2, weightUnit);
+export const nearestPinKg = (loadKg, weightUnit) => nearest(0.5, weightUnit, loadKg);
 
 export const isWeighed = (rep) => rep.peakKg >= ENTERED_LOAD_KG.min;
 
@@ -43,9 +46,10 @@ export function roughKgOf({ peakKg }, { measuredKg, enteredKg, targetLoadKg }) {
 }
 
 /** The median weight of those reps that have one, or null. */
-export function measuredKgOf(reps) {
+export function measuredKgOf(reps, weightUnit) {
   const weightsKg = reps.filter(isWeighed).map((rep) => rep.peakKg);
-  return weightsKg.length === 0 ? null : round(median(weightsKg), 2);
+  if (weightsKg.length === 0) return null;
+  return nearest(MEASURED_STEP[weightUnit], weightUnit, median(weightsKg));
 }
 
 /** One odd reading, with no time to move the pin before it, is believed only if the next agrees. */
@@ -56,21 +60,21 @@ function isPinMovedAt(reps, position, partStart) {
   const isOff = (each, kg) => differ(each.peakKg, kg, NOISE_SHARE.rep);
   if (!before.some((each) => isOff(each, rep.peakKg))) return false;
 
-  const beforeKg = measuredKgOf(before);
+  const beforeKg = median(before.map((each) => each.peakKg));
   const next = reps.slice(position + 1).find(isWeighed);
   const hadTime = (rep.pauseMs ?? Infinity) >= PIN_MOVE_MS;
   return isOff(rep, beforeKg) && (hadTime || (next !== undefined && isOff(next, beforeKg)));
 }
 
 /** A set's reps as `{ reps, measuredKg }` parts, split wherever the pin was moved. */
-function splitByLoad(reps) {
+function splitByLoad(reps, weightUnit) {
   const starts = reps.length === 0 ? [] : [0];
   for (let position = 1; position < reps.length && starts.length < LOADS_PER_SET; position += 1) {
     if (isPinMovedAt(reps, position, starts.at(-1))) starts.push(position);
   }
   return starts
     .map((start, index) => reps.slice(start, starts[index + 1]))
-    .map((partReps) => ({ reps: partReps, measuredKg: measuredKgOf(partReps) }));
+    .map((partReps) => ({ reps: partReps, measuredKg: measuredKgOf(partReps, weightUnit) }));
 }
 
 /** The entry that a set begins under: its own, or the one still in force from an earlier set. */
@@ -101,8 +105,8 @@ function withLoad(part, entry) {
  * first `measuredKg` under it: `firstEntry` is that of the first part, and `entry` is what is left
  * in force for the next set.
  */
-export function weighSet(set, earlierEntry) {
-  const parts = splitByLoad(withoutFailedReadings(set.reps));
+export function weighSet(set, earlierEntry, weightUnit) {
+  const parts = splitByLoad(withoutFailedReadings(set.reps), weightUnit);
   let entry = entryAtStart(set, earlierEntry, set.reps.some(isWeighed));
   let firstEntry = null;
 

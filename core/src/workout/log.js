@@ -27,7 +27,8 @@ const entryOf = (loadKg) => ({ loadKg, isConfirmed: false });
 
 export const lastRepOf = ({ sets }) => sets.findLast((set) => set.reps.length > 0)?.reps.at(-1);
 
-export function startLog(plannedWorkout, { lastSession = null, usualRangeCm = null } = {}) {
+export function startLog(plannedWorkout, lifter = {}) {
+  const { lastSession = null, usualRangeCm = null, weightUnit = 'kg' } = lifter;
   const plan = completePlan(plannedWorkout);
   const { enteredKg = null } = plannedWorkout;
   const lastTimes = lastTimeFor(plan.sets, lastSession);
@@ -38,7 +39,7 @@ export function startLog(plannedWorkout, { lastSession = null, usualRangeCm = nu
       entry: position === enteredAt ? entryOf(enteredKg) : null,
     }),
   );
-  return { plan, lastSession, usualRangeCm, sets: [], upcoming, uncountedRuns: [] };
+  return { plan, lastSession, usualRangeCm, weightUnit, sets: [], upcoming, uncountedRuns: [] };
 }
 
 export function beginNextSet(log) {
@@ -142,7 +143,8 @@ export function insertRun(log, run) {
 
 /**
  * Divides a log between its owner and a stranger, who lifted every rep from `firstRepId` on, and
- * every uncounted run since the owner's last rep. The stranger gets nothing of the owner's plan.
+ * every uncounted run since the owner's last rep. The stranger gets nothing of the owner's plan,
+ * and has begun a first set even with no rep.
  */
 export function divideLog(log, firstRepId) {
   const isStrangers = (rep) => rep.id >= firstRepId;
@@ -160,9 +162,9 @@ export function divideLog(log, firstRepId) {
   const targetSets = Math.max(DEFAULT_SETUP.targetSets, strangersSets.length + 1);
   return {
     owners: { ...log, sets },
-    strangers: strangersSets.reduce(
+    strangers: (strangersSets.length > 0 ? strangersSets : [[]]).reduce(
       (strangers, reps) => addReps(beginNextSet(strangers), reps),
-      startLog(planFromSetup({ ...DEFAULT_SETUP, targetSets })),
+      startLog(planFromSetup({ ...DEFAULT_SETUP, targetSets }), { weightUnit: log.weightUnit }),
     ),
   };
 }

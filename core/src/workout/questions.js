@@ -20,7 +20,7 @@ const uncountedRuns = (log) =>
     question('uncounted_run', run[0].id, {
       setNumber: setsBefore(log, run) + 1,
       repCount: run.length,
-      loadKg: measuredKgOf(run),
+      loadKg: measuredKgOf(run, log.weightUnit),
     }),
   );
 

@@ -11,15 +11,16 @@ const RACKING_CM = 15;
  * last one's end. Pauses are timed by the sensor, since Bluetooth delivers samples in bursts.
  *
  * Each rep gains an `id`, a `runId` and the `pauseMs` before it (null when the sensor missed some
- * of it), and has its start and end moved onto `clock`.
+ * of it), and has its start and end moved onto `clock`. `onTrouble(reason)` tells of a lift that
+ * will not count, or of a fault in the sensor.
  */
-export function createRuns({ startsAt, clock, onCount, onSettle, onDiscard, onFault }) {
+export function createRuns({ startsAt, clock, onCount, onSettle, onTrouble }) {
   const detector = createRepDetector({
     startsAt,
     onCount: count,
     onSettle: settle,
     onDiscard: discard,
-    onFault,
+    onFault: ({ reason }) => onTrouble(reason),
   });
   const inReps = { workJ: 0, unweighedCm: 0 };
   const lastHeard = { sensorMs: NaN, clockMs: 0 };
@@ -29,6 +30,7 @@ export function createRuns({ startsAt, clock, onCount, onSettle, onDiscard, onFa
   let repCount = 0;
   let latest = null;
   let lastRepEndMs = null;
+  let isLanding = false;
 
   function runOfLiftAt(startedAtMs) {
     if (!run || (!run.hasLostLift && startedAtMs - run.pausedAtMs > LONGEST_PAUSE_MS)) {
@@ -65,17 +67,19 @@ export function createRuns({ startsAt, clock, onCount, onSettle, onDiscard, onFa
       workJ: 0,
       unweighedCm: 0,
     };
+    isLanding = true;
     onCount(take(figures));
   }
 
   function settle(figures) {
+    isLanding = false;
     onSettle(take(figures));
   }
 
   /** A lift that will not count still keeps its run going, until the load is next at rest. */
   function discard({ reason }) {
     if (run) run.hasLostLift = true;
-    onDiscard(reason);
+    onTrouble(reason);
   }
 
   function silentMs() {
@@ -109,14 +113,15 @@ export function createRuns({ startsAt, clock, onCount, onSettle, onDiscard, onFa
 
   /** What has been lifted outside any rep: the lift under way, and those that came to nothing. */
   const spareWork = () => ({
-    workJ: detector.workJ - inReps.workJ,
-    unweighedCm: detector.unweighedCm - inReps.unweighedCm,
+    workJ: Math.max(0, detector.workJ - inReps.workJ),
+    unweighedCm: Math.max(0, detector.unweighedCm - inReps.unweighedCm),
   });
 
   return {
     detector,
     follow,
     isLifting,
+    isAtRest: () => !isLanding && !detector.isMoving && !isLifting(),
     spareWork,
     sensorMs: () => sensorMs,
 

@@ -1,4 +1,3 @@
-import { WORKOUT_SETS } from '../limits.js';
 import { kcalFor } from '../motion/index.js';
 import { mean, round, sum } from '../numbers.js';
 import { setupFromPlan } from './plan.js';
@@ -19,7 +18,7 @@ function targetsOf(plan) {
     targetSets,
     targetReps,
     restS,
-    plannedSets: sets.slice(0, WORKOUT_SETS.max),
+    plannedSets: sets,
     ...(id && { planId: id }),
     ...(tempo && { tempo }),
     ...(stopAtSpeedLossPercent && { stopAtSpeedLossPercent }),

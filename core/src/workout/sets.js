@@ -60,7 +60,7 @@ export function describeSet(set, previous = BEFORE_THE_FIRST, { log, hasOwner, i
   const { carried } = previous;
   const number = previous.number + 1;
   const asked = { targetReps: target.reps, targetLoadKg: target.loadKg };
-  const { parts, entry, firstEntry } = weighSet(set, carried.entry);
+  const { parts, entry, firstEntry } = weighSet(set, carried.entry, log.weightUnit);
   const doubtfulRep = hasOwner ? firstDoubtfulRep(set, parts, carried.measuredKg) : undefined;
   const firstUnconfirmedRepId = carried.firstUnconfirmedRepId ?? doubtfulRep?.id ?? null;
 
@@ -99,6 +99,7 @@ export function describeSet(set, previous = BEFORE_THE_FIRST, { log, hasOwner, i
     isAtSpeedLimit: lossPercent >= (log.plan.stopAtSpeedLossPercent ?? Infinity),
     advice: isClosed && last ? adviseOn(records, log.usualRangeCm)[0] : null,
     isClosed,
+    // For the questions and the sets that follow, not for the screens.
     logged: set,
     firstEntry,
     carried: {
@@ -126,5 +127,5 @@ export function describeSets(log, { hasOwner, isLastOpen }, described = []) {
       sets.at(-1) === described[position - 1];
     sets.push(isUnchanged ? known : describeSet(set, sets.at(-1), { log, hasOwner, isClosed }));
   });
-  return sets;
+  return sets.at(-1) === described.at(-1) ? described : sets;
 }

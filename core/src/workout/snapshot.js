@@ -50,6 +50,7 @@ function describeLog(workout, before) {
   const sets = describeSets(log, { hasOwner, isLastOpen: state === 'active' }, before.sets);
   const set = sets.at(-1);
   const [firstRep] = set.reps;
+  const next = state === 'resting' ? describeSet(upcoming[0], set, { log, hasOwner }) : null;
   const questions = steady(openQuestions(log, sets), before.questions);
   const targets = [...log.sets, ...upcoming].map(({ target }) => target);
   const isSamePlan =
@@ -59,7 +60,7 @@ function describeLog(workout, before) {
   return {
     plan: isSamePlan ? before.plan : { ...plan, sets: targets },
     sets,
-    next: state === 'resting' ? describeSet(upcoming[0], set, { log, hasOwner }) : null,
+    next: steady(next, before.next),
     isWaiting: state === 'resting' || (state === 'active' && !firstRep),
     isRunOn: !isOver && runId !== null && [set.reps.at(-1)?.runId, closingRunId].includes(runId),
     canAddSet: !isOver && targets.length < WORKOUT_SETS.max,

@@ -126,6 +126,12 @@ test('an entered load is stored exactly as given', () => {
   }
 });
 
+test('a measured load is stored with no false digits in the lifter’s unit', () => {
+  const rig = createRig();
+  rig.start({}, { weightUnit: 'lb' });
+  assert.deepEqual(column(liftSets(rig, [toKg(135, 'lb')]), 'loadKg'), [toKg(135, 'lb')]);
+});
+
 test('a load typed in Setup is not the warm-up’s', () => {
   const rig = createRig();
   rig.start(

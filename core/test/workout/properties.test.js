@@ -169,9 +169,10 @@ const PROPERTIES = {
   },
 };
 
-const runs = { seed: Number(process.env.SEED ?? 7), numRuns: Number(process.env.RUNS ?? 100) };
-
-Object.entries(PROPERTIES).forEach(([name, check], position) => {
-  const property = fc.property(day, (each) => check(live(each)));
-  test(name, () => fc.assert(property, { ...runs, seed: runs.seed + position }));
+test('whatever is lifted and tapped, through rests, pin changes and dropouts, is told truly', () => {
+  const property = fc.property(day, (each) => {
+    const outcome = live(each);
+    for (const check of Object.values(PROPERTIES)) check(outcome);
+  });
+  fc.assert(property, { seed: Number(process.env.SEED ?? 7), numRuns: 300 });
 });

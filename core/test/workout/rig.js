@@ -70,9 +70,9 @@ export function createRig({ startsAt = 'bottom', userId = null, pinKg = 20 } = {
     answer: (isYes) => workout.answer(now().question.id, isYes),
 
     /** Takes a plan, or Setup's steppers where they differ from 2 sets of 3 with 15 s of rest. */
-    start(setup = {}, history = undefined) {
+    start(setup = {}, lifter = undefined) {
       const steppers = { targetSets: 2, targetReps: 3, restS: 15, loadKg: null, ...setup };
-      workout.start(setup.sets ? setup : planFromSetup(steppers), history);
+      workout.start(setup.sets ? setup : planFromSetup(steppers), lifter);
       wait(500);
     },
 

@@ -120,6 +120,17 @@ test('a run wholly inside rest is shown, and one tap counts it as the next set',
   assertNear(rig.workout.workJ(), joules(20, 90) + joules(25, 90), 2);
 });
 
+test('a short run that is counted is a whole set once it is over, and not before', () => {
+  const stateAfter = (waitMs) => {
+    const rig = resting({ targetSets: 3 });
+    rig.lift(2);
+    rig.wait(waitMs);
+    rig.answer(true);
+    return rig.now().state;
+  };
+  assert.deepEqual([0, RUN_END_MS].map(stateAfter), ['active', 'resting']);
+});
+
 test('a try of the weight that ends just before rest does is not counted', () => {
   const rig = resting();
   rig.wait(rig.now().restEndsAtMs - rig.nowMs() - 3500);

@@ -37,7 +37,7 @@ function sentencesFor(event, snapshot, lastSpoken, locale) {
   const count = String(sets.at(-1).reps.length);
   const ending = state !== lastSpoken?.state && wordsAfterSet(snapshot, locale);
   if (question?.code === 'still_you' && question.id !== lastSpoken?.question?.id) {
-    return [count, t('coach.stillYou', { name: ownerName })];
+    return [count, t('coach.stillYou', { name: ownerName.split(' ')[0] })];
   }
   return [count, isNewCue && wordsForCue(cue, locale), ending];
 }
@@ -64,5 +64,5 @@ export function createCoach({ visit, locale, alerts }) {
     if (!getState().isMuted) alerts.say(sentences.join('. '), locale.getState().format.languageTag);
   }
 
-  return { getState, subscribe, announce, load() {}, setMuted: (isMuted) => setState({ isMuted }) };
+  return { getState, subscribe, announce, setMuted: (isMuted) => setState({ isMuted }) };
 }

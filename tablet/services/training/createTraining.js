@@ -18,7 +18,7 @@ function historyOf({ lastSessions, records }, machineFunction) {
 }
 
 /** Runs a workout for whoever is at the machine: feeds it samples and time, and saves it. */
-export function createTraining({ sensorLink, station, visit, sessions, coach, newId }) {
+export function createTraining({ sensorLink, station, visit, sessions, locale, coach, newId }) {
   const store = createStore({ workout: null });
   let current = null;
   let isHandingOver = false;
@@ -43,12 +43,12 @@ export function createTraining({ sensorLink, station, visit, sessions, coach, ne
     }
 
     function onChange(snapshot, event) {
-      const { session, questions, plan } = snapshot;
-      const isNewRecord = session !== null && session !== store.getState().workout?.session;
+      const { session, questions, sets } = snapshot;
+      const before = store.getState().workout;
       store.setState({ workout: snapshot });
       coach.announce(snapshot, event);
-      if (isNewRecord) save(session, { isHeld: questions.length > 0 });
-      else if (plan && !session) changedAtMs ??= clock.nowMs();
+      if (session !== before.session) save(session, { isHeld: questions.length > 0 });
+      else if (!session && sets !== before.sets) changedAtMs ??= clock.nowMs();
     }
 
     function onHandOver(ownersSession) {
@@ -122,7 +122,9 @@ export function createTraining({ sensorLink, station, visit, sessions, coach, ne
   function start(plan) {
     if (!current) return;
     visit.keepFunction();
-    current.workout.start(plan, historyOf(current.visitor, current.machineFunction));
+    const { workout, visitor, machineFunction } = current;
+    const { weightUnit } = locale.getState().format;
+    workout.start(plan, { ...historyOf(visitor, machineFunction), weightUnit });
   }
 
   return {
