@@ -1,9 +1,16 @@
-// The shape of an attempt: the list of strokes since the load left its baseline, which is where the
-// first of them set off. "Out" is the way that one went, and "back" is the other.
+// The shape of an attempt: the list of strokes since the load left its baseline. "Out" is the way
+// that the first of them went, and "back" is the other.
 
 import { MIN_RANGE_CM, MOST, NEAR_CM } from './thresholds.js';
 
-const outCm = ([first], cm) => (cm - first.fromCm) * first.direction;
+/** Where the first stroke set off. If a gap hid that: what came down must have gone up. */
+function baselineCm(attempt) {
+  const { fromCm, direction, isCut } = attempt[0];
+  const { toCm } = attempt.at(-1);
+  return isCut && (toCm - fromCm) * direction < 0 ? toCm : fromCm;
+}
+
+const outCm = (attempt, cm) => (cm - baselineCm(attempt)) * attempt[0].direction;
 
 export const lengthCm = (stroke) => Math.abs(stroke.toCm - stroke.fromCm);
 /** How far out it has been. */
@@ -11,8 +18,8 @@ export const reachCm = (attempt) => Math.max(...attempt.map(({ toCm }) => outCm(
 /** How far out it is now. */
 export const remainingCm = (attempt) => outCm(attempt, attempt.at(-1).toCm);
 
-const farEndCm = (attempt) => attempt[0].fromCm + attempt[0].direction * reachCm(attempt);
-export const wayOut = (attempt) => [attempt[0].fromCm, farEndCm(attempt)];
+const farEndCm = (attempt) => baselineCm(attempt) + attempt[0].direction * reachCm(attempt);
+export const wayOut = (attempt) => [baselineCm(attempt), farEndCm(attempt)];
 export const wayBack = (attempt) => [farEndCm(attempt), attempt.at(-1).toCm];
 
 /** The share of the longer of two stretches that both cover. Less than a rep counts for nothing. */

@@ -2,7 +2,7 @@ import { round, sum } from '../numbers.js';
 import { highestForceN, weigh } from './load.js';
 import { LIFT } from './segmenter.js';
 import { predictEnds, predictRest } from './strokeEnds.js';
-import { END_SHARE, NEAR_CM, TURN_CM } from './thresholds.js';
+import { END_SHARE, NEAR_CM, NOISE_CM } from './thresholds.js';
 
 // The ends of a gentle stroke are only known to this share of its time, so a shorter hold is a turn.
 const TIMING_SHARE = 0.05;
@@ -36,6 +36,7 @@ export function measureRep(trace, strokes, zeroCm) {
     peakForceN: round(highestForceN(trace, out.start, back.end), 1),
     workJ: round(workJ, 1),
     unweighedCm: round(unseenCm + sum(strokes.map((stroke) => stroke.unweighedCm)), 2),
+    /** The part of that which was lifted in a gap. */
     unseenCm: round(unseenCm, 2),
     meanSpeedMps: round(cmOf(lift) / 100 / (concentricMs / 1000), 2),
     meanPowerW: round(workJ / (concentricMs / 1000), 1),
@@ -55,7 +56,7 @@ function findPhases(trace, strokes) {
   );
   const { end } = whole.at(-1);
   // What came down must have gone up.
-  const isFromBeyond = first.isCut && (first.start.cm - end.cm) * outward > TURN_CM;
+  const isFromBeyond = first.isCut && (first.start.cm - end.cm) * outward > NOISE_CM;
   const start = isFromBeyond
     ? predictRest(trace, first.end, first.start.index, end.cm)
     : first.start;

@@ -3,21 +3,20 @@ import { REP_STATES } from './repStates.js';
 import { STILL } from './segmenter.js';
 import { LANDING_MS, NEAR_CM, REP_MS } from './thresholds.js';
 
-const durationMs = (rep) => rep.endedAtMs - rep.startedAtMs;
-
-/** Runs REP_STATES over the segments, and carries out its actions. `measure` makes strokes a rep. */
+/** Runs REP_STATES over the segments, and does what it says. `measure` makes a rep of strokes. */
 export function createRepCounter({ machine, measure, onCount, onSettle, onDiscard }) {
+  const { outward } = machine;
   let state = 'resting';
   let attempt = [];
   let previous = null;
   let countedAtMs = null;
-  let parkedAttempt = null;
   let nowMs = 0;
+  // Where and when the next event can come, so that a sample costs only a few comparisons.
   let homeCm = -Infinity;
   let timeUpMs = Infinity;
 
   const isUnderWay = () => state === 'leaving' || state === 'away';
-  const startedAtMs = () => attempt[0].start.tMs;
+  const startedAtMs = () => Math.round(attempt[0].start.tMs);
 
   const actions = {
     begin(stroke) {
@@ -27,12 +26,12 @@ export function createRepCounter({ machine, measure, onCount, onSettle, onDiscar
     },
 
     count() {
-      const readings = [fromWorkingPosition(attempt), ...fromEachPause(attempt)];
-      for (const strokes of readings) {
+      for (const strokes of [fromWorkingPosition(attempt), ...fromEachPause(attempt)]) {
         const rep = measure(strokes);
-        if (durationMs(rep) > REP_MS.max) continue;
+        const durationMs = rep.endedAtMs - rep.startedAtMs;
+        if (durationMs > REP_MS.max) continue;
         attempt = strokes;
-        if (durationMs(rep) >= REP_MS.min) announce(rep);
+        if (durationMs >= REP_MS.min) announce(rep);
         return;
       }
       actions.discard();
@@ -40,7 +39,8 @@ export function createRepCounter({ machine, measure, onCount, onSettle, onDiscar
 
     countEfforts() {
       const efforts = splitEfforts(attempt);
-      for (attempt of efforts.slice(0, -1)) {
+      for (const effort of efforts.slice(0, -1)) {
+        attempt = effort;
         actions.count();
         actions.settle();
       }
@@ -62,43 +62,31 @@ export function createRepCounter({ machine, measure, onCount, onSettle, onDiscar
       [attempt] = fromEachPause(attempt);
     },
 
-    park() {
-      parkedAttempt = attempt;
-    },
-
-    discard: () => discard('too_slow'),
+    discard: () => onDiscard({ reason: 'too_slow', startedAtMs: startedAtMs(), atMs: nowMs }),
   };
-
-  function discard(reason) {
-    const [first] = state === 'parked' ? parkedAttempt : attempt;
-    onDiscard?.({ reason, startedAtMs: Math.round(first.start.tMs), atMs: nowMs });
-  }
 
   function announce(rep) {
     const way = wayOut(attempt);
-    if (previous?.isCounted === false && areAlike(previous.way, way)) {
+    if (previous && !previous.isCounted && areAlike(previous.way, way)) {
       const doubted = { ...previous.rep, countedAtMs: nowMs };
-      onCount?.(doubted);
+      onCount(doubted);
       onSettle(doubted);
     }
     previous = { way, atMs: nowMs, isCounted: true };
     countedAtMs = nowMs;
-    onCount?.({ ...rep, countedAtMs });
+    onCount({ ...rep, countedAtMs });
   }
 
-  function handle(event, stroke) {
-    const now = { attempt, machine, previous, isOverdue: attempt === parkedAttempt };
-    const row = REP_STATES[state].find(
-      ({ on, when }) => on.includes(event) && (!when || when(now)),
-    );
-    if (row?.then) actions[row.then](stroke);
-    state = row?.to ?? state;
+  function handle(event, newStroke) {
+    const now = { attempt, stroke: attempt.at(-1), machine, previous };
+    const fits = ({ on, when }) => on.includes(event) && (!when || when(now));
+    const { act, to = state } = REP_STATES[state].find(fits) ?? {};
+    if (act) actions[act](newStroke);
+    state = to;
 
-    // Worked out here, so that a sample costs two comparisons.
-    const isAway = state === 'away' || state === 'parked';
-    homeCm =
-      isAway && !attempt[0].isCut ? attempt[0].fromCm * machine.outward + NEAR_CM : -Infinity;
-    if (state === 'landing') timeUpMs = (countedAtMs ?? -Infinity) + LANDING_MS;
+    const hasHome = (state === 'away' || state === 'parked') && !attempt[0].isCut;
+    homeCm = hasHome ? attempt[0].fromCm * outward + NEAR_CM : -Infinity;
+    if (state === 'landing') timeUpMs = countedAtMs === null ? nowMs : countedAtMs + LANDING_MS;
     else timeUpMs = isUnderWay() ? startedAtMs() + REP_MS.max : Infinity;
   }
 
@@ -106,25 +94,24 @@ export function createRepCounter({ machine, measure, onCount, onSettle, onDiscar
     /** A new segment has begun. */
     follow(segment) {
       nowMs = segment.toMs;
-      if (segment.direction === STILL) return handle('stops');
-      const isOutward = segment.direction === machine.outward;
-      handle(isOutward ? 'turnsOut' : 'turnsBack');
-      if (isOutward) handle('setsOff', segment);
+      if (segment.direction === STILL) {
+        handle('stops');
+        return;
+      }
+      handle(segment.direction === outward ? 'turnsOut' : 'turnsBack');
+      if (segment.direction === outward) handle('setsOff', segment);
       if (state !== 'resting' && attempt[0] !== segment) attempt.push(segment);
     },
 
     /** The segment under way has one more sample. */
-    advance(tMs, { direction, toCm }) {
+    advance(tMs, segment) {
       nowMs = tMs;
-      if (toCm * machine.outward <= homeCm && direction === -machine.outward) handle('comesHome');
+      if (segment.toCm * outward <= homeCm && segment.direction === -outward) handle('comesHome');
       if (tMs >= timeUpMs) handle('timeUp');
     },
 
-    breakOff() {
-      if (isUnderWay()) discard('gap');
-    },
-
     settle: actions.settle,
-    repStartedAtMs: () => (isUnderWay() ? Math.round(startedAtMs()) : null),
+    /** The strokes of the rep under way, or null. */
+    attempt: () => (isUnderWay() ? attempt : null),
   };
 }

@@ -1,8 +1,8 @@
-import { NEAR_CM } from './thresholds.js';
+import { NEAR_CM, NOISE_CM } from './thresholds.js';
 
 // Closer samples are repeats, or come from a sensor faster than lifting can make use of.
 const MIN_INTERVAL_MS = 4;
-const NOISE_CM = 0.4;
+const LOAD_NOISE_SHARE = 0.1;
 // About 2 g and 5 m/s: beyond any lifter, and beyond a falling stack.
 const MAX_ACCELERATION_CM_PER_MS2 = 0.002;
 const MAX_SPEED_CM_PER_MS = 0.5;
@@ -53,11 +53,16 @@ export function createSampleFilter({ onSample, onJump }) {
     pass(passed.cmPerMs);
   }
 
+  /** A wild load is well beyond both of its neighbours, and the nearer of them takes its place. */
+  function tameKg() {
+    const middleKg = middleOf(passed.kg, waiting.kg, next.kg);
+    return Math.abs(waiting.kg - middleKg) > LOAD_NOISE_SHARE * middleKg ? middleKg : waiting.kg;
+  }
+
   function pass(cmPerMs) {
-    const middleKg = waiting.kg === next.kg ? next.kg : middleOf(passed.kg, waiting.kg, next.kg);
     passed.tMs = waiting.tMs;
     passed.cm = waiting.cm;
-    passed.kg = middleKg >= 0 ? middleKg : waiting.kg;
+    passed.kg = tameKg();
     passed.earlierCmPerMs = passed.cmPerMs;
     passed.cmPerMs = cmPerMs;
     onSample(passed.tMs, passed.cm - jumpedCm, passed.kg);

@@ -6,7 +6,7 @@ import { clamp } from '../numbers.js';
 import { DRIFT_CM_PER_MS, END_SHARE, NEAR_CM, STOP, TURN_CM } from './thresholds.js';
 import { findIndex } from './trace.js';
 
-const CLEAR_CM = 0.15;
+const CLEAR_CM = 0.1;
 // Three bands of phase, each twice as far out as the last, and all in the nearer 80% of the stroke.
 const BANDS = { starts: [1, 2, 4], end: 8, maxPhase: 1.1 };
 // The ratio of the gaps between the bands' times: 2 under a steady force, about 1.7 when the force

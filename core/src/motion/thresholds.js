@@ -22,6 +22,8 @@ export const REBOUND_MS = 250;
 /** Enough for the last 3 cm of a 6-second lowering. */
 export const LANDING_MS = 1_500;
 
+/** No working encoder is further off than this. */
+export const NOISE_CM = 0.4;
 /** The slowest load cells read ten times a second, and the slowest encoders show it 50 ms later. */
 export const LOAD_READING_MS = 150;
 

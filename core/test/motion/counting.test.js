@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { assertNear, assertRanges, joules } from '../truth.js';
-import { bounce, drop, hold, lift, move, rep, repeat } from './lifting.js';
+import { bounce, drop, hold, lift, move, press, rep, repeat } from './lifting.js';
 
 describe('a lift that leaves rest and returns', () => {
   test('counts from 5 cm', () => {
@@ -21,6 +21,11 @@ describe('a lift that leaves rest and returns', () => {
 
   test('is not a jolt of a few samples', () => {
     assertRanges(lift([move(20, 20), hold(30), move(0, 20)]).reps, []);
+    assertRanges(lift([move(8, 60), move(0, 60)], { hz: 200 }).reps, []);
+  });
+
+  test('counts however slowly it moves', () => {
+    assertRanges(lift(repeat(2, [move(6, 7000), move(0, 7000)])).reps, [6, 6]);
   });
 
   test('does not include the rest before it, however long', () => {
@@ -54,9 +59,12 @@ describe('the baseline', () => {
     assertRanges(reps, [25, 25, 25]);
   });
 
-  test('moves to where a lifter who never paused turns twice, far below the top', () => {
-    const { reps } = lift([repeat(5, rep(55, 30)), move(0, 1000)]);
-    assertRanges(reps, [55, 25, 25, 25, 25]);
+  test('moves to a held position whenever the 15 s run out', () => {
+    for (let holdMs = 11_500; holdMs <= 14_500; holdMs += 50) {
+      const { reps, discards } = lift([move(20, 1000), hold(holdMs), repeat(2, rep(50, 20))]);
+      assertRanges(reps, [30, 30]);
+      assert.deepEqual(discards, []);
+    }
   });
 
   test('is where a lifter waited, though the first rep then goes all the way down', () => {
@@ -96,6 +104,69 @@ describe('one rep, not two:', () => {
   }
 });
 
+describe('short reps at the far end after a full stroke', () => {
+  test('all count, and so does the full one', () => {
+    assertRanges(lift([repeat(5, rep(55, 30)), move(0, 1000)]).reps, [55, 25, 25, 25, 25]);
+    assertRanges(lift([rep(40, 28), rep(41, 33), rep(39, 30), rep(40)]).reps, [40, 13, 6, 10]);
+    assertRanges(press([repeat(3, rep(-40, -32)), rep(-40)]).reps, [40, 8, 8, 8]);
+  });
+
+  test('count with a pause at either end', () => {
+    const paused = [move(40, 800), hold(1000), move(28, 800), hold(1000)];
+    assertRanges(lift([repeat(4, paused), move(0, 1000)]).reps, [40, 12, 12, 12]);
+  });
+
+  test('count when the first two take over 15 s between them', () => {
+    const slow = [move(40, 4500), move(25, 4500)];
+    assertRanges(lift(repeat(3, slow)).reps, [40, 15, 15]);
+  });
+});
+
+describe('a rep that takes over 15 s', () => {
+  const toldAt = ({ discards }) =>
+    discards.map(({ reason, atMs }) => [reason, Math.round(atMs / 1000)]);
+
+  test('is reported at once while it is moving, and the next one counts', () => {
+    const result = lift([move(40, 10_000), move(0, 10_000), rep(30)]);
+    assert.deepEqual(toldAt(result), [['too_slow', 16]]);
+    assertNear(result.discards[0].startedAtMs, 1000, 100);
+    assertRanges(result.reps, [30]);
+  });
+
+  test('is reported at once while it is held where the last rep turned', () => {
+    const held = lift([rep(40), move(40, 1000), hold(30_000), move(0, 1000)]);
+    assert.deepEqual(toldAt(held), [['too_slow', 18]]);
+  });
+
+  test('is reported as it comes down, if it could have been a wait in position', () => {
+    assert.deepEqual(toldAt(lift([move(40, 1000), hold(30_000), move(0, 1000)])), [
+      ['too_slow', 33],
+    ]);
+  });
+
+  test('is not a press that rests on its rack between sets', () => {
+    const set = [move(9, 800), repeat(2, rep(-31, 9)), move(0, 800)];
+    const result = press([set, hold(60_000), set]);
+    assert.deepEqual(toldAt(result), []);
+    assertRanges(result.reps, [40, 40, 40, 40]);
+  });
+});
+
+test('a quick short pull after a soft landing counts', () => {
+  assertRanges(lift([move(70, 1200), move(0, 1400), move(12, 230), move(0, 230)]).reps, [70, 12]);
+});
+
+test('a bounce is no rep at any sample rate', () => {
+  for (const hz of [20, 30, 50, 80, 200]) {
+    const { reps, faults } = lift(
+      repeat(5, [move(50, 1000), drop(50), bounce(14), bounce(5), hold(713)]),
+      { hz },
+    );
+    assertRanges(reps, Array(5).fill(50));
+    assert.deepEqual(faults, []);
+  }
+});
+
 test('a real partial lift straight after a dropped stack counts', () => {
   assertRanges(lift([move(40, 1000), drop(40), move(6, 400), move(0, 500)]).reps, [40, 6]);
 });
@@ -108,8 +179,6 @@ test('quick pulses after a full rep do not die away, so they are not its bounces
 });
 
 describe('a machine that starts at the top', () => {
-  const press = (path) => lift(path, { startsAt: 'top' });
-
   test('is lowered first, and the push is concentric', () => {
     const [{ concentricMs, eccentricMs, lowCm, highCm }] = press([
       [move(-40, 2000), hold(500), move(0, 800)],
@@ -123,6 +192,25 @@ describe('a machine that starts at the top', () => {
   test('takes a lone dip under 12 cm for unracking or racking', () => {
     assertRanges(press([rep(-11), hold(500), rep(-40), hold(500), rep(-11)]).reps, [40]);
     assertRanges(press(rep(-13)).reps, [13]);
+  });
+
+  test('counts calf raises, the first as soon as the second shows that it was one', () => {
+    const { reps } = press([rep(-9), rep(-7), move(-9, 1000), hold(2000), move(0, 1000)]);
+    assertRanges(reps, [9, 7, 9]);
+    assertNear(reps[0].countedAtMs, 5000, 300);
+  });
+
+  test('counts calf raises from a held position, and not the racking after them', () => {
+    const path = [move(-8, 800), hold(2000), repeat(4, rep(-16, -8)), move(4, 800), move(0, 500)];
+    assertRanges(press(path).reps, [8, 8, 8, 8]);
+  });
+
+  test('counts the rep after a sled is thrown past its start', () => {
+    const { reps } = press([rep(-35, 20), rep(-40, -5)]);
+    assert.deepEqual(
+      reps.map(({ sharedCm }) => sharedCm),
+      [35, 35],
+    );
   });
 
   test('works from where the load is held after unracking', () => {

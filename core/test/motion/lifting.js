@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { createRepDetector } from '@gym-station/core/motion';
+import { createRepDetector, feedbackFor } from '@gym-station/core/motion';
+import { loadCellKg } from '@gym-station/core/simulation';
 
 /** How far a move has got, from 0 to 1, at each share of its time. */
 const PROFILES = {
@@ -9,6 +10,11 @@ const PROFILES = {
   stickingPoint: (share) =>
     0.4 * PROFILES.minimumJerk(Math.min(1, share / 0.55)) +
     0.6 * PROFILES.minimumJerk(Math.max(0, (share - 0.45) / 0.55)),
+  // A steady push for the first quarter, a steady speed, and steady braking for the last quarter.
+  trapezoid: (share) =>
+    share > 0.5
+      ? 1 - PROFILES.trapezoid(1 - share)
+      : (8 / 3) * (share ** 2 - Math.max(0, share - 0.25) ** 2),
   constantSpeed: (share) => share,
   accelerating: (share) => share ** 2,
   decelerating: (share) => 1 - (1 - share) ** 2,
@@ -24,8 +30,13 @@ export const repeat = (times, moves) => Array(times).fill(moves);
 export const drop = (cm) => move(0, 1000 * Math.sqrt((2 * cm) / 981), 'accelerating');
 export const bounce = (cm) => [move(cm, drop(cm).ms, 'decelerating'), drop(cm)];
 
-/** What a sensor reports of a path that starts at 0 cm. Noise is even within ±`noiseCm`. */
-export function record(path, { hz = 100, kg = 20, noiseCm = 0, stepCm = 0.001, seed = 1 } = {}) {
+/**
+ * What a sensor reports of a path that starts at 0 cm. Noise is even within ±`noiseCm`. The load
+ * cell answers on every `loadEvery`-th sample, and feels inertia if the load `hasMass`.
+ */
+export function record(path, sensor = {}) {
+  const { hz = 100, noiseCm = 0, stepCm = 0.001, seed = 1 } = sensor;
+  const { kg: weightKg = 20, hasMass = false, loadEvery = 1 } = sensor;
   const samples = [];
   let state = seed;
   const noise = () => {
@@ -33,11 +44,15 @@ export function record(path, { hz = 100, kg = 20, noiseCm = 0, stepCm = 0.001, s
     return noiseCm * (state / 2 ** 31 - 1);
   };
   let from = { ms: 0, cm: 0 };
+  let kg = weightKg;
   for (const { cm, ms, profile } of path.flat(Infinity)) {
     const to = { ms: from.ms + ms, cm: cm ?? from.cm };
+    const trueCm = (tMs) => from.cm + (to.cm - from.cm) * PROFILES[profile]((tMs - from.ms) / ms);
     for (let tMs; (tMs = Math.round((samples.length * 1000) / hz)) < to.ms;) {
-      const trueCm = from.cm + (to.cm - from.cm) * PROFILES[profile]((tMs - from.ms) / ms);
-      samples.push({ tMs, cm: Math.round((trueCm + noise()) / stepCm) * stepCm, kg });
+      if (hasMass && samples.length % loadEvery === 0) {
+        kg = loadCellKg(weightKg, [tMs - 1, tMs, tMs + 1].map(trueCm), 1);
+      }
+      samples.push({ tMs, cm: Math.round((trueCm(tMs) + noise()) / stepCm) * stepCm, kg });
     }
     from = to;
   }
@@ -46,8 +61,7 @@ export function record(path, { hz = 100, kg = 20, noiseCm = 0, stepCm = 0.001, s
 
 /** Runs samples through a detector. `afterEach(detector, sample)` may watch or interfere. */
 export function detect(samples, { startsAt, afterEach } = {}) {
-  const counted = [];
-  const reps = [];
+  const [counted, reps, discards, faults] = [[], [], [], []];
   const detector = createRepDetector({
     startsAt,
     onCount(countedRep) {
@@ -55,14 +69,23 @@ export function detect(samples, { startsAt, afterEach } = {}) {
       counted.push(countedRep);
     },
     onSettle: (settledRep) => reps.push(settledRep),
+    onDiscard: (discard) => discards.push(discard),
+    onFault: (fault) => faults.push(fault),
   });
   for (const sample of samples) {
+    if (sample.afterGap) detector.markGap();
     detector.push(sample.tMs, sample.cm, sample.kg);
     afterEach?.(detector, sample);
   }
-  return { counted, reps, workJ: detector.workJ, detector };
+  return { counted, reps, discards, faults, workJ: detector.workJ, detector };
 }
 
-/** Lifts along a path, with a second of rest before it and two after. */
-export const lift = (path, options) =>
-  detect(record([hold(1000), path, hold(2000)], options), options);
+/** A path's samples, with a second of rest before it and two after. */
+export const recordAtRest = (path, sensor) => record([hold(1000), path, hold(2000)], sensor);
+
+export const lift = (path, options) => detect(recordAtRest(path, options), options);
+export const press = (path, options) => lift(path, { ...options, startsAt: 'top' });
+
+/** The feedback codes of each rep of a set. */
+export const feedbackOn = (reps) =>
+  reps.map((each, index) => feedbackFor(each, reps.slice(0, index)));

@@ -60,14 +60,24 @@ test('any set reads true from 20 to 200 Hz, from either end of a machine', () =>
   });
 });
 
-test('a lift reads true at constant speed, and with the least jerk', () => {
-  const profiles = fc.constantFrom('constantSpeed', 'minimumJerk');
+test('a lift reads true whatever the shape of its strokes', () => {
+  const profiles = fc.constantFrom('constantSpeed', 'minimumJerk', 'trapezoid');
   check(sets, startPositions, sensors, profiles, (set, startsAt, sensor, profile) => {
     // A slower sensor misses the instant of a turn at full speed.
     const hz = profile === 'constantSpeed' ? 200 : sensor.hz;
     const samples = recordSet(set, startsAt, { ...sensor, hz }, profile);
     // With the least jerk, the first and last twentieth of a stroke cover only 0.1% of its length.
     assertTrueTo(set, detect(samples, { startsAt }), { startsAt, ...sensor, timeShare: 0.08 });
+  });
+});
+
+test('a stack with mass weighs what is on the pin, however it is lifted', () => {
+  const profiles = fc.constantFrom('smooth', 'minimumJerk', 'trapezoid');
+  check(sets, startPositions, sensors, profiles, (set, startsAt, sensor, profile) => {
+    const withMass = { ...sensor, hz: Math.max(80, sensor.hz), hasMass: true };
+    const { reps } = detect(recordSet(set, startsAt, withMass, profile), { startsAt });
+    assert.equal(reps.length, set.length);
+    reps.forEach(({ peakKg }) => assertNear(peakKg, sensor.kg, 0.05 + 0.02 * sensor.kg));
   });
 });
 

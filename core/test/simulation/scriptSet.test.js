@@ -6,11 +6,11 @@ import { assertNear, assertRanges } from '../truth.js';
 import { detect } from '../motion/lifting.js';
 
 function play(options) {
-  const { durationMs, cmAt } = scriptSet({ reps: 6, rangeCm: 40, ...options });
+  const { durationMs, cmAt, kgAt } = scriptSet({ reps: 6, rangeCm: 40, ...options });
   const samples = Array.from({ length: durationMs / 10 + 200 }, (_, index) => ({
     tMs: index * 10,
     cm: cmAt(index * 10 - 1000),
-    kg: 20,
+    kg: kgAt(index * 10 - 1000, 20),
   }));
   const { reps } = detect(samples, options);
   return reps.map((rep, index) => ({ ...rep, feedback: feedbackFor(rep, reps.slice(0, index)) }));
@@ -39,6 +39,24 @@ for (const startsAt of ['bottom', 'top']) {
     assert.deepEqual(lastFeedback('clean'), ['full_range', 'steady']);
     assert.deepEqual(lastFeedback('tiring'), ['short_range']);
     assert.deepEqual(lastFeedback('too_fast'), ['full_range', 'too_fast', 'steady']);
+    assert.deepEqual(lastFeedback('squeeze'), ['full_range', 'steady']);
+    assert.deepEqual(lastFeedback('let_go'), ['full_range', 'dropped', 'steady']);
+  });
+
+  test(`every style from the ${startsAt} weighs what is on the pin`, () => {
+    for (const style of LIFT_STYLES) {
+      play({ style, startsAt }).forEach(({ peakKg }, index) => {
+        assertNear(peakKg, style === 'drop_set' && index >= 3 ? 15 : 20, 0.25, style);
+      });
+    }
+  });
+
+  test(`constant tension from the ${startsAt} is all full range`, () => {
+    const reps = play({ style: 'constant_tension', reps: 10, startsAt });
+    assert.deepEqual(
+      reps.map(({ feedback }) => feedback[0]),
+      Array(10).fill('full_range'),
+    );
   });
 }
 

@@ -1,1 +1,0 @@
-export { joulesToLift } from './work.js';
