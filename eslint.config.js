@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -41,7 +42,50 @@ const SIMULATOR = {
   group: ['**/simulator/**', '@gym-station/core/simulation'],
 };
 
+// Each part of the server may import only those before it.
+const SERVER_LAYERS = [
+  ...[
+    'version.js',
+    'secrets.js',
+    'time.js',
+    'spelling.js',
+    'translations.js',
+    'csv.js',
+    'readTable.js',
+  ],
+  ...[
+    'database',
+    'http',
+    'access',
+    'access.js',
+    'records',
+    'totals',
+    'accounts',
+    'gyms',
+    'tablets',
+  ],
+  ...[
+    'machines',
+    'sessions',
+    'reports',
+    'plans',
+    'trainers',
+    'roster',
+    'logins',
+    'challenges',
+    'me',
+  ],
+  ...['phone', 'identify.js', 'housekeeping.js', 'app.js', 'listen.js', 'replay', 'demo', 'cli'],
+];
+const unplaced = readdirSync(new URL('server/src', import.meta.url)).filter(
+  (name) => !SERVER_LAYERS.includes(name),
+);
+if (unplaced.length > 0) throw new Error(`SERVER_LAYERS has no place for ${unplaced.join(', ')}.`);
+
 const zone = (target, from, message) => ({ target, from, message });
+const serverZones = SERVER_LAYERS.map((name) => `server/src/${name}`).flatMap((layer, at, layers) =>
+  layers.slice(at + 1).map((above) => zone(layer, above, 'The server’s imports run one way.')),
+);
 const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 const switchOff = (names) => Object.fromEntries(Object.keys(names).map((name) => [name, 'off']));
 
@@ -68,6 +112,7 @@ export default defineConfig([
             zone('tablet', 'server', 'The tablet reaches the server only through the API.'),
             zone('server', 'tablet', 'The server never imports the tablet.'),
             zone('tablet/services', SCREENS, 'Services know nothing of screens.'),
+            ...serverZones,
             ...IO_FILES.map((file) => zone(SCREENS, `tablet/services/${file}`, NO_IO)),
           ],
         },
