@@ -1,5 +1,5 @@
 import { TEMPO_CODES, USUAL_RANGE_SHARE } from '../limits.js';
-import { isAnotherLoad } from './loads.js';
+import { isAnotherLoad, isJerked } from './loads.js';
 import { averageRangeCm } from './session.js';
 
 /** What the detector can have to say about a movement that it could not count as it was. */
@@ -13,7 +13,7 @@ const CORRECTIONS = {
     if (reps.length > 1 || measuredKg === null || targetLoadKg === null) return false;
     // A lifter who entered this load has chosen to leave the plan.
     const isMeant = [targetLoadKg, enteredKg ?? targetLoadKg].some(
-      (kg) => !isAnotherLoad(kg, measuredKg),
+      (kg) => !isAnotherLoad(kg, measuredKg, isJerked(reps[0])),
     );
     return !isMeant && { measuredKg, targetKg: targetLoadKg };
   },

@@ -89,9 +89,10 @@ export function createGuides({ detector, sensorMs }, startsAt) {
      * to move, its times count from now.
      */
     tempoPath(snapshot) {
-      if (snapshot.state !== 'active' || !snapshot.plan.tempo) return null;
+      const { state, isRunOn, plan } = snapshot;
+      if (!(state === 'active' || isRunOn) || !plan.tempo) return null;
       const [nearCm, farCm] = endsOf(snapshot);
-      const legs = legsOf(snapshot.plan.tempo, nearCm, farCm);
+      const legs = legsOf(plan.tempo, nearCm, farCm);
       const progress = progressOn(legs, nearCm, farCm);
       const { leg, leftMs, isWaiting = false } = progress;
       const start = { tMs: isWaiting ? 0 : sensorMs(), cm: detector.positionCm };

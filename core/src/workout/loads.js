@@ -1,11 +1,14 @@
 // A set can have three loads: a target, one that the lifter entered, and the one measured.
 // A target is never recorded as lifted. An entered load is, until the measured one changes.
 import { ENTERED_LOAD_KG, LOADS_PER_SET, SMALL_PLATE_KG } from '../limits.js';
+import { joulesToLift } from '../motion/index.js';
 import { median } from '../numbers.js';
 import { fromKg, toKg } from '../units.js';
 
-// How far two readings of one pin can differ: from one stroke, one rep, or a whole set.
-const NOISE_SHARE = { stroke: 0.05, rep: 0.03, set: 0.015 };
+// How far two readings of one pin can differ: of whole sets, of single reps, and rough ones, taken
+// from a single stroke or from a jerked rep.
+const NOISE_SHARE = { set: 0.015, rep: 0.03, rough: 0.05 };
+const JERKED_UNDER_MS = 520;
 const PIN_MOVE_MS = 1_000;
 const REPS_TO_COMPARE = 5;
 // No load cell tells finer, and further digits would only show its noise.
@@ -14,7 +17,11 @@ const MEASURED_STEP = { kg: 0.1, lb: 0.5 };
 const differ = (aKg, bKg, noiseShare) =>
   Math.abs(aKg - bKg) > Math.max(SMALL_PLATE_KG, noiseShare * Math.min(aKg, bKg));
 
-export const isAnotherLoad = (aKg, bKg) => differ(aKg, bKg, NOISE_SHARE.set);
+export const isAnotherLoad = (aKg, bKg, isRough = false) =>
+  differ(aKg, bKg, isRough ? NOISE_SHARE.rough : NOISE_SHARE.set);
+
+export const isJerked = ({ concentricMs, eccentricMs, holdMs }) =>
+  Math.min(concentricMs, eccentricMs - holdMs) < JERKED_UNDER_MS;
 
 /** An unknown load is stored as 0, and a badly calibrated machine can measure any. */
 export const asTarget = (loadKg) =>
@@ -27,9 +34,13 @@ export const nearestPinKg = (loadKg, weightUnit) => nearest(0.5, weightUnit, loa
 
 export const isWeighed = (rep) => rep.peakKg >= ENTERED_LOAD_KG.min;
 
+const readsNothing = (rep) =>
+  rep?.unweighedCm === 0 &&
+  !isWeighed(rep) &&
+  rep.workJ < joulesToLift(ENTERED_LOAD_KG.min, rep.rangeCm);
+
 /** A load cell that comes loose reads nothing, and too little in the rep where it fails. */
 function withoutFailedReadings(reps) {
-  const readsNothing = (rep) => rep !== undefined && !isWeighed(rep) && rep.unweighedCm === 0;
   if (!reps.some(readsNothing)) return reps;
   const heaviestKg = Math.max(...reps.map((rep) => rep.peakKg));
   return reps.map((rep, position) => {
@@ -40,9 +51,10 @@ function withoutFailedReadings(reps) {
 }
 
 /** At its count a rep is weighed only roughly, so until it settles a near miss raises no alarm. */
-export function roughKgOf({ peakKg }, { measuredKg, enteredKg, targetLoadKg }) {
+export function roughKgOf(rep, { measuredKg, enteredKg, targetLoadKg }) {
   const likelyKg = measuredKg ?? enteredKg ?? targetLoadKg;
-  return likelyKg === null || differ(peakKg, likelyKg, NOISE_SHARE.stroke) ? peakKg : likelyKg;
+  if (likelyKg === null || !isWeighed(rep)) return rep.peakKg;
+  return isJerked(rep) || !isAnotherLoad(rep.peakKg, likelyKg, true) ? likelyKg : rep.peakKg;
 }
 
 /** The median weight of those reps that have one, or null. */
@@ -57,7 +69,8 @@ function isPinMovedAt(reps, position, partStart) {
   const rep = reps[position];
   if (!isWeighed(rep)) return false;
   const before = reps.slice(partStart, position).filter(isWeighed).slice(-REPS_TO_COMPARE);
-  const isOff = (each, kg) => differ(each.peakKg, kg, NOISE_SHARE.rep);
+  const isOff = (each, kg) =>
+    differ(each.peakKg, kg, NOISE_SHARE[isJerked(each) ? 'rough' : 'rep']);
   if (!before.some((each) => isOff(each, rep.peakKg))) return false;
 
   const beforeKg = median(before.map((each) => each.peakKg));
@@ -66,7 +79,7 @@ function isPinMovedAt(reps, position, partStart) {
   return isOff(rep, beforeKg) && (hadTime || (next !== undefined && isOff(next, beforeKg)));
 }
 
-/** A set's reps as `{ reps, measuredKg }` parts, split wherever the pin was moved. */
+/** A set's reps as `{ reps, measuredKg, isRough }` parts, split wherever the pin was moved. */
 function splitByLoad(reps, weightUnit) {
   const starts = reps.length === 0 ? [] : [0];
   for (let position = 1; position < reps.length && starts.length < LOADS_PER_SET; position += 1) {
@@ -74,7 +87,11 @@ function splitByLoad(reps, weightUnit) {
   }
   return starts
     .map((start, index) => reps.slice(start, starts[index + 1]))
-    .map((partReps) => ({ reps: partReps, measuredKg: measuredKgOf(partReps, weightUnit) }));
+    .map((partReps) => ({
+      reps: partReps,
+      measuredKg: measuredKgOf(partReps, weightUnit),
+      isRough: partReps.filter(isJerked).length >= partReps.length / 2,
+    }));
 }
 
 /** The entry that a set begins under: its own, or the one still in force from an earlier set. */
@@ -88,10 +105,10 @@ function entryAtStart({ id, target, entry: own }, earlier, hasReading) {
   return canCompare || earlier?.targetKg === target.loadKg ? earlier : null;
 }
 
-function entryAfter({ measuredKg }, entry) {
+function entryAfter({ measuredKg, isRough }, entry) {
   if (!entry || measuredKg === null) return entry;
-  if (entry.measuredKg === null) return { ...entry, measuredKg };
-  return isAnotherLoad(measuredKg, entry.measuredKg) ? null : entry;
+  if (entry.measuredKg === null) return { ...entry, measuredKg, isRough };
+  return isAnotherLoad(measuredKg, entry.measuredKg, isRough || entry.isRough) ? null : entry;
 }
 
 function withLoad(part, entry) {

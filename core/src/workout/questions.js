@@ -27,7 +27,9 @@ const uncountedRuns = (log) =>
 /** One for each entered load, however many sets were lifted under it. */
 function differingLoads(sets) {
   const isInDoubt = (entry) =>
-    entry?.measuredKg && !entry.isConfirmed && isAnotherLoad(entry.loadKg, entry.measuredKg);
+    entry?.measuredKg &&
+    !entry.isConfirmed &&
+    isAnotherLoad(entry.loadKg, entry.measuredKg, entry.isRough);
   return sets
     .filter(({ firstEntry }) => isInDoubt(firstEntry))
     .filter((set, index, all) => set.firstEntry.setId !== all[index - 1]?.firstEntry.setId)

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertNear } from '../truth.js';
-import { createRig, planOf, setsOf } from './rig.js';
+import { createRig, planOf, RUN_END_MS, setsOf } from './rig.js';
 
 const TEMPO = { liftS: 1, holdS: 1, lowerS: 3 };
 const ON_TEMPO = { liftMs: 1000, holdMs: 1000, lowerMs: 3000 };
@@ -42,6 +42,15 @@ test('a first rep on another pin is told with its count, and the truth is record
 test('a pin one plate off is told, and one within a small plate is not', () => {
   const cueAt = (pinKg) => cuesFor(coached(planOf([[8, 42.5]]), {}, { pinKg }), [{}])[0];
   assert.deepEqual([40, 41.5, 45].map(cueAt), ['wrong_load', undefined, 'wrong_load']);
+});
+
+test('a press that is let fall raises no false alarm about the pin', () => {
+  const rig = coached({ enteredKg: 20 }, {}, { startsAt: 'top' });
+  rig.lift(3, { style: 'let_go', rangeCm: 45 });
+  const alarms = rig.events.filter(
+    ({ snapshot: { cue, question } }) => question || cue?.code === 'wrong_load',
+  );
+  assert.deepEqual([rig.repCounts(), alarms.length], [[3], 0]);
 });
 
 test('each rep says whether it was on tempo, or which phase was furthest off', () => {
@@ -110,11 +119,13 @@ test('the tempo path never runs away from a slow lifter', () => {
   }
 });
 
-test('there is no tempo path without a tempo, or in rest', () => {
+test('there is no tempo path without a tempo, or once a set’s run is over', () => {
   assert.equal(coached().workout.tempoPath(), null);
   const rig = coached({ tempo: TEMPO });
   rig.rep();
   rig.workout.finishSet();
+  assert.ok(rig.workout.tempoPath());
+  rig.wait(RUN_END_MS);
   assert.equal(rig.workout.tempoPath(), null);
 });
 
