@@ -10,7 +10,6 @@ import { fromKg, toKg } from '../units.js';
 const NOISE_SHARE = { set: 0.015, rep: 0.03, rough: 0.05 };
 const JERKED_UNDER_MS = 520;
 const PIN_MOVE_MS = 1_000;
-const REPS_TO_COMPARE = 5;
 // No load cell tells finer, and further digits would only show its noise.
 const MEASURED_STEP = { kg: 0.1, lb: 0.5 };
 
@@ -64,17 +63,14 @@ export function measuredKgOf(reps, weightUnit) {
   return nearest(MEASURED_STEP[weightUnit], weightUnit, median(weightsKg));
 }
 
-/** One odd reading, with no time to move the pin before it, is believed only if the next agrees. */
-function isPinMovedAt(reps, position, partStart) {
-  const rep = reps[position];
-  if (!isWeighed(rep)) return false;
-  const before = reps.slice(partStart, position).filter(isWeighed).slice(-REPS_TO_COMPARE);
-  const isOff = (each, kg) =>
-    differ(each.peakKg, kg, NOISE_SHARE[isJerked(each) ? 'rough' : 'rep']);
-  if (!before.some((each) => isOff(each, rep.peakKg))) return false;
+const isOff = (rep, loadKg) =>
+  differ(rep.peakKg, loadKg, NOISE_SHARE.rep) &&
+  (!isJerked(rep) || differ(rep.peakKg, loadKg, NOISE_SHARE.rough));
 
-  const beforeKg = median(before.map((each) => each.peakKg));
-  const next = reps.slice(position + 1).find(isWeighed);
+/** One odd reading, with no time to move the pin before it, is believed only if the next agrees. */
+function isPinMoved(earlierKg, rep, next) {
+  if (earlierKg.length === 0 || !isOff(rep, earlierKg.at(-1))) return false;
+  const beforeKg = median(earlierKg);
   const hadTime = (rep.pauseMs ?? Infinity) >= PIN_MOVE_MS;
   return isOff(rep, beforeKg) && (hadTime || (next !== undefined && isOff(next, beforeKg)));
 }
@@ -82,9 +78,14 @@ function isPinMovedAt(reps, position, partStart) {
 /** A set's reps as `{ reps, measuredKg, isRough }` parts, split wherever the pin was moved. */
 function splitByLoad(reps, weightUnit) {
   const starts = reps.length === 0 ? [] : [0];
-  for (let position = 1; position < reps.length && starts.length < LOADS_PER_SET; position += 1) {
-    if (isPinMovedAt(reps, position, starts.at(-1))) starts.push(position);
-  }
+  let earlierKg = [];
+  reps.filter(isWeighed).forEach((rep, position, weighed) => {
+    if (starts.length < LOADS_PER_SET && isPinMoved(earlierKg, rep, weighed[position + 1])) {
+      starts.push(reps.indexOf(rep));
+      earlierKg = [];
+    }
+    earlierKg.push(rep.peakKg);
+  });
   return starts
     .map((start, index) => reps.slice(start, starts[index + 1]))
     .map((partReps) => ({
