@@ -29,6 +29,9 @@ const ana = await gym.setMember(await api.newPerson(`Zoë "O'Brien" \\ 🏋️�
 const { machine } = tablet;
 await ana.put(`/me/trainers/${(await gym.newMember('trainer')).id}`);
 await tablet.put(`/calibrations/${machine.id}`, CALIBRATION);
+await ana.put(`/users/${ana.id}/plans/${machine.id}/${machine.functions[0].id}`, {
+  sets: [{ reps: 8 }],
+});
 await tablet.showCode();
 await tablet.tryLogIn({ loginId: 'nobody' }, 'a wrong password');
 const saved = await tablet.train(ana);

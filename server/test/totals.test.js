@@ -152,7 +152,7 @@ async function play(truth, { changes, timeZone, erasedPerson }) {
 
 async function startAfresh() {
   await gym.admin.patch(`/gyms/${gym.id}`, { timeZone: 'UTC' });
-  await context.db.deleteFrom('sessions').execute();
+  for (const table of ['sessions', 'results']) await context.db.deleteFrom(table).execute();
   await rebuildTotals(context);
   return { sent: [], kept: new Set(), timeZone: 'UTC' };
 }

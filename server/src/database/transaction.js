@@ -15,5 +15,12 @@ export const inSnapshot = (context, work) =>
     .setIsolationLevel('repeatable read')
     .execute((db) => work({ ...context, db }));
 
+/** A transaction during which no other stores or erases a session. */
+export const withSessionsHeld = (outer, work) =>
+  inTransaction(outer, async (context) => {
+    await context.db.selectNoFrom(context.engine.feed.settledPosition.as('settled')).execute();
+    return work(context);
+  });
+
 /** A pause between the short transactions of a long job, in which waiting requests are served. */
 export const giveWay = () => sleep(GIVE_WAY_MS);

@@ -1,5 +1,5 @@
 import { erasableBy } from '../access.js';
-import { giveWay, inTransaction } from '../database/transaction.js';
+import { giveWay, withSessionsHeld } from '../database/transaction.js';
 import { notFound } from '../http/errors.js';
 import { removeFromTotals } from '../totals/totals.js';
 
@@ -33,14 +33,12 @@ const FIGURES = Object.keys(NO_CONTENT).filter((column) => column !== 'recorded'
 
 /** Empties the sessions that `choose` selects, moves them to the end of the feed, and counts them. */
 const erase = (outer, choose) =>
-  inTransaction(outer, async (context) => {
+  withSessionsHeld(outer, async (context) => {
     const { db, engine } = context;
     const sessions = db
       .selectFrom('sessions')
       .select(['id', 'position', 'gymId', 'userId', ...FIGURES]);
-    const rows = await engine
-      .lockRows(choose(sessions.where('startedAt', 'is not', null)))
-      .execute();
+    const rows = await choose(sessions.where('startedAt', 'is not', null)).execute();
     if (rows.length === 0) return 0;
 
     const moved = db

@@ -1,15 +1,8 @@
-import { giveWay, inTransaction } from '../database/transaction.js';
+import { giveWay, inTransaction, withSessionsHeld } from '../database/transaction.js';
 import { addMissingResults } from '../records/results.js';
 import { rebuildAttendance } from './attendance.js';
 import { addMonths } from './calendar.js';
 import { rebuildUsage, recountMonth } from './usage.js';
-
-/** A transaction during which no session is stored or erased. */
-const withSessionsHeld = (outer, work) =>
-  inTransaction(outer, async (context) => {
-    await context.db.selectNoFrom(context.engine.feed.settledPosition.as('settled')).execute();
-    return work(context);
-  });
 
 /** Works out all totals afresh from the sessions. */
 export const rebuildTotals = (outer) =>

@@ -10,17 +10,16 @@ const identified = (sessions) => sessions.filter(({ userId }) => userId !== null
 
 /** The rows come in order of arrival, each with its upload as `session`. */
 export async function addToTotals(context, sessions) {
-  await addResults(context, identified(sessions));
   await addUsage(context, sessions);
+  // A person's row of attendance is locked from here, so their results are judged one after another.
   await addAttendance(context, identified(sessions));
+  await addResults(context, identified(sessions));
 }
 
-/** The rows are as they were before they were erased. */
+/** The rows are as they were before they were erased, which happens `withSessionsHeld`. */
 export async function removeFromTotals(context, sessions) {
-  // First, since it may wait for an upload, which must not then find the totals locked.
   await removeResults(context, identified(sessions));
   await removeUsage(context, sessions);
   const visitors = new Map(identified(sessions).map((row) => [`${row.gymId} ${row.userId}`, row]));
-  for (const key of [...visitors.keys()].sort())
-    await recountAttendance(context, visitors.get(key));
+  for (const visitor of visitors.values()) await recountAttendance(context, visitor);
 }

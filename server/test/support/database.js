@@ -15,12 +15,15 @@ export async function runSql(url, statement) {
 }
 
 /** The location of a database that nothing has used: `{ folder, url }`, and `remove()`. */
-export async function emptyDatabase({ adminUrl } = { adminUrl: POSTGRES_URL }) {
+export async function emptyDatabase(
+  { adminUrl, template = 'template1' } = { adminUrl: POSTGRES_URL },
+) {
   const folder = await mkdtemp(path.join(tmpdir(), 'gym-station-'));
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  if (adminUrl) await runSql(adminUrl, `create database ${name}`);
+  if (adminUrl) await runSql(adminUrl, `create database ${name} template ${template}`);
 
   return {
+    name,
     folder,
     url: adminUrl && Object.assign(new URL(adminUrl), { pathname: name }).href,
     async remove() {
