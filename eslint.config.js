@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import i18next from 'eslint-plugin-i18next';
 import globals from 'globals';
 
 const NATIVE_MODULES = {
@@ -36,6 +37,29 @@ const IO_FILES = [
 ];
 const IO_PACKAGES = { message: NO_IO, group: ['axios', 'reconnecting-websocket'] };
 const IO_GLOBALS = ['fetch', 'localStorage', 'WebSocket', 'XMLHttpRequest'];
+
+const WORDS_FROM_LOCALES = {
+  message: 'Words belong in locales/',
+  mode: 'jsx-only',
+  'should-validate-template': true,
+  'jsx-attributes': {
+    include: [
+      '.*[lL]abel',
+      '.*[tT]itle',
+      'detail',
+      'error',
+      'hint',
+      'message',
+      'placeholder',
+      'unit',
+    ],
+  },
+  // What is passed to a function or set in an object is a name, not a word to show.
+  callees: { exclude: ['.*'] },
+  'object-properties': { exclude: ['variant'] },
+  // Signs and the symbols of units are the same in every language.
+  words: { exclude: [/^\P{L}*[A-Z]?\P{L}*$/u, 'cm', 's', 'm/s', 'kJ', 'kcal'] },
+};
 
 const SIMULATOR = {
   message: 'Only the web root may bring in the simulator.',
@@ -153,6 +177,22 @@ export default defineConfig([
     rules: {
       ...forbidImports(NATIVE_MODULES, SIMULATOR, IO_PACKAGES),
       'no-restricted-globals': ['error', ...IO_GLOBALS.map((name) => ({ name, message: NO_IO }))],
+    },
+  },
+  {
+    files: SCREENS.map((folder) => `${folder}/**`),
+    ignores: ['tablet/app/Root.web.jsx', 'tablet/components/ui/Wordmark.jsx'],
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': ['error', WORDS_FROM_LOCALES],
+      // That rule looks only inside JSX. This finds a sentence on its way there.
+      'no-restricted-syntax': [
+        'error',
+        ...['Literal[value', 'TemplateElement[value.raw'].map((text) => ({
+          selector: `${text}=/[A-Za-z]{2},? [a-z]{2}/]`,
+          message: WORDS_FROM_LOCALES.message,
+        })),
+      ],
     },
   },
   { files: ['tablet/services/native/**'], rules: forbidImports(SIMULATOR) },

@@ -43,6 +43,7 @@ const waiting = [
   ...nodeTests('Tablet services', serviceTests),
   ...nodeTests('API on PostgreSQL', postgres ? apiTests : [], { TEST_DATABASE_URL: postgres.url }),
   ...nodeTests('API on SQLite', apiTests),
+  ...nodeTests('Translations', ['scripts/translations.test.js']),
   ...nodeTests('Core', testsIn('core/test')),
 ];
 

@@ -61,9 +61,9 @@ export function createLocale({ translations, deviceLanguages, station, visit }) 
   station.subscribe(update);
   update();
 
-  const languages = Object.entries(translations).map(([code, { format }]) => ({
+  const languages = Object.keys(translations).map((code) => ({
     code,
-    name: format.languageName,
+    name: translator.t('format.languageName', { lng: code }),
   }));
 
   return { getState, subscribe, languages, choose };
