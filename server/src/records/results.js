@@ -90,9 +90,9 @@ export async function addResults(context, entries) {
   );
 }
 
-/** `entries` are the sessions' rows as they were before they were erased. */
+/** `entries` are the sessions' rows as they were before they were erased, while no upload runs. */
 export async function removeResults(context, entries) {
-  const { db, engine } = context;
+  const { db } = context;
   const lostBests = [];
   for (const entry of entries) {
     const removed = await db
@@ -104,10 +104,6 @@ export async function removeResults(context, entries) {
   }
 
   for (const exercise of exercisesOf(lostBests)) {
-    // An upload under way has judged itself against the lost best. The lock waits for it.
-    await engine
-      .lockRows(db.selectFrom('users').select('id').where('id', '=', exercise.userId))
-      .execute();
     const left = db
       .selectFrom('results')
       .select(STANDING_COLUMNS)
