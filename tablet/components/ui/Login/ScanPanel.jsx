@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../../constants/theme.js';
 import { useServices } from '../../../context/ServicesContext.jsx';
 import { useLayout } from '../../../hooks/useLayout.js';
@@ -77,7 +77,13 @@ export function ScanPanel({ style }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { borderRadius: radius.dialog, padding: space.lg, gap: space.md, overflow: 'hidden' },
+  panel: {
+    borderRadius: radius.dialog,
+    padding: space.lg,
+    gap: space.md,
+    // A browser scrolls hidden overflow, which the rings make, to bring a control into view.
+    overflow: Platform.select({ web: 'clip', default: 'hidden' }),
+  },
   station: { gap: space.xs, zIndex: 1 },
   gym: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   shrink: { flexShrink: 1 },

@@ -24,7 +24,7 @@ export function UploadRow({ entry }) {
     anonymous ? t('uploads.anonymous') : t('uploads.loggedIn'),
   ];
   return (
-    <View style={styles.row}>
+    <View role="listitem" style={styles.row}>
       <Icon name={isProblem ? 'alert-circle' : 'time-outline'} size={28} color={color} />
       <View style={styles.words}>
         <AppText variant="strong">{facts.join(' · ')}</AppText>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { colors } from '../../../constants/theme.js';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, space } from '../../../constants/theme.js';
 import { useServices } from '../../../context/ServicesContext.jsx';
 import { useLocale } from '../../../hooks/useLocale.js';
 import { useStore } from '../../../hooks/useStore.js';
@@ -11,7 +12,7 @@ import { Chip } from '../Chip.jsx';
 import { Notice } from '../Notice.jsx';
 import { UploadRow } from './UploadRow.jsx';
 
-const ROWS_AT_A_TIME = 5;
+const ROWS_AT_A_TIME = 20;
 
 const setAsideFirst = (a, b) => Boolean(b.refusal) - Boolean(a.refusal) || newestFirst(a, b);
 
@@ -41,31 +42,41 @@ export function UploadsPanel({ style }) {
     setRetrying(false);
   }
 
+  const faults = [
+    entries.some(({ isStored }) => !isStored) && {
+      title: t('uploads.storageFailing'),
+      detail: t('uploads.storageFailingDetail'),
+    },
+    unreadableCount > 0 && {
+      title: t('uploads.unreadable', { count: unreadableCount }),
+      detail: t('uploads.unreadableDetail'),
+    },
+  ].filter(Boolean);
+
   return (
     <Card title={t('uploads.title')} aside={<Chip {...tally(queued, t)} />} style={style}>
-      {entries.some(({ isStored }) => !isStored) && (
-        <Notice
-          tone="error"
-          title={t('uploads.storageFailing')}
-          detail={t('uploads.storageFailingDetail')}
-        />
-      )}
-      {unreadableCount > 0 && (
-        <Notice
-          tone="error"
-          title={t('uploads.unreadable', { count: unreadableCount })}
-          detail={t('uploads.unreadableDetail')}
-        />
-      )}
-      {queued.slice(0, rowCount).map((entry) => (
-        <UploadRow key={entry.session.id} entry={entry} />
-      ))}
-      {queued.length > rowCount && (
-        <Button
-          kind="quiet"
-          label={t('uploads.showMore', { count: queued.length - rowCount })}
-          onPress={() => setRowCount(rowCount + ROWS_AT_A_TIME)}
-        />
+      {faults.length + queued.length > 0 && (
+        <ScrollView tabIndex={0} nestedScrollEnabled>
+          <View role="list" style={styles.rows}>
+            {faults.map((fault) => (
+              <View key={fault.title} role="listitem">
+                <Notice tone="error" {...fault} />
+              </View>
+            ))}
+            {queued.slice(0, rowCount).map((entry) => (
+              <UploadRow key={entry.session.id} entry={entry} />
+            ))}
+            {queued.length > rowCount && (
+              <View role="listitem">
+                <Button
+                  kind="quiet"
+                  label={t('uploads.showMore', { count: queued.length - rowCount })}
+                  onPress={() => setRowCount(rowCount + ROWS_AT_A_TIME)}
+                />
+              </View>
+            )}
+          </View>
+        </ScrollView>
       )}
       {queued.length > 0 ? (
         <Button
@@ -81,3 +92,5 @@ export function UploadsPanel({ style }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ rows: { gap: space.md } });
