@@ -90,10 +90,18 @@ test('an admin, a member and a trainer do their jobs', async (t) => {
     assert.equal((await member.listSessionChanges()).items[0].session.userName, 'Ana Souza');
   });
 
-  await t.test('the trainer follows the student', async () => {
+  await t.test('the trainer follows the student, and sets their next workout', async () => {
     const [student] = (await trainer.listStudents()).items;
     assert.equal((await trainer.getSession(student.lastSession.id)).id, session.id);
     assert.equal((await trainer.getProgress({ user: student.id, by: 'week' })).totals.sessions, 1);
+
+    const [{ machineId, functionId }] = (await trainer.listExercises(gym.id)).items;
+    const plan = await trainer.setPlan(
+      { user: student.id, machineId, functionId },
+      exampleOf('NewPlan'),
+    );
+    assert.deepEqual((await member.listPlans(member.id)).items, [plan]);
+    assert.equal((await trainer.listRecords(student.id)).items[0].heaviest.sessionId, session.id);
   });
 
   await t.test('the admin runs the desk', async () => {

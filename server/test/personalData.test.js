@@ -18,6 +18,12 @@ async function busyPerson(name) {
   const coach = await gym.newMember('trainer');
   await person.put(`/me/trainers/${coach.id}`);
   await student.put(`/me/trainers/${person.id}`);
+  const exercise = `${tablet.machine.id}/${tablet.machine.functions[0].id}`;
+  for (const { id } of [person, person, student]) {
+    await person.put(`/users/${id}/plans/${exercise}`, {
+      sets: [{ kind: 'work', reps: 8, loadKg: 20, restS: 60 }],
+    });
+  }
 
   await person.delete(`/sessions/${(await tablet.train(person)).id}`);
   await tablet.train(person);
@@ -43,6 +49,10 @@ test('an export has all that is held about the person, and no secret', async () 
     { gymId: gym.id, externalId: person.externalId, name: 'Eva Rocha' },
   ]);
   assert.deepEqual([body.trainers[0].id, body.students[0].id], [coach.id, student.id]);
+  assert.deepEqual(
+    [body.plans[0].sets[0].reps, body.earlierPlans.length, body.records[0].heaviest.loadKg],
+    [8, 1, 20],
+  );
   assert.doesNotMatch(text, /argon2|Hash/);
 });
 

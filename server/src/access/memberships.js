@@ -5,7 +5,6 @@ export const ROLES = ['student', 'trainer', 'instructor', 'admin'];
 export const STAFF_ROLES = ['instructor', 'admin'];
 
 const eb = expressionBuilder();
-const contextOf = (source) => (source.db ? source : { db: source, now: Date.now });
 
 /** The condition that a membership gives its role's rights: switched on, and not past its end. */
 export const isActive = ({ now }, table = 'memberships') =>
@@ -15,10 +14,10 @@ export const isActive = ({ now }, table = 'memberships') =>
   ]);
 
 export const activeMemberships = (context, userId, roles) =>
-  contextOf(context)
-    .db.selectFrom('memberships')
+  context.db
+    .selectFrom('memberships')
     .where('memberships.userId', '=', userId)
-    .where(isActive(contextOf(context)))
+    .where(isActive(context))
     .where('memberships.role', 'in', roles);
 
 export async function holdsRole(context, userId, gymId, roles = ROLES) {
@@ -40,12 +39,12 @@ export async function requireRosterKeeper(context, caller, gymId) {
 
 /** Rows of `trainer` and `student` memberships: both active, at the same gym. */
 export const trainersAndStudents = (context) =>
-  contextOf(context)
-    .db.selectFrom('memberships as trainer')
+  context.db
+    .selectFrom('memberships as trainer')
     .innerJoin('memberships as student', 'student.gymId', 'trainer.gymId')
     .where('trainer.role', '=', 'trainer')
-    .where(isActive(contextOf(context), 'trainer'))
-    .where(isActive(contextOf(context), 'student'));
+    .where(isActive(context, 'trainer'))
+    .where(isActive(context, 'student'));
 
 /** Those pairs in which the student has granted the trainer access. */
 export const coaching = (context) =>

@@ -1,10 +1,10 @@
 import { isActive, nameAtGym, requireRole } from '../access.js';
 import { findUser } from '../accounts/users.js';
+import { matchesSearch } from '../database/queries.js';
 import { notFound } from '../http/errors.js';
 import { longRead } from '../http/longRead.js';
 import { readPage } from '../http/pages.js';
 import { presentStanding } from './memberships.js';
-import { matchesSearch } from './search.js';
 
 // Subqueries, so that a search reads other tables only for the rows that it finds.
 const members = (db, gymId) =>

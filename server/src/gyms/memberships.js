@@ -1,4 +1,5 @@
 import { preparedForRows } from '../database/prepared.js';
+import { lookUpEach, replacing } from '../database/queries.js';
 import { inTransaction } from '../database/transaction.js';
 import { notFound } from '../http/errors.js';
 import { searchTextOf } from '../spelling.js';
@@ -81,14 +82,6 @@ function withTerms(before, { role, active, endsOn }, timeZone) {
   };
 }
 
-/** For an insert's `onConflict`: a row with the same `key` takes these `columns` from the new. */
-export const replacing = (key, columns) => (conflict) =>
-  conflict
-    .columns(key)
-    .doUpdateSet((eb) =>
-      Object.fromEntries(columns.map((name) => [name, eb.ref(`excluded.${name}`)])),
-    );
-
 const writeMemberships = preparedForRows(({ db }, rows) =>
   db
     .insertInto('memberships')
@@ -118,12 +111,9 @@ export async function saveMembership(context, { gymId, userId, pending = false, 
 /** Sets the terms of many members of a locked gym, none of whom is an admin. */
 export async function changeTerms(context, gym, members) {
   const termsOf = new Map(members.map((member) => [member.userId, member]));
-  const rows = await context.db
-    .selectFrom('memberships')
-    .selectAll()
-    .where('userId', 'in', [...termsOf.keys()])
-    .where('gymId', '=', gym.id)
-    .execute();
+  const rows = await lookUpEach(context, 'memberships', 'userId', [...termsOf.keys()], (query) =>
+    query.selectAll('memberships').where('gymId', '=', gym.id),
+  );
   await writeMemberships(
     context,
     rows.map((row) => withTerms(row, termsOf.get(row.userId), gym.timeZone)),

@@ -4,10 +4,11 @@ import { codeExpired, hashCode, newCode } from '../accounts/codes.js';
 import { hashPassword } from '../accounts/passwords.js';
 import { deviceKeyOf } from '../accounts/signIn.js';
 import { findUser, storePasswordHash } from '../accounts/users.js';
+import { replacing } from '../database/queries.js';
 import { inTransaction } from '../database/transaction.js';
 import { forbidden, notFound } from '../http/errors.js';
 import { toIso } from '../time.js';
-import { findMembership, membershipsOf, replacing } from './memberships.js';
+import { findMembership, membershipsOf } from './memberships.js';
 
 /**
  * Whoever holds a reset code holds the account. So the account must open nothing that its issuer,

@@ -1,16 +1,15 @@
 import { round, sum } from '@gym-station/core/numbers';
-import { nameKnownTo } from '../access.js';
 import { toCsv } from '../csv.js';
+import { plansOf } from '../plans/readPlans.js';
+import { recordsOf } from '../plans/readRecords.js';
 import { sessionsOf } from '../sessions/history.js';
 import { toIso } from '../time.js';
+import { grantsNaming } from '../trainers/trainers.js';
 import { readAccount } from './account.js';
 
 /** The grants in which this person is on `ownSide`, each as the person on the other. */
-async function grantsOf({ db }, userId, ownSide, otherSide) {
-  const grants = await db
-    .selectFrom('grants')
-    .innerJoin('users', 'users.id', otherSide)
-    .select(['id', 'loginId', nameKnownTo(userId, 'users.id').as('name'), 'grantedAt'])
+async function grantsOf(context, userId, ownSide, otherSide) {
+  const grants = await grantsNaming(context, otherSide, userId)
     .where(ownSide, '=', userId)
     .orderBy('grantedAt', 'desc')
     .execute();
@@ -27,6 +26,8 @@ async function allButSessions(context, userId) {
     rosterEntries: await entries.select(['gymId', 'externalId', 'name']).execute(),
     trainers: await grantsOf(context, userId, 'studentId', 'trainerId'),
     students: await grantsOf(context, userId, 'trainerId', 'studentId'),
+    ...(await plansOf(context, userId)),
+    records: await recordsOf(context, userId),
   };
 }
 

@@ -1,6 +1,7 @@
 import { personProperties, preferences, Visitor } from '../accounts/schemas.js';
 import { Membership } from '../gyms/schemas.js';
 import { arrayOf, Name, named, object, orNull, string, Time } from '../http/schemas.js';
+import { EarlierPlan, PersonalRecords, Plan } from '../plans/schemas.js';
 import { Session } from '../sessions/schemas.js';
 
 export const Account = named(
@@ -23,6 +24,9 @@ export const ExportWithoutSessions = object({
   rosterEntries: arrayOf(object({ gymId: string, externalId: string, name: string })),
   trainers: Grants,
   students: Grants,
+  plans: arrayOf(Plan),
+  earlierPlans: arrayOf(EarlierPlan),
+  records: arrayOf(PersonalRecords),
 });
 
 export const AccountExport = named(
@@ -35,6 +39,9 @@ export const AccountExport = named(
     rosterEntries: [{ gymId: Membership.example.gymId, externalId: '00417', name: 'Ana Souza' }],
     trainers: [],
     students: [],
+    plans: [Plan.example],
+    earlierPlans: [],
+    records: [PersonalRecords.example],
     sessions: [Session.example],
   },
 );

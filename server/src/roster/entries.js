@@ -1,8 +1,8 @@
 import { JOIN_CODE_LIFETIME_MS } from '@gym-station/core/limits';
 import { hashCode, newCode } from '../accounts/codes.js';
+import { lookUpEach, matchesSearch } from '../database/queries.js';
 import { inTransaction } from '../database/transaction.js';
 import { lockGym, removeMembership } from '../gyms/memberships.js';
-import { matchesSearch } from '../gyms/search.js';
 import { ApiError, notFound } from '../http/errors.js';
 import { longRead } from '../http/longRead.js';
 import { readPage } from '../http/pages.js';
@@ -23,25 +23,26 @@ const termOf = (eb, column) =>
     .end()
     .as(column);
 
-const entries = (db, gymId) =>
-  db
-    .selectFrom('rosterEntries as entry')
+const ENTRIES = 'rosterEntries as entry';
+
+const ofGym = (entries, gymId) =>
+  entries
     .select(['externalId', 'name', 'userId', 'createdAt'])
     .select((eb) => ['role', 'active', 'endsOn'].map((column) => termOf(eb, column)))
     .where('gymId', '=', gymId);
 
 const presentEntries = (rows) => rows.map((row) => ({ ...row, active: row.active === 1 }));
 
-export const findEntries = async ({ db }, gymId, externalIds) =>
-  externalIds.length === 0
-    ? []
-    : presentEntries(await entries(db, gymId).where('externalId', 'in', externalIds).execute());
+export const findEntries = async (context, gymId, externalIds) =>
+  presentEntries(
+    await lookUpEach(context, ENTRIES, 'externalId', externalIds, (rows) => ofGym(rows, gymId)),
+  );
 
 export const listEntries = longRead(
   import.meta,
   (context, callerId, gymId, { q, claimed, ...paging }) =>
     readPage(context, {
-      query: entries(context.db, gymId)
+      query: ofGym(context.db.selectFrom(ENTRIES), gymId)
         .$if(claimed !== undefined, (query) =>
           query.where('userId', claimed ? 'is not' : 'is', null),
         )

@@ -1,8 +1,9 @@
 import { JOIN_CODE_LIFETIME_MS } from '@gym-station/core/limits';
 import { hashCode, newCode } from '../accounts/codes.js';
 import { preparedForRows } from '../database/prepared.js';
+import { replacing } from '../database/queries.js';
 import { giveWay, inTransaction } from '../database/transaction.js';
-import { changeTerms, lockGym, replacing } from '../gyms/memberships.js';
+import { changeTerms, lockGym } from '../gyms/memberships.js';
 import { invalidFields } from '../http/errors.js';
 import { searchTextOf } from '../spelling.js';
 import { changesIn, countChanges, inBatches, objectionsTo, reviewRoster } from './review.js';
