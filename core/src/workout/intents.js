@@ -28,9 +28,9 @@ export function createIntents(parts) {
     if (isOver() && firstRepId === undefined) return;
 
     const { owners, strangers: log } = divideLog(workout.log, firstRepId ?? Infinity);
-    const hers = { ...workout, log: owners };
-    const herSets = describeSets(owners, { hasOwner: true });
-    const id = onHandOver(toSession({ ...hers, ...abandoned(hers, 'ended') }, herSets));
+    const closed = { ...workout, log: owners };
+    const ownersSets = describeSets(owners, { hasOwner: true });
+    const id = onHandOver(toSession({ ...closed, ...abandoned(closed, 'ended') }, ownersSets));
     const identity = { ...workout.identity, id, userId: null };
     const startedAtMs = log.sets[0].reps[0]?.startedAtMs ?? clock.nowMs();
     update({ identity, ownerName: null, log, startedAtMs });

@@ -63,6 +63,8 @@ function describeLog(workout, before) {
     next: steady(next, before.next),
     isWaiting: state === 'resting' || (state === 'active' && !firstRep),
     isRunOn: !isOver && runId !== null && [set.reps.at(-1)?.runId, closingRunId].includes(runId),
+    // A load cell that reads nothing at rest may be sound, so that shows only in a rep.
+    hasLoadReading: workout.hasLoadReading && (!firstRep || set.measuredKg !== null),
     canAddSet: !isOver && targets.length < WORKOUT_SETS.max,
     cue: steady(notice ? cue(notice.code) : cueFor(set, usualRangeCm), before.cue),
     question: questionForNow(questions, sets),

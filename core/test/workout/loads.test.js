@@ -222,6 +222,7 @@ test('a load cell that reads nothing is no reading', () => {
   const session = liftSets(rig, [0]);
   assert.deepEqual([loadsOf(session), rig.now().questions], [[40], []]);
   assertNear(session.totalWorkJ, 353, 1.5);
+  assert.equal(rig.now().hasLoadReading, false);
 });
 
 test('with no reading, a target is not a load until one tap makes it so', () => {
