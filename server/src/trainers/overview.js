@@ -1,15 +1,11 @@
 // A trainer's students and how their week went, counting only the gyms at which the grant is in force.
 import { millisecondsInDay } from 'date-fns/constants';
-import { sql } from 'kysely';
 import { coaching } from '../access.js';
 import { membershipsOf } from '../gyms/memberships.js';
 import { forbidden } from '../http/errors.js';
 import { longRead } from '../http/longRead.js';
 import { readPage } from '../http/pages.js';
-import { RESULT_KEY } from '../records/standing.js';
-import { latestFirst } from '../sessions/history.js';
 import { sessionsAt } from '../sessions/present.js';
-import { having } from '../sessions/search.js';
 import { grantsNaming, withGyms } from './trainers.js';
 
 export const RECENT_DAYS = 7;
@@ -19,22 +15,18 @@ const NOTHING_RECENT = { sessions: 0, reps: 0, plannedSessions: 0, metTargets: 0
 
 const coachedBy = (context, trainerId) => coaching(context).where('trainer.userId', '=', trainerId);
 
-const isOfThatStudentAndGym = having(
-  { userId: sql.ref('coached.userId'), gymId: sql.ref('coached.gymId') },
-  ['userId'],
-);
-
-/** For each student and gym: when the last session and the last planned one were, and how that went. */
-function selectLatest({ db }, coached) {
-  const last = db.selectFrom('sessions').where(isOfThatStudentAndGym).$call(latestFirst()).limit(1);
-  const planned = db
-    .selectFrom('results')
+const ofThatStudentAndGym = (results) =>
+  results
     .whereRef('results.userId', '=', 'coached.userId')
-    .whereRef('results.gymId', '=', 'coached.gymId')
-    .where('planId', 'is not', null)
+    .whereRef('results.gymId', '=', 'coached.gymId');
+
+/** For each student and gym: the last session, and the last one that followed a plan. */
+function selectLatest({ db }, coached) {
+  const last = ofThatStudentAndGym(db.selectFrom('results'))
     .orderBy('startedAt', 'desc')
     .orderBy('position', 'desc')
     .limit(1);
+  const planned = last.where('metTargets', 'is not', null);
   return db
     .selectFrom(coached)
     .select([
@@ -47,20 +39,13 @@ function selectLatest({ db }, coached) {
 }
 
 const selectRecent = ({ db, now }, coached) =>
-  db
-    .selectFrom(coached)
-    .crossJoin('sessions')
-    .crossJoin('results')
-    .where(isOfThatStudentAndGym)
-    .where('sessions.startedAt', '>', now() - RECENT_DAYS * millisecondsInDay)
-    .where((eb) =>
-      eb.and(RESULT_KEY.map((key) => eb(`results.${key}`, '=', eb.ref(`sessions.${key}`)))),
-    )
+  ofThatStudentAndGym(db.selectFrom(coached).crossJoin('results'))
+    .where('startedAt', '>', now() - RECENT_DAYS * millisecondsInDay)
     .select(({ fn, lit }) => [
       'coached.userId',
       fn.countAll().as('sessions'),
-      fn.sum('results.reps').as('reps'),
-      fn.count('planId').as('plannedSessions'),
+      fn.sum('reps').as('reps'),
+      fn.count('metTargets').as('plannedSessions'),
       fn.coalesce(fn.sum('metTargets'), lit(0)).as('metTargets'),
       fn.sum('isNewRecord').as('newRecords'),
     ])

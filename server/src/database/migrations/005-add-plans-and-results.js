@@ -44,10 +44,15 @@ const statementsFor = ({ storedByKey }) => [
      "metTargets" smallint,
      primary key ("userId", "machineId", "functionId", "startedAt", position)
    ) ${storedByKey}`,
-  `create index "bestResults" on results ("userId", "machineId", "functionId", "isBest")
+  // With fewer columns, SQLite would rather go through the whole history by the primary key.
+  `create index "bestResults" on results
+     ("userId", "machineId", "functionId", "isBest", "startedAt", position, "sessionId",
+      "avgRangeCm", "heaviestKg", "heaviestReps", "oneRepMaxKg", "isNewRecord")
      where "isBest" = 1`,
+  `create index "resultsByTime" on results
+     ("userId", "gymId", "startedAt", position, reps, "metTargets", "isNewRecord")`,
   `create index "plannedResults" on results ("userId", "gymId", "startedAt", position, "metTargets")
-     where "planId" is not null`,
+     where "metTargets" is not null`,
   `create index "resultsByPlan" on results ("planId", "userId", "startedAt", position)
      where "planId" is not null`,
 ];
