@@ -113,14 +113,17 @@ test('a screen that throws gives way to Login, with the workout saved', async (t
   await lift(page, { reps: 2 });
   const uploaded = page.waitForResponse((response) => response.url().endsWith('/sessions'));
 
-  // Breaks the drawing of the chart, for as long as Execution is on screen.
+  // Breaks the formatting of figures, for as long as Execution is on screen.
   await page.evaluate(() => {
-    const { ceil } = Math;
-    Math.ceil = (value) => {
-      if (document.querySelector('[data-testid="rep-count"]')) throw new Error('Broken');
-      return ceil(value);
-    };
+    const { get } = Object.getOwnPropertyDescriptor(Intl.NumberFormat.prototype, 'format');
+    Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
+      get() {
+        if (document.querySelector('[data-testid="rep-count"]')) throw new Error('Broken');
+        return get.call(this);
+      },
+    });
   });
+  await simulate(page, 'moveTo', 30);
   await page.clock.resume();
   await button(page, 'Anonymous').waitFor();
 

@@ -4,16 +4,23 @@ import { assertNear } from '../core/test/truth.js';
 import { openTablet } from './support/browser.js';
 import { drawer, loadRecording, setNumber } from './support/drawer.js';
 import { onboard, type } from './support/technician.js';
-import { beginAnonymously, press, readFigure, see, startWorkout } from './support/workout.js';
+import {
+  beginAnonymously,
+  hurry,
+  press,
+  readCount,
+  readFigure,
+  readSetTable,
+  see,
+  startWorkout,
+  stopClock,
+} from './support/workout.js';
 
-const repCount = async (page) => Number(await page.getByTestId('rep-count').innerText());
-
-async function openMidWorkout(t, options) {
-  const { page } = await openTablet(t, { drawer: true, ...options });
+async function openMidWorkout(t, setup) {
+  const { page } = await openTablet(t, { drawer: true });
   await beginAnonymously(page);
-  await startWorkout(page);
-  // Time then passes only when a test says so, however slow the computer.
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 10_000));
+  await startWorkout(page, setup);
+  await stopClock(page);
   await page.clock.runFor(500);
   return page;
 }
@@ -35,7 +42,7 @@ test('dragging the handle up and letting go is a rep of the distance dragged', a
   await page.mouse.up();
   await page.clock.runFor(2500);
 
-  assert.equal(await repCount(page), 1);
+  assert.equal(await readCount(page), 1);
   assertNear(await readFigure(page, 'Range'), draggedCm, 1);
   assert.equal(await handle.getAttribute('aria-valuenow'), '0');
 });
@@ -48,14 +55,33 @@ test('a played set has the weight and range typed, and stops when pressed again'
   await see(page, 'Enter 1 to 60');
 
   await press(page, 'Clean');
-  await page.clock.runFor(3500);
+  await hurry(page, 3500);
   await press(page, 'Clean');
-  await page.clock.runFor(8000);
+  await hurry(page, 8000);
 
-  assert.equal(await repCount(page), 2);
+  assert.equal(await readCount(page), 2);
   const firstRep = page.getByRole('list', { name: 'Range of each rep' }).getByRole('listitem');
   assert.equal(await firstRep.first().innerText(), '50');
   assertNear(await readFigure(page, 'Work'), 2 * 32.5 * 9.81 * 0.5, 5);
+});
+
+test('one button lifts a whole workout: a warm-up, extra reps and a drop set', async (t) => {
+  const setup = { targetSets: 2, targetReps: 3, restS: 15, load: '40', warmUp: true };
+  const page = await openMidWorkout(t, setup);
+  const [warmUpReps] = (await page.getByText(/^of \d+ reps$/).innerText()).match(/\d+/);
+  await press(page, 'Whole workout');
+  await hurry(page, 95_000);
+
+  await see(page, 'Workout complete');
+  assert.deepEqual(
+    (await readSetTable(page)).map((cells) => [cells[1], cells.at(-1)].map(Number.parseFloat)),
+    [
+      [Number(warmUpReps), 20],
+      [5, 40],
+      [3, 40],
+      [3, 30],
+    ],
+  );
 });
 
 test('a set follows a function that starts at the top and turns the encoder back', async (t) => {
@@ -69,7 +95,7 @@ test('a set follows a function that starts at the top and turns the encoder back
   await startWorkout(page, { targetSets: 1, targetReps: 2 });
   await page.clock.runFor(500);
   await press(page, 'Clean');
-  await page.clock.runFor(7000);
+  await hurry(page, 9000);
 
   assert.equal(await readFigure(page, 'Total reps'), 2);
   assertNear(await readFigure(page, 'Average range'), 40, 1);
@@ -87,9 +113,9 @@ test('a recording plays with its own load, and a bad one names its line', async 
   );
   await loadRecording(page, ['t_ms,cm,kg', ...rows]);
   await drawer(page).getByRole('button', { name: 'Recording', pressed: true }).waitFor();
-  await page.clock.runFor(7500);
+  await hurry(page, 7500);
 
-  assert.equal(await repCount(page), 3);
+  assert.equal(await readCount(page), 3);
   assertNear(await readFigure(page, 'Work'), 3 * 60 * 9.81 * 0.25, 9);
   assert.equal(await drawer(page).getByRole('alert').count(), 0);
 });
@@ -119,7 +145,7 @@ test('the drawer alone is enough to calibrate an unboxed tablet', async (t) => {
   await press(page, 'Anonymous');
   await startWorkout(page, { targetSets: 1, targetReps: 1 });
   await press(page, 'Clean');
-  await page.clock.runFor(5500);
+  await hurry(page, 8000);
   const stillPlaying = drawer(page).getByRole('button', { name: 'Clean', pressed: true });
   assert.equal(await stillPlaying.count(), 0, 'The set has the one rep that Setup asked for.');
   // The set began by lowering the handle, which calibration had left at 50 cm.

@@ -83,6 +83,7 @@ const Backdrop = memo(function Backdrop({ size, scale, rangeMark, usualY }) {
             y={highY}
             height={lowY - highY}
             fill={colors.greenTint}
+            fillOpacity={0.6}
           />
           <Figure x={area.left} y={highY - 6} fill={colors.greenDeep}>
             {t('execution.chart.firstRep')}
