@@ -1,7 +1,7 @@
 import { areAlike, fromEachPause, fromWorkingPosition, splitEfforts, wayOut } from './attempt.js';
 import { REP_STATES } from './repStates.js';
 import { STILL } from './segmenter.js';
-import { LANDING_MS, NEAR_CM, REP_MS } from './thresholds.js';
+import { IN_A_ROW_MS, LANDING_MS, NEAR_CM, REP_MS } from './thresholds.js';
 
 /** Runs REP_STATES over the segments, and does what it says. `measure` makes a rep of strokes. */
 export function createRepCounter({ machine, measure, onCount, onSettle, onDiscard }) {
@@ -22,7 +22,7 @@ export function createRepCounter({ machine, measure, onCount, onSettle, onDiscar
     begin(stroke) {
       actions.settle();
       attempt = [stroke];
-      if (previous && nowMs - previous.atMs > REP_MS.max) previous = null;
+      if (previous && nowMs - previous.atMs > IN_A_ROW_MS) previous = null;
     },
 
     count() {

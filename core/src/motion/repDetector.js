@@ -1,17 +1,10 @@
 import { reachCm } from './attempt.js';
-import { measureRep } from './measureRep.js';
-import { createRepCounter } from './repCounter.js';
-import { createSampleFilter } from './sampleFilter.js';
-import { createSegmenter, LIFT, STILL } from './segmenter.js';
-import { LOAD_READING_MS, MACHINES } from './thresholds.js';
-import { createTrace } from './trace.js';
-import { createWorkMeter } from './work.js';
+import { LIFT, STILL } from './segmenter.js';
+import { followStream } from './stream.js';
+import { MACHINES } from './thresholds.js';
 
 /**
- * Turns samples into reps and work, live and in constant memory, by the sensor's clock alone:
- *
- *   sample filter ── trace ── segmenter ─┬─ REP_STATES ── measureRep ── reps
- *                                        └─ work meter ──────────────── joules
+ * Turns samples into reps and work, live and in constant memory, by the sensor's clock alone.
  *
  *   onCount(rep)                              as the load returns, with the rep's end predicted
  *   onSettle(rep)                             once it has landed, and before the next count
@@ -26,7 +19,7 @@ export function createRepDetector({ startsAt = 'bottom', onCount, onSettle, onDi
     onCount: (rep) => onCount?.(rep),
     onSettle: settleRep,
     onDiscard: (discarded) => onDiscard?.(discarded),
-    onJump: (atMs) => onFault?.({ reason: 'jump', atMs }),
+    onFault: (fault) => onFault?.(fault),
   };
   let stream = followStream({ ...parts, isAfterGap: false });
   let cutLiftCm = 0;
@@ -81,54 +74,4 @@ export function createRepDetector({ startsAt = 'bottom', onCount, onSettle, onDi
     },
   };
   return detector;
-}
-
-/** Follows one unbroken stream of samples. Nothing but the totals outlives a gap. */
-function followStream({ machine, totals, isAfterGap, onJump, ...listeners }) {
-  const trace = createTrace();
-  const meter = createWorkMeter(trace, totals);
-  const advance = createSegmenter(trace, { isAfterGap, onSegment: beginSegment });
-  const counter = createRepCounter({ ...listeners, machine, measure, onSettle: settleRep });
-  let segment = { direction: STILL, start: { tMs: 0 } };
-  // A stream may begin with the load anywhere. Until it has stopped after a rep, its resting place
-  // is taken to be the furthest back that it has been.
-  let zeroCm = Infinity * machine.outward;
-  let isZeroKnown = false;
-
-  function takeSample(tMs, cm, kg) {
-    trace.add(tMs, cm, kg);
-    if (!isZeroKnown && (cm - zeroCm) * machine.outward < 0) zeroCm = cm;
-    segment = advance(tMs, cm);
-    // Work waits for the load cell's next reading.
-    if (segment.direction === LIFT) meter.payUntil(tMs - LOAD_READING_MS);
-    counter.advance(tMs, segment);
-  }
-
-  function beginSegment(next) {
-    segment = next;
-    meter.follow(segment);
-    counter.follow(segment);
-  }
-
-  function measure(strokes) {
-    meter.payUntil(Infinity);
-    return measureRep(trace, strokes, zeroCm);
-  }
-
-  function settleRep(rep) {
-    isZeroKnown ||= segment.direction === STILL;
-    listeners.onSettle(rep);
-  }
-
-  return {
-    push: createSampleFilter({ onSample: takeSample, onJump }),
-    settle() {
-      meter.payUntil(Infinity);
-      counter.settle();
-    },
-    nowMs: () => trace.msAt(trace.last),
-    positionCm: () => (trace.last < 0 ? 0 : trace.cmAt(trace.last) - zeroCm),
-    segment: () => segment,
-    attempt: counter.attempt,
-  };
 }

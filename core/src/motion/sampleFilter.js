@@ -32,16 +32,18 @@ export function createSampleFilter({ onSample, onJump }) {
     const leewayCm =
       NOISE_CM + (MAX_ACCELERATION_CM_PER_MS2 * sinceMs * (next.tMs - waiting.tMs)) / 2;
 
-    if (offCourseCm <= leewayCm && offCourseCm >= -leewayCm) pass(stepCm / sinceMs);
-    else if (Math.abs(stepCm) > reachCm(sinceMs)) {
-      if (Math.abs(next.cm - waiting.cm) < Math.abs(next.cm - passed.cm)) jump(offCourseCm);
-    } else if (Math.abs(waiting.cm - middleOf(passed.cm, waiting.cm, next.cm)) <= leewayCm) {
-      pass(stepCm / sinceMs);
+    if (Math.abs(offCourseCm) <= leewayCm) pass(stepCm / sinceMs);
+    else if (Math.abs(stepCm) > longestStepCm(sinceMs)) {
+      const lasts = Math.abs(next.cm - waiting.cm) < Math.abs(next.cm - passed.cm);
+      if (lasts) jump(offCourseCm);
+    } else {
+      const isWild = Math.abs(waiting.cm - middleOf(passed.cm, waiting.cm, next.cm)) > leewayCm;
+      if (!isWild) pass(stepCm / sinceMs);
     }
   }
 
   /** A stack can stop dead, or bounce between two samples, but it needs time to gather speed. */
-  function reachCm(ms) {
+  function longestStepCm(ms) {
     const cmPerMs = Math.max(Math.abs(passed.cmPerMs), Math.abs(passed.earlierCmPerMs));
     return NEAR_CM + cmPerMs * ms + (MAX_ACCELERATION_CM_PER_MS2 * ms * ms) / 2;
   }
@@ -49,7 +51,7 @@ export function createSampleFilter({ onSample, onJump }) {
   function jump(byCm) {
     const isJumpBack = Math.abs(jumpedCm + byCm) < NEAR_CM;
     jumpedCm = isJumpBack ? 0 : jumpedCm + byCm;
-    if (!isJumpBack) onJump(waiting.tMs);
+    onJump({ atMs: waiting.tMs, isJumpBack });
     pass(passed.cmPerMs);
   }
 
@@ -60,9 +62,10 @@ export function createSampleFilter({ onSample, onJump }) {
   }
 
   function pass(cmPerMs) {
+    const isLoadSteady = Math.abs(waiting.kg - passed.kg) <= LOAD_NOISE_SHARE * passed.kg;
     passed.tMs = waiting.tMs;
     passed.cm = waiting.cm;
-    passed.kg = tameKg();
+    passed.kg = isLoadSteady ? waiting.kg : tameKg();
     passed.earlierCmPerMs = passed.cmPerMs;
     passed.cmPerMs = cmPerMs;
     onSample(passed.tMs, passed.cm - jumpedCm, passed.kg);

@@ -30,8 +30,8 @@ const createSegment = (direction, start, details) => ({
 
 /**
  * The one reading of the movement: splits a trace into lifts, lowerings and the stillness between
- * them. Call `advance()` after each sample. `onSegment(segment)` comes as each begins, when the one
- * before it has been measured. A segment that moves is a stroke.
+ * them. A segment that moves is a stroke. Returns a function to call after each sample is traced,
+ * which gives the segment under way. `onSegment` comes as each begins, with the last one measured.
  */
 export function createSegmenter(trace, { isAfterGap, onSegment }) {
   const smooth = createMovingAverage();
@@ -126,13 +126,15 @@ export function createSegmenter(trace, { isAfterGap, onSegment }) {
 
 /** Returns a function that takes each value in turn and gives the mean of the last five. */
 function createMovingAverage() {
-  const recent = new Float64Array(5);
-  let count = 0;
+  let a, b, c, d;
 
   return function smooth(value) {
-    if (count === 0) recent.fill(value);
-    recent[count % 5] = value;
-    count += 1;
-    return (recent[0] + recent[1] + recent[2] + recent[3] + recent[4]) / 5;
+    if (a === undefined) a = b = c = d = value;
+    const mean = (a + b + c + d + value) / 5;
+    a = b;
+    b = c;
+    c = d;
+    d = value;
+    return mean;
   };
 }

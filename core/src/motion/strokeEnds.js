@@ -44,17 +44,16 @@ export function findEnd(trace, { direction, start }) {
   return findRest(trace, { inner, outer: trace.last, heading: direction, farCm: start.cm });
 }
 
-/** The `start` and `end` of a stroke that is still on its way to `restCm`. */
+/** The `start` and `end` of a stroke that is still on its way to `restCm`, or has passed it. */
 export function predictEnds(trace, stroke, restCm) {
   const index = findFurthest(trace, stroke.start.index, trace.last, stroke.direction);
-  const start = findStart(trace, stroke, { index, cm: restCm });
-  return { start, end: predictRest(trace, start, index, restCm) };
+  const cm = (trace.cmAt(index) - restCm) * stroke.direction > 0 ? trace.cmAt(index) : restCm;
+  const start = findStart(trace, stroke, { index, cm });
+  return { start, end: predictRest(trace, start, index, cm) };
 }
 
-/** For an end that was not seen: from `outer`, the stroke runs on to `restCm` at the pace it had. */
-export function predictRest({ cmAt, msAt }, otherEnd, outer, restCm) {
-  const heading = Math.sign(restCm - otherEnd.cm);
-  const cm = (cmAt(outer) - restCm) * heading > 0 ? cmAt(outer) : restCm;
+/** For an end that was not seen: from `outer`, the stroke runs on to `cm` at the pace it had. */
+export function predictRest({ cmAt, msAt }, otherEnd, outer, cm) {
   const phaseAt = (index) => phaseOf(cmAt(index) - cm, otherEnd.cm - cm);
   const left = phaseAt(outer);
   const inner = findIndex(outer, otherEnd.index, (index) => phaseAt(index) > 2 * left);

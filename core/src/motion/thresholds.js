@@ -8,6 +8,8 @@ export const NEAR_CM = 3;
 export const REP_MS = { min: 200, max: 15_000 };
 /** Lifters who keep the tension on give back this share of a stroke. A dip or a bounce does not. */
 export const MOST = 0.6;
+/** Reps of one set follow each other within this, even with a squeeze between them. */
+export const IN_A_ROW_MS = 5_000;
 /** A pause within this share of either end of the range is at that end. */
 export const END_SHARE = 0.1;
 
@@ -15,7 +17,7 @@ export const END_SHARE = 0.1;
 export const TURN_CM = 1;
 /** A stretching cable creeps more slowly than this, and no lift does. */
 export const DRIFT_CM_PER_MS = 0.0002;
-/** A turn is over in half a second. A stroke that spends it under a twentieth of its pace has ended. */
+/** A turn takes under half a second. That long at a twentieth of its pace, a stroke has ended. */
 export const STOP = { ms: 500, shareOfPace: 0.05 };
 /** Even a stack that bounces 30 cm high is at the top by then. */
 export const REBOUND_MS = 250;

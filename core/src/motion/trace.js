@@ -9,7 +9,8 @@ export function createTrace() {
   const times = new Float64Array(CAPACITY);
   const positions = new Float64Array(CAPACITY);
   const loads = new Float64Array(CAPACITY);
-  const reading = { index: 0, tMs: -Infinity, kg: NaN };
+  let readIndex = 0;
+  let readKg = NaN;
 
   const trace = {
     last: -1,
@@ -24,7 +25,10 @@ export function createTrace() {
       times[slot] = tMs;
       positions[slot] = cm;
       loads[slot] = kg;
-      if (kg !== reading.kg) joinReading(tMs, kg);
+      if (kg === readKg) return;
+      if (trace.last - readIndex > 1) joinReadings(tMs, kg);
+      readIndex = trace.last;
+      readKg = kg;
     },
   };
 
@@ -32,16 +36,13 @@ export function createTrace() {
    * A slow load cell's reading is repeated until its next, so the force seems to lag the movement,
    * which inflates the work of a quick lift. A line between the two readings has no lag.
    */
-  function joinReading(tMs, kg) {
-    const kgPerMs = (kg - reading.kg) / (tMs - reading.tMs);
-    if (tMs - reading.tMs <= LOAD_READING_MS && !Number.isNaN(kgPerMs)) {
-      for (let index = reading.index + 1; index < trace.last; index += 1) {
-        loads[index & SLOT_MASK] = reading.kg + kgPerMs * (trace.msAt(index) - reading.tMs);
-      }
+  function joinReadings(tMs, kg) {
+    const readMs = trace.msAt(readIndex);
+    if (tMs - readMs > LOAD_READING_MS || Number.isNaN(kg)) return;
+    for (let index = readIndex + 1; index < trace.last; index += 1) {
+      const share = (trace.msAt(index) - readMs) / (tMs - readMs);
+      loads[index & SLOT_MASK] = readKg + share * (kg - readKg);
     }
-    reading.index = trace.last;
-    reading.tMs = tMs;
-    reading.kg = kg;
   }
 
   return trace;

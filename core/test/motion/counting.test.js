@@ -191,6 +191,7 @@ describe('a machine that starts at the top', () => {
 
   test('takes a lone dip under 12 cm for unracking or racking', () => {
     assertRanges(press([rep(-11), hold(500), rep(-40), hold(500), rep(-11)]).reps, [40]);
+    assertRanges(press([rep(-11), hold(8000), rep(-11)]).reps, []);
     assertRanges(press(rep(-13)).reps, [13]);
   });
 

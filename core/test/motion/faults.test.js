@@ -28,6 +28,19 @@ describe('a position that jumps', () => {
   test('and stays there is taken out too', () => {
     for (let at = 160; at < 280; at += 7) assertTakenOut(-35, at, Infinity);
   });
+
+  test('after the encoder stuck costs at most that rep, and the zero comes right again', () => {
+    const stuck = recordAtRest(repeat(4, [rep(30), hold(300)])).map((sample) =>
+      sample.tMs >= 4300 && sample.tMs < 4800 ? { ...sample, cm: 30 } : sample,
+    );
+    const { reps, faults, detector } = detect(stuck);
+    assert.deepEqual(
+      reps.map(({ sharedCm }) => sharedCm),
+      [30, 30, 30],
+    );
+    assert.equal(faults.length, 1);
+    assertNear(detector.positionCm, 0, 0.1);
+  });
 });
 
 describe('a gap', () => {
