@@ -6,6 +6,7 @@ import { parse } from 'date-fns/parse';
 const MID_CENTURY = new Date(2050, 0, 1);
 
 const TIME_OF_DAY = /[T\s]+\d{1,2}:\d\d.*$/;
+const DAY_NUMBER = /^\d{5}$/;
 const YEAR_LAST = /^(\d\d?) (\d\d?) (\d\d|\d{4})$/;
 const YEAR_FIRST = /^\d{4} /;
 const WITH_MONTH_NAME = ['d MMMM yy', 'd MMMM yyyy', 'MMMM d yy', 'MMMM d yyyy'];
@@ -44,6 +45,7 @@ export function dateReaderFor(texts, chosenOrder) {
 
   return function read(text) {
     const days = readings.get(text);
+    if (DAY_NUMBER.test(text)) return { problem: 'is a day number. Format the column as dates' };
     if (!days.some(Boolean)) return { problem: 'is not a date such as 2031-12-31' };
     if (days[0] === days[1]) return { value: days[0] };
     if (order) {

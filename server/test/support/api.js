@@ -6,8 +6,9 @@ import { emptyDatabase } from './database.js';
 import { worldAt } from './world.js';
 
 /** The real app on a free port and a database of its own, until the file's tests have run. */
-export async function startApi({ beforeListen, ...appOptions } = {}) {
+export async function startApi({ beforeOpen, beforeListen, ...appOptions } = {}) {
   const location = await emptyDatabase();
+  await beforeOpen?.(location);
   const database = await openDatabase(location);
   let skippedMs = 0;
   const now = () => Date.now() + skippedMs;
