@@ -32,17 +32,13 @@ export function longRead({ url }, read) {
 }
 
 /**
- * Gives `handlerFor(context)`, for a route whose answer is `read(context, userId, parameters)`. The
- * thread also writes the JSON, so the route's response schema describes it but leaves nothing out.
+ * The handler for an account's `read(context, userId, parameters)` that gives finished JSON, which a
+ * large answer is best made into on its thread. The route's response schema then only describes it.
  */
-export function longAnswer(meta, read) {
-  const readJson = longRead(meta, async (...args) => JSON.stringify(await read(...args)));
-  return (context) =>
-    ({ caller, params, query }, reply) => {
-      reply.type('application/json');
-      return readJson(context, caller.account.userId, { ...query, ...params });
-    };
-}
+export const answeringJson = (context, read) => (request, reply) => {
+  reply.type('application/json');
+  return read(context, request.caller.account.userId, { ...request.query, ...request.params });
+};
 
 export async function runOnThisThread(database, { url, index, args, nowMs }) {
   await import(url);

@@ -1,18 +1,28 @@
 // A workout keeps the names from its day, so every name that a machine and function have had is kept.
+import { preparedForRows } from '../database/prepared.js';
 
 const NAMED = ['machineName', 'functionName', 'muscleGroup'];
 
 const functionKey = ({ machineId, functionId }) => `${machineId}\n${functionId}`;
 
-/** For each function of these machines, the names that it has had, oldest first. */
-async function historiesOf({ db }, machineIds) {
-  const rows = await db
+const selectHistory = preparedForRows(({ db }, machines) =>
+  db
     .selectFrom('nameHistory')
     .select(['machineId', 'functionId', 'since', ...NAMED])
-    .where('machineId', 'in', machineIds)
-    .orderBy('number')
-    .execute();
+    .where(
+      'machineId',
+      'in',
+      machines.map(({ id }) => id),
+    )
+    .orderBy('number'),
+);
 
+/** For each function of these machines, the names that it has had, oldest first. */
+async function historiesOf(context, machineIds) {
+  const rows = await selectHistory(
+    context,
+    Array.from(new Set(machineIds), (id) => ({ id })),
+  );
   const histories = new Map(rows.map((row) => [functionKey(row), []]));
   for (const row of rows) histories.get(functionKey(row)).push(row);
   return histories;
@@ -53,9 +63,10 @@ function namesDuring({ startedAt, receivedAt, muscleGroup }, history) {
 
 /** Gives `namesOf(session)`, the `machineName` and `functionName` of any of these sessions' rows. */
 export async function loadNames(context, sessions) {
-  const machineIds = [...new Set(sessions.map(({ machineId }) => machineId))];
-  const histories = machineIds.length > 0 && (await historiesOf(context, machineIds));
-
+  const histories = await historiesOf(
+    context,
+    sessions.map(({ machineId }) => machineId),
+  );
   return (session) => {
     const { machineName, functionName } = namesDuring(session, histories.get(functionKey(session)));
     return { machineName, functionName };

@@ -2,11 +2,13 @@ import { kcalFor } from '@gym-station/core/motion';
 import { round } from '@gym-station/core/numbers';
 import { mayFollow } from '../access.js';
 import { findUser } from '../accounts/users.js';
+import { preparedByShape } from '../database/prepared.js';
 import { notFound } from '../http/errors.js';
-import { longAnswer } from '../http/longRead.js';
+import { longRead } from '../http/longRead.js';
 import { loadNames } from '../machines/names.js';
 import { readableSessionsOf } from '../sessions/history.js';
-import { beganIn } from '../sessions/period.js';
+import { periodOf } from '../sessions/period.js';
+import { filtersIn } from '../sessions/search.js';
 import { localTime } from '../time.js';
 import { timeZonesOf } from '../totals/calendar.js';
 import { groupedBy } from './groupedBy.js';
@@ -59,21 +61,28 @@ async function itemsOf(context, sessions) {
   });
 }
 
+const selectFigures = preparedByShape((context, wanted) =>
+  readableSessionsOf(context, wanted)
+    .select(['gymId', 'machineId', 'functionId', 'muscleGroup', 'startedAt', 'receivedAt'])
+    .select(['sets', 'reps', 'fullRangeReps', 'workJ'])
+    .select(['maxLoadKg', 'loadKgSum', 'rangeCmSum', 'speedMpsSum'])
+    .orderBy('startedAt', 'desc'),
+);
+
 /**
  * A person's training over time, from those of their sessions that the reader may see. Few use one
  * function twice in a day, so keeping daily totals of it would save hardly a row.
  */
-async function readProgress(context, readerId, { user, by, ...filters }) {
+export const readProgress = longRead(import.meta, async (context, readerId, query) => {
+  const { user, by } = query;
   const { id: userId } = (await findUser(context, user)) ?? {};
   if (!userId || !(await mayFollow(context, readerId, userId))) throw notFound('user');
 
-  const sessions = await readableSessionsOf(context, readerId, { ...filters, userId })
-    .select(['gymId', 'machineId', 'functionId', 'muscleGroup', 'startedAt', 'receivedAt'])
-    .select(['sets', 'reps', 'fullRangeReps', 'workJ'])
-    .select(['maxLoadKg', 'loadKgSum', 'rangeCmSum', 'speedMpsSum'])
-    .where(await beganIn(context, filters))
-    .orderBy('startedAt', 'desc')
-    .execute();
+  const sessions = await selectFigures(context, {
+    readerId,
+    filters: filtersIn({ ...query, userId }),
+    period: await periodOf(context, query),
+  });
   const timeZones = await timeZonesOf(context, sessions);
   for (const session of sessions) {
     session.period = localTime(session.startedAt, timeZones.get(session.gymId))[by];
@@ -81,13 +90,11 @@ async function readProgress(context, readerId, { user, by, ...filters }) {
   // Between gyms in different time zones, a later start can fall on an earlier day.
   sessions.sort((a, b) => (a.period < b.period) - (a.period > b.period));
 
-  return {
+  return JSON.stringify({
     items: await itemsOf(context, sessions),
     byPeriod: totalsBy(sessions, 'period'),
     byMuscleGroup: totalsBy(sessions, 'muscleGroup').sort((a, b) => b.reps - a.reps),
     totals: trainingIn(sessions),
     nextCursor: null,
-  };
-}
-
-export const answerProgress = longAnswer(import.meta, readProgress);
+  });
+});

@@ -1,9 +1,10 @@
+import { answeringJson } from '../http/longRead.js';
 import { Forbidden, NotFound } from '../http/refusals.js';
 import { IdParams, object, oneOf, UserRef } from '../http/schemas.js';
 import { periodFilters, workoutFilters } from '../sessions/schemas.js';
-import { answerProgress } from './progress.js';
+import { readProgress } from './progress.js';
 import { Progress, Usage } from './schemas.js';
-import { answerUsage } from './usage.js';
+import { readUsage } from './usage.js';
 
 const tags = ['Reports'];
 const by = { ...oneOf(['day', 'week']), default: 'day' };
@@ -20,7 +21,7 @@ export async function reportRoutes(app, { context }) {
       querystring: object({}, { by, ...workoutFilters }),
       response: { 200: Progress, 404: NotFound },
     },
-    handler: answerProgress(context),
+    handler: answeringJson(context, readProgress),
   });
 
   app.get('/gyms/:id/usage', {
@@ -33,6 +34,6 @@ export async function reportRoutes(app, { context }) {
       querystring: object({}, periodFilters),
       response: { 200: Usage, 403: Forbidden },
     },
-    handler: answerUsage(context),
+    handler: answeringJson(context, readUsage),
   });
 }

@@ -2,7 +2,7 @@ import { UPLOAD } from '@gym-station/core/limits';
 import { round, sum } from '@gym-station/core/numbers';
 import { requireRole, STAFF_ROLES } from '../access.js';
 import { inSnapshot } from '../database/transaction.js';
-import { longAnswer } from '../http/longRead.js';
+import { longRead } from '../http/longRead.js';
 import { countMembers } from '../totals/attendance.js';
 import { firstInstant, lastInstant, timeZonesOf } from '../totals/calendar.js';
 import { usageBetween } from '../totals/usage.js';
@@ -23,7 +23,7 @@ function usageIn(rows = []) {
 }
 
 /** How a gym's machines were used. Idle machines are listed too; idle days and hours are not. */
-async function readUsage(context, { id: gymId, from = ALL_TIME.from, to = ALL_TIME.to }) {
+async function usageOf(context, { id: gymId, from = ALL_TIME.from, to = ALL_TIME.to }) {
   const timeZone = (await timeZonesOf(context, [{ gymId }])).get(gymId);
   const range = {
     gymId,
@@ -57,7 +57,7 @@ async function readUsage(context, { id: gymId, from = ALL_TIME.from, to = ALL_TI
   };
 }
 
-export const answerUsage = longAnswer(import.meta, async (outer, userId, parameters) => {
+export const readUsage = longRead(import.meta, async (outer, userId, parameters) => {
   await requireRole(outer, { account: { userId } }, parameters.id, STAFF_ROLES);
-  return inSnapshot(outer, (context) => readUsage(context, parameters));
+  return JSON.stringify(await inSnapshot(outer, (context) => usageOf(context, parameters)));
 });

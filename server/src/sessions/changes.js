@@ -1,8 +1,9 @@
 import { readingScopes } from '../access.js';
+import { preparedByShape } from '../database/prepared.js';
 import { ApiError } from '../http/errors.js';
-import { longAnswer } from '../http/longRead.js';
+import { longRead } from '../http/longRead.js';
 import { hashSecret } from '../secrets.js';
-import { pageLength, sessionsAt, sizesAt } from './present.js';
+import { pageJson, pageLength, sessionJsons, sizesAt } from './present.js';
 import { firstReadable } from './search.js';
 
 /** Differs whenever the reader's access has changed, even if it has since changed back. */
@@ -16,8 +17,17 @@ async function describeAccess(context, readerId) {
     .join();
 }
 
+const findChanges = preparedByShape((context, { readerId, first, settled, count }) => {
+  const positions = firstReadable(context, readerId, {
+    condition: (eb) => eb.between('sessions.position', first, settled),
+    keys: ['sessions.position'],
+    narrow: (sessions) => sessions.orderBy('sessions.position').limit(count),
+  });
+  return sizesAt(context.db, positions).orderBy('position');
+});
+
 /** What was stored or deleted since the cursor, in that order and whatever its own date. */
-async function listChanges(context, readerId, { limit, cursor }) {
+export const listChanges = longRead(import.meta, async (context, readerId, { limit, cursor }) => {
   const { db, engine, cursors } = context;
   const access = await describeAccess(context, readerId);
   const { epoch, settled } = await db
@@ -34,26 +44,20 @@ async function listChanges(context, readerId, { limit, cursor }) {
     throw new ApiError(410, 'resync', message);
   }
 
-  const positions = firstReadable(context, readerId, {
-    condition: (eb) => eb.between('sessions.position', after + 1, settled),
-    keys: ['sessions.position'],
-    narrow: (sessions) => sessions.orderBy('sessions.position').limit(limit + 1),
-  });
-  const found = await sizesAt(db, positions).orderBy('position').execute();
-  const rows = found.slice(0, pageLength(found, limit));
-  const stored = await sessionsAt(
-    context,
+  const found = await findChanges(context, {
     readerId,
-    rows.map(({ position }) => position),
-  );
-  const sessions = new Map(stored.map((session) => [session.id, session]));
+    first: after + 1,
+    settled,
+    count: limit + 1,
+  });
+  const rows = found.slice(0, pageLength(found, limit));
+  const jsons = await sessionJsons(context, readerId, rows);
+  const changeJson = ({ id, position }) =>
+    jsons.has(position)
+      ? `{"id":${JSON.stringify(id)},"deleted":false,"session":${jsons.get(position)}}`
+      : JSON.stringify({ id, deleted: true });
 
   const hasMore = found.length > rows.length;
-  return {
-    items: rows.map(({ id }) => ({ id, deleted: !sessions.has(id), session: sessions.get(id) })),
-    nextCursor: cursors.write('changes', [hasMore ? rows.at(-1).position : settled, view]),
-    hasMore,
-  };
-}
-
-export const answerChanges = longAnswer(import.meta, listChanges);
+  const nextCursor = cursors.write('changes', [hasMore ? rows.at(-1).position : settled, view]);
+  return pageJson(rows.map(changeJson), { nextCursor, hasMore });
+});

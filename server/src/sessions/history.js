@@ -1,14 +1,16 @@
 import { PAGE_SIZE } from '@gym-station/core/limits';
+import { sql } from 'kysely';
 import { readableBy } from '../access.js';
 import { findUser } from '../accounts/users.js';
+import { preparedByShape } from '../database/prepared.js';
 import { notFound } from '../http/errors.js';
-import { longAnswer, longRead } from '../http/longRead.js';
-import { pager } from '../http/pages.js';
-import { beganIn } from './period.js';
-import { pageLength, sessionsAt, sizesAt } from './present.js';
-import { firstReadable, having } from './search.js';
+import { longRead } from '../http/longRead.js';
+import { beganIn, periodOf } from './period.js';
+import { pageJson, pageLength, sessionJsons, sizesAt } from './present.js';
+import { filtersIn, firstReadable, having } from './search.js';
 
 const NEWEST_KEYS = ['sessions.startedAt', 'sessions.position'];
+const LIST = NEWEST_KEYS.join();
 
 /** For finding someone's last session. */
 export const latestFirst = () => (sessions) =>
@@ -17,56 +19,75 @@ export const latestFirst = () => (sessions) =>
     .orderBy('sessions.startedAt', 'desc')
     .orderBy('sessions.position', 'desc');
 
-async function readSession(context, readerId, { id }) {
+export const readSession = longRead(import.meta, async (context, readerId, { id }) => {
   const found = await context.db
     .selectFrom('sessions')
     .select('position')
     .where('id', '=', id)
     .where(readableBy(context, readerId))
-    .executeTakeFirst();
-  const [session] = await sessionsAt(context, readerId, found ? [found.position] : []);
-  if (!session) throw notFound('session');
-  return session;
-}
+    .execute();
+  const [json] = (await sessionJsons(context, readerId, found)).values();
+  if (!json) throw notFound('session');
+  return json;
+});
 
 /** A query for one person's sessions that pass the filters and that the reader may see. */
-export const readableSessionsOf = (context, readerId, filters) =>
+export const readableSessionsOf = (context, { readerId, filters, period }) =>
   context.db
     .selectFrom('sessions')
     .where(having(filters, ['userId']))
+    .where(beganIn(period))
     .where(readableBy(context, readerId));
 
-async function listSessions(context, readerId, { limit, cursor, ...filters }) {
-  const { narrow } = pager(context, NEWEST_KEYS, { limit, cursor });
-  if (filters.userId) filters.userId = (await findUser(context, filters.userId))?.id ?? '';
-  const condition = await beganIn(context, filters);
+const findPage = preparedByShape((context, { after, count, ...wanted }) => {
+  const narrow = (sessions) =>
+    sessions
+      .$if(Boolean(after), (all) =>
+        all.where(sql`(sessions."startedAt", sessions.position) < (${sql.join(after)})`),
+      )
+      .$call(latestFirst())
+      .limit(count);
 
   // One person's sessions are few, so checking each is cheaper than searching every scope.
-  const positions =
-    filters.userId === undefined
-      ? firstReadable(context, readerId, { filters, condition, keys: NEWEST_KEYS, narrow })
-      : narrow(readableSessionsOf(context, readerId, filters).select('position').where(condition));
+  const { readerId, filters, period } = wanted;
+  const positions = filters.userId
+    ? narrow(readableSessionsOf(context, wanted).select('position'))
+    : firstReadable(context, readerId, {
+        filters,
+        condition: beganIn(period),
+        keys: NEWEST_KEYS,
+        narrow,
+      });
+  return narrow(sizesAt(context.db, positions));
+});
 
-  const rows = await narrow(sizesAt(context.db, positions)).execute();
-  const { items, nextCursor } = pager(context, NEWEST_KEYS, {
-    limit: pageLength(rows, limit),
-  }).finish(rows);
-  const onPage = items.map(({ position }) => position);
-  return { items: await sessionsAt(context, readerId, onPage), nextCursor };
-}
+export const listSessions = longRead(import.meta, async (context, readerId, query) => {
+  const { cursors } = context;
+  const { limit, cursor } = query;
+  const userId = query.userId && ((await findUser(context, query.userId))?.id ?? '');
+  const found = await findPage(context, {
+    readerId,
+    filters: filtersIn({ ...query, userId }),
+    period: await periodOf(context, query),
+    after: cursor ? cursors.read(LIST, cursor) : undefined,
+    count: limit + 1,
+  });
 
-export const answerSession = longAnswer(import.meta, readSession);
-export const answerSessions = longAnswer(import.meta, listSessions);
-
-const readOwnPage = longRead(import.meta, (context, userId, cursor) =>
-  listSessions(context, userId, { userId, limit: PAGE_SIZE.initial, cursor }),
-);
+  const rows = found.slice(0, pageLength(found, limit));
+  const jsons = await sessionJsons(context, readerId, rows);
+  const last = found.length > rows.length ? rows.at(-1) : null;
+  return pageJson(
+    rows.flatMap(({ position }) => jsons.get(position) ?? []),
+    { nextCursor: last && cursors.write(LIST, [last.startedAt, last.position]) },
+  );
+});
 
 /** All of a person's sessions, newest first, with one page of them in memory at a time. */
 export async function* sessionsOf(context, userId) {
   let cursor;
   do {
-    const page = await readOwnPage(context, userId, cursor);
+    const query = { userId, limit: PAGE_SIZE.initial, cursor };
+    const page = JSON.parse(await listSessions(context, userId, query));
     yield* page.items;
     cursor = page.nextCursor;
   } while (cursor);

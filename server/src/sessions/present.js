@@ -1,5 +1,11 @@
+/*
+ * An upload is validated once and stored as JSON, and that text goes into answers as it is.
+ * Parsing a page of sessions only to write it out again takes longer than all the rest.
+ */
 import { sql } from 'kysely';
 import { nameAtGym } from '../access.js';
+import { findUser } from '../accounts/users.js';
+import { preparedForRows } from '../database/prepared.js';
 import { loadNames } from '../machines/names.js';
 import { localTime, toIso } from '../time.js';
 
@@ -19,38 +25,70 @@ export function pageLength(rows, limit) {
   return tooMany === -1 ? limit : Math.min(limit, tooMany);
 }
 
+const selectSessions = preparedForRows(({ db }, wanted) =>
+  db
+    .selectFrom('sessions')
+    .leftJoin('gyms', 'gyms.id', 'sessions.gymId')
+    .select(['position', 'userId', 'machineId', 'functionId', 'muscleGroup'])
+    .select([
+      'startedAt',
+      'receivedAt',
+      'wrongClock',
+      'recorded',
+      'gyms.name as gymName',
+      'timeZone',
+    ])
+    .select(nameAtGym('sessions.userId', 'sessions.gymId').as('userName'))
+    .where(
+      'position',
+      'in',
+      wanted.map(({ position }) => position),
+    )
+    .where('receivedAt', 'is not', null),
+);
+
+/** One JSON object with the members of both the JSON object `json` and `fields`. */
+const withFields = (json, fields) => `${JSON.stringify(fields).slice(0, -1)},${json.slice(1)}`;
+
+export const pageJson = (itemJsons, fields) =>
+  `{"items":[${itemJsons.join()}],${JSON.stringify(fields).slice(1)}`;
+
+/** A Map from position to Session as JSON, for those of the `wanted` rows that are not deleted. */
+export async function sessionJsons(context, readerId, wanted) {
+  const rows = await selectSessions(
+    context,
+    wanted.map(({ position }) => ({ position })),
+  );
+  const namesOf = await loadNames(context, rows);
+
+  // A pending member's name is hidden from their gym, but not from them.
+  const ownHidden = rows.filter(({ userId, userName }) => userId === readerId && userName === null);
+  if (ownHidden.length > 0) {
+    const { name } = await findUser(context, readerId);
+    for (const row of ownHidden) row.userName = name;
+  }
+
+  const jsonOf = (row) =>
+    withFields(row.recorded, {
+      userId: row.userId,
+      userName: row.userName,
+      anonymous: row.userId === null,
+      gymName: row.gymName,
+      day: localTime(row.startedAt, row.timeZone).day,
+      receivedAt: toIso(row.receivedAt),
+      syncState: 'synced',
+      wrongClock: row.wrongClock ? true : undefined,
+      ...namesOf(row),
+    });
+  return new Map(rows.map((row) => [row.position, jsonOf(row)]));
+}
+
 /** The sessions at these positions as the API shows them to the reader, in that order. */
 export async function sessionsAt(context, readerId, positions) {
-  if (positions.length === 0) return [];
-  const { db } = context;
-  const ownName = db.selectFrom('users').select('name').where('id', '=', readerId);
-  const userName = sql`case when sessions."userId" = ${readerId}
-    then ${ownName} else ${nameAtGym('sessions.userId', 'sessions.gymId')} end`;
-  const rows = await db
-    .selectFrom('sessions')
-    .innerJoin('gyms', 'gyms.id', 'sessions.gymId')
-    .select(['position', 'userId', 'machineId', 'functionId', 'muscleGroup'])
-    .select(['startedAt', 'receivedAt', 'wrongClock', 'recorded'])
-    .select([userName.as('userName'), 'gyms.name as gymName', 'timeZone'])
-    .where('position', 'in', positions)
-    .where('receivedAt', 'is not', null)
-    .execute();
-
-  const namesOf = await loadNames(context, rows);
-  const byPosition = new Map(rows.map((row) => [row.position, row]));
-  // One that was deleted since its position was found is left out.
-  return positions
-    .flatMap((position) => byPosition.get(position) ?? [])
-    .map((row) =>
-      Object.assign(JSON.parse(row.recorded), namesOf(row), {
-        userId: row.userId,
-        userName: row.userName,
-        anonymous: row.userId === null,
-        gymName: row.gymName,
-        day: localTime(row.startedAt, row.timeZone).day,
-        receivedAt: toIso(row.receivedAt),
-        syncState: 'synced',
-        ...(row.wrongClock && { wrongClock: true }),
-      }),
-    );
+  const jsons = await sessionJsons(
+    context,
+    readerId,
+    positions.map((position) => ({ position })),
+  );
+  return positions.flatMap((position) => jsons.get(position) ?? []).map((json) => JSON.parse(json));
 }

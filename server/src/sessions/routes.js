@@ -1,4 +1,5 @@
 import { UPLOAD } from '@gym-station/core/limits';
+import { answeringJson } from '../http/longRead.js';
 import { NotFound, refusal } from '../http/refusals.js';
 import {
   described,
@@ -9,9 +10,9 @@ import {
   PageQuery,
   pagingParameters,
 } from '../http/schemas.js';
-import { answerChanges } from './changes.js';
+import { listChanges } from './changes.js';
 import { eraseSession } from './erase.js';
-import { answerSession, answerSessions } from './history.js';
+import { listSessions, readSession } from './history.js';
 import { Changes, Receipt, Session, sessionFilters, Upload } from './schemas.js';
 import { createSessionStore } from './upload.js';
 
@@ -54,7 +55,7 @@ export async function sessionRoutes(app, { context }) {
       querystring: object({}, { ...sessionFilters, ...pagingParameters }),
       response: { 200: pageOf(Session) },
     },
-    handler: answerSessions(context),
+    handler: answeringJson(context, listSessions),
   });
 
   app.get('/sessions/changes', {
@@ -69,7 +70,7 @@ export async function sessionRoutes(app, { context }) {
         410: refusal({ resync: 'What you may read has changed, so start without a cursor' }),
       },
     },
-    handler: answerChanges(context),
+    handler: answeringJson(context, listChanges),
   });
 
   app.get('/sessions/:id', {
@@ -81,7 +82,7 @@ export async function sessionRoutes(app, { context }) {
       params: IdParams,
       response: { 200: Session, 404: NotFound },
     },
-    handler: answerSession(context),
+    handler: answeringJson(context, readSession),
   });
 
   app.delete('/sessions/:id', {

@@ -8,6 +8,8 @@ const FILTERS = ['userId', 'gymId', 'machineId', 'functionId', 'muscleGroup'];
 const eb = expressionBuilder();
 const given = (filters, names) => names.filter((name) => filters[name] !== undefined);
 
+export const filtersIn = (query) => Object.fromEntries(FILTERS.map((name) => [name, query[name]]));
+
 /** A condition for the sessions with these values. An index is searched by the `indexed` ones only. */
 export const having = (filters, indexed) =>
   eb.and(
