@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createReaders } from '../src/database/readers.js';
+import { createReaders } from '../src/database/threads.js';
 import { createRoundRobin } from '../src/database/roundRobin.js';
 import { startApi } from './support/api.js';
 import { countStatuses, idsOf, times } from './support/client.js';

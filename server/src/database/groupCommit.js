@@ -1,35 +1,35 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { inTransaction } from './transaction.js';
 
 const MAX_GROUP = 64;
 
 /**
- * Gives `write(item)`, which resolves once the item has committed. Items that arrive together, or
- * while others are being written, share one transaction and so one wait for the disk.
- * `writeAll(context, items)` gives a result for each.
+ * Gives `write(item)`, which resolves to the item's result among those of `commitAll(items)`. Items
+ * that arrive together, or while others are being written, share one wait for the disk.
  */
-export function groupCommit(outer, writeAll) {
+export function groupCommit(engine, commitAll) {
   const waiting = [];
   let isWriting = false;
 
-  async function writeGroup() {
-    const group = waiting.splice(0, MAX_GROUP);
-    const items = group.map(({ item }) => item);
+  async function writeGroup(group) {
     try {
-      const results = await inTransaction(outer, (context) => writeAll(context, items));
+      const results = await commitAll(group.map(({ item }) => item));
       group.forEach(({ resolve }, n) => resolve(results[n]));
     } catch (error) {
       // Another wait for a database that does not answer would outlast the tablets' patience.
-      if (outer.engine.isSilent(error)) group.push(...waiting.splice(0));
-      for (const { reject } of group) reject(error);
+      const alsoFailed = engine.isSilent(error) ? waiting.splice(0) : [];
+      for (const { reject } of [...group, ...alsoFailed]) reject(error);
     }
   }
 
   async function writeUntilIdle() {
     isWriting = true;
+    await nextTurn();
+    let group = [];
     while (waiting.length > 0) {
-      await nextTurn();
-      await writeGroup();
+      // Half the senders at a time, so that the other half's next requests are read meanwhile.
+      const half = Math.ceil((group.length + waiting.length) / 2);
+      group = waiting.splice(0, Math.min(half, MAX_GROUP));
+      await writeGroup(group);
     }
     isWriting = false;
   }

@@ -6,20 +6,21 @@ import Database from 'better-sqlite3';
 import { Kysely, sql, SqliteAdapter, SqliteDialect } from 'kysely';
 
 const BUSY_TIMEOUT_MS = 5_000;
+const MAINTENANCE_CACHE_KB = 256_000;
 const MIN_FREE_BYTES = 1_048_576;
 const MAX_KEPT_STATEMENTS = 1_000;
 
 export const sqliteFileIn = (folder) => path.resolve(folder, 'gym-station.sqlite');
 
 export function connectSqlite(file, purpose, log) {
-  const database = () => (purpose === 'longReads' ? openToRead(file) : openToWrite(file));
+  const database = () => (purpose === 'longReads' ? openToRead(file) : openToWrite(file, purpose));
   const db = new Kysely({ dialect: new Dialect({ database }), log });
   return { db, engine: createEngine(db, file), description: `SQLite at ${file}` };
 }
 
 const openToRead = (file) => new Connection(file, { readonly: true });
 
-function openToWrite(file) {
+function openToWrite(file, purpose) {
   mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
   // It holds password hashes, and a folder that was already there may be open to all.
   if (!existsSync(file)) appendFileSync(file, '', { mode: 0o600 });
@@ -28,7 +29,12 @@ function openToWrite(file) {
   connection.pragma('synchronous = FULL'); // An upload is on disk before it is acknowledged.
   connection.pragma('foreign_keys = ON');
   connection.pragma('secure_delete = ON');
-  connection.pragma(`journal_size_limit = ${64 * 1_048_576}`);
+  // Many uploads change the same pages, which a longer log copies to the database only once.
+  connection.pragma('wal_autocheckpoint = 6000');
+  connection.pragma(`journal_size_limit = ${32 * 1_048_576}`);
+  // Otherwise a statement of many rows keeps what it would need to undo them in a file.
+  if (purpose === 'requests') connection.pragma('temp_store = MEMORY');
+  if (purpose === 'maintenance') connection.pragma(`cache_size = -${MAINTENANCE_CACHE_KB}`);
   return connection;
 }
 
@@ -103,10 +109,27 @@ class Connection extends Database {
       if (this.#statements.size === MAX_KEPT_STATEMENTS) this.#statements.clear();
       // A plain BEGIN fails, rather than waits, if an operator's command writes meanwhile.
       const isWriteBeginning = text === 'begin' && !this.readonly;
-      this.#statements.set(text, super.prepare(isWriteBeginning ? 'begin immediate' : text));
+      const statement = super.prepare(isWriteBeginning ? 'begin immediate' : text);
+      this.#statements.set(text, statement.reader ? withCheapRows(statement) : statement);
     }
     return this.#statements.get(text);
   }
+}
+
+/** The driver takes twice as long to build a row's object as JavaScript does from its array. */
+function withCheapRows(statement) {
+  const names = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  function toRow(values) {
+    const row = { ...blank };
+    for (let column = 0; column < names.length; column += 1) row[names[column]] = values[column];
+    return row;
+  }
+  return {
+    reader: true,
+    all: (parameters) => statement.raw().all(parameters).map(toRow),
+    iterate: (parameters) => statement.raw(false).iterate(parameters),
+  };
 }
 
 /** Migrates inside a transaction, so that a crash or a second process never sees half a schema. */

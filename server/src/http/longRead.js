@@ -1,4 +1,4 @@
-import { TimeLimitError } from '../database/readers.js';
+import { TimeLimitError } from '../database/threads.js';
 import { ApiError } from './errors.js';
 import { loadCursors } from './pages.js';
 

@@ -24,6 +24,7 @@ export const NO_CONTENT = {
   rangeCmSum: null,
   speedMpsSum: null,
   recorded: null,
+  summary: null,
 };
 
 // Only sessions that release 1.1.0 stored have these.

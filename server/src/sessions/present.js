@@ -25,27 +25,24 @@ export function pageLength(rows, limit) {
   return tooMany === -1 ? limit : Math.min(limit, tooMany);
 }
 
-const selectSessions = preparedForRows(({ db }, wanted) =>
-  db
-    .selectFrom('sessions')
-    .leftJoin('gyms', 'gyms.id', 'sessions.gymId')
-    .select(['position', 'userId', 'machineId', 'functionId', 'muscleGroup'])
-    .select([
-      'startedAt',
-      'receivedAt',
-      'wrongClock',
-      'recorded',
-      'gyms.name as gymName',
-      'timeZone',
-    ])
-    .select(nameAtGym('sessions.userId', 'sessions.gymId').as('userName'))
-    .where(
-      'position',
-      'in',
-      wanted.map(({ position }) => position),
-    )
-    .where('receivedAt', 'is not', null),
-);
+const selecting = (json) =>
+  preparedForRows(({ db }, wanted) =>
+    db
+      .selectFrom('sessions')
+      .leftJoin('gyms', 'gyms.id', 'sessions.gymId')
+      .select(['position', 'userId', 'machineId', 'functionId', 'muscleGroup', json.as('json')])
+      .select(['startedAt', 'receivedAt', 'wrongClock', 'gyms.name as gymName', 'timeZone'])
+      .select(nameAtGym('sessions.userId', 'sessions.gymId').as('userName'))
+      .where(
+        'position',
+        'in',
+        wanted.map(({ position }) => position),
+      )
+      .where('receivedAt', 'is not', null),
+  );
+
+const selectWhole = selecting(sql`recorded`);
+const selectSummaries = selecting(sql`coalesce(summary, recorded)`);
 
 /** One JSON object with the members of both the JSON object `json` and `fields`. */
 const withFields = (json, fields) => `${JSON.stringify(fields).slice(0, -1)},${json.slice(1)}`;
@@ -54,8 +51,8 @@ export const pageJson = (itemJsons, fields) =>
   `{"items":[${itemJsons.join()}],${JSON.stringify(fields).slice(1)}`;
 
 /** A Map from position to Session as JSON, for those of the `wanted` rows that are not deleted. */
-export async function sessionJsons(context, readerId, wanted) {
-  const rows = await selectSessions(
+export async function sessionJsons(context, readerId, wanted, select = selectWhole) {
+  const rows = await select(
     context,
     wanted.map(({ position }) => ({ position })),
   );
@@ -69,7 +66,7 @@ export async function sessionJsons(context, readerId, wanted) {
   }
 
   const jsonOf = (row) =>
-    withFields(row.recorded, {
+    withFields(row.json, {
       userId: row.userId,
       userName: row.userName,
       anonymous: row.userId === null,
@@ -83,12 +80,9 @@ export async function sessionJsons(context, readerId, wanted) {
   return new Map(rows.map((row) => [row.position, jsonOf(row)]));
 }
 
-/** The sessions at these positions as the API shows them to the reader, in that order. */
-export async function sessionsAt(context, readerId, positions) {
-  const jsons = await sessionJsons(
-    context,
-    readerId,
-    positions.map((position) => ({ position })),
-  );
-  return positions.flatMap((position) => jsons.get(position) ?? []).map((json) => JSON.parse(json));
+/** The sessions at these positions as the API shows them to the reader, without their sets. */
+export async function summariesAt(context, readerId, positions) {
+  const wanted = positions.map((position) => ({ position }));
+  const jsons = await sessionJsons(context, readerId, wanted, selectSummaries);
+  return Array.from(jsons.values(), (json) => Object.assign(JSON.parse(json), { sets: undefined }));
 }

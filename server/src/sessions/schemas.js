@@ -111,6 +111,9 @@ const outcome = {
   planId: described(orNull(Id), 'The plan that it followed, which may since have been deleted'),
 };
 
+/** The fields of an upload that its summary keeps. */
+export const SUMMARY_FIELDS = Object.keys({ ...workout, ...outcome });
+
 const sets = arrayOf(SetRecord, UPLOAD.sets);
 
 const targets = {

@@ -1,51 +1,23 @@
 import { sum } from '@gym-station/core/numbers';
 import { millisecondsInDay } from 'date-fns/constants';
-import { groupCommit } from '../database/groupCommit.js';
-import { preparedForRows } from '../database/prepared.js';
 import { ApiError, invalidField } from '../http/errors.js';
 import { invalidWorkoutToken } from '../tablets/tabletTokens.js';
-import { addToTotals } from '../totals/totals.js';
 import { NO_CONTENT } from './erase.js';
 import { figuresOf } from './figures.js';
+import { createSessionInserter } from './insert.js';
+import { SUMMARY_FIELDS } from './schemas.js';
 
 const EARLIEST_TRUE_START_MS = Date.parse('2020-01-01');
 // Unknown fields are kept, and every app that reads the session must be able to parse them.
 const MAX_DEPTH = 16;
 
-const insertUnlessKnown = preparedForRows(({ db }, rows) =>
-  db
-    .insertInto('sessions')
-    .values(rows)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning(['id', 'workoutTokenHash', 'position']),
-);
-
-const keyOf = ({ id, workoutTokenHash }) => `${workoutTokenHash} ${id}`;
-
-/** Says of each upload whether its row went in. */
-async function insertAll(context, uploads) {
-  const rows = await insertUnlessKnown(
-    context,
-    uploads.map(({ row }) => row),
-  );
-  const positions = new Map(rows.map((row) => [keyOf(row), row.position]));
-  const stored = [];
-  const wentIn = uploads.map(({ row, session }) => {
-    const position = positions.get(keyOf(row));
-    if (position && row.recorded) stored.push({ ...row, position, session });
-    return positions.delete(keyOf(row)); // Of several rows with one key, the first went in.
-  });
-  await addToTotals(context, stored);
-  return wentIn;
-}
-
 /**
- * Gives `store(caller, session)`, which resolves once the session and its share of the totals are on
- * disk: to true, or to false for a harmless repeat. Unique indexes turn away a known id or a spent
- * token, so no race can double a session.
+ * Gives `store(caller, session)`, which resolves once the session is on disk: to true, or to false
+ * for a harmless repeat. Unique indexes turn away a known id or a spent token, so no race can double
+ * a session.
  */
 export function createSessionStore(context) {
-  const insert = groupCommit(context, insertAll);
+  const insert = createSessionInserter(context);
   const requireKnownPlace = placeChecker(context);
 
   return async function store({ tablet, workout }, session) {
@@ -79,9 +51,11 @@ function requireTrueRepCount({ sets, totalReps }) {
 
 function isDeeperThan(depth, value) {
   if (depth === 0) return true;
-  return Object.values(value).some(
-    (inner) => typeof inner === 'object' && inner !== null && isDeeperThan(depth - 1, inner),
-  );
+  for (const name in value) {
+    const inner = value[name];
+    if (typeof inner === 'object' && inner !== null && isDeeperThan(depth - 1, inner)) return true;
+  }
+  return false;
 }
 
 const wrongGym = (field) =>
@@ -122,6 +96,7 @@ function contentOf(session, receivedAt) {
     functionId,
     muscleGroup,
     recorded: JSON.stringify(session),
+    summary: JSON.stringify(session, SUMMARY_FIELDS),
     ...figuresOf(session),
   };
 }

@@ -5,7 +5,7 @@ import { membershipsOf } from '../gyms/memberships.js';
 import { forbidden } from '../http/errors.js';
 import { longRead } from '../http/longRead.js';
 import { readPage } from '../http/pages.js';
-import { sessionsAt } from '../sessions/present.js';
+import { summariesAt } from '../sessions/present.js';
 import { grantsNaming, withGyms } from './trainers.js';
 
 export const RECENT_DAYS = 7;
@@ -76,7 +76,7 @@ async function withTraining(context, trainerId, grants) {
   ]);
   const [lasts, lastPlanned] = [latestOfEach(latest, 'lastAt'), latestOfEach(latest, 'plannedAt')];
   const positions = Array.from(lasts.values(), ({ position }) => position);
-  const lastSessions = byStudent(await sessionsAt(context, trainerId, positions));
+  const lastSessions = byStudent(await summariesAt(context, trainerId, positions));
   const presentFromMs = context.now() - ABSENT_DAYS * millisecondsInDay;
 
   return students.map((student) => {
@@ -89,7 +89,7 @@ async function withTraining(context, trainerId, grants) {
     };
     return {
       ...student,
-      lastSession: last ? { ...last, sets: undefined } : null,
+      lastSession: last ?? null,
       recent,
       flags: Object.keys(flags).filter((flag) => flags[flag]),
     };

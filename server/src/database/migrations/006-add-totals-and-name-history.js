@@ -13,6 +13,9 @@ const statementsFor = ({ serialType, storedByKey }) => [
   `update sessions set "startedAt" = "receivedAt", "wrongClock" = 1
      where "startedAt" < ${YEAR_2020_MS} or "startedAt" > "receivedAt" + ${DAY_MS}`,
 
+  // "recorded" without its sets, for lists of many people. Older sessions do without.
+  `alter table sessions add column summary text`,
+
   // Whatever the filters, a page is found in one of these or in sessionsByGym, not in the rows.
   `drop index "sessionsByUser"`,
   `create index "sessionsByUser" on sessions

@@ -1,7 +1,7 @@
 import { workerData } from 'piscina';
 import { connect } from './connect.js';
 
-const database = await connect(workerData, 'longReads');
+const database = await connect(workerData, workerData.purpose);
 
 export default async function run({ moduleUrl, name, input }) {
   try {
