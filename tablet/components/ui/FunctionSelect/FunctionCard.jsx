@@ -39,7 +39,7 @@ export function FunctionCard({
           <AppText variant="heading" color={colors.coralDeep}>
             {t(`common.muscleGroup.${muscleGroup}`)}
           </AppText>
-          {lastSession && <LastSets session={lastSession} most={4} />}
+          {lastSession && <LastSets session={lastSession} most={4} style={styles.last} />}
         </View>
         <View style={styles.go}>
           <Icon name="arrow-forward" size={36} color={colors.onDark} />
@@ -64,11 +64,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    minHeight: 184,
+    minHeight: 208,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
   words: { flex: 1, gap: space.xs },
+  last: { marginTop: space.sm },
   go: {
     width: target.large,
     height: target.large,

@@ -52,9 +52,9 @@ export function LastSets({ session, most, style }) {
 
 export function LastTime({ session, onRepeat }) {
   const { t } = useLocale();
-  const { isCompact } = useLayout();
+  const { isCompact, isPortrait } = useLayout();
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCompact && !isPortrait && styles.low]}>
       <LastSets session={session} most={isCompact ? 4 : 6} style={styles.fill} />
       <Button kind="secondary" icon="repeat" label={t('setup.sameAgain')} onPress={onRepeat} />
     </Card>
@@ -66,10 +66,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    paddingVertical: space.md - space.xs,
   },
+  low: { paddingVertical: space.sm },
   fill: { flex: 1 },
-  last: { gap: space.xs / 2 },
+  last: { gap: space.xs },
   sets: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   set: {
     flexDirection: 'row',

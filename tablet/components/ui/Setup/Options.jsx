@@ -19,11 +19,12 @@ const TEMPOS = {
 export function Options({ warmUp, tempo, onChange }) {
   const locale = useLocale();
   const { t } = locale;
-  const { isPortrait } = useLayout();
+  const { isPortrait, isCompact } = useLayout();
+  const height = (isPortrait || !isCompact) && styles.tall;
 
   return (
     <View style={[styles.options, !isPortrait && styles.row]}>
-      <Card style={[styles.card, !isPortrait && styles.quarter]}>
+      <Card style={[styles.card, height, !isPortrait && styles.quarter]}>
         <Option
           role="switch"
           icon={warmUp ? 'checkmark-circle' : 'add-circle-outline'}
@@ -36,7 +37,7 @@ export function Options({ warmUp, tempo, onChange }) {
       <Card
         role="radiogroup"
         aria-label={t('setup.tempo.title')}
-        style={[styles.card, !isPortrait && styles.rest]}
+        style={[styles.card, height, !isPortrait && styles.rest]}
       >
         <AppText variant="heading" style={styles.title}>
           {t('setup.tempo.title')}
@@ -77,10 +78,11 @@ const styles = StyleSheet.create({
   options: { gap: space.md },
   row: { flexDirection: 'row' },
   card: { flexDirection: 'row', padding: space.sm, gap: space.sm },
+  tall: { minHeight: 84 },
   // In line with the steppers above: one of them, then three and the two gaps between those.
   quarter: { flexGrow: 1, flexBasis: 2 * space.sm },
   rest: { flexGrow: 3, flexBasis: 6 * space.sm + 2 * space.md },
   title: { alignSelf: 'center', paddingHorizontal: space.sm },
-  option: { flexGrow: 1, flexShrink: 1, gap: space.sm, paddingHorizontal: space.md - space.xs },
-  words: { flexGrow: 1, flexShrink: 1 },
+  option: { flex: 1, justifyContent: 'center', gap: space.sm, paddingHorizontal: space.xs },
+  words: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import { Cell, Row, Table } from '../Table.jsx';
 import { describeKind, describeSet } from './wording.js';
 
 const MOST_LARGE_ROWS = 6;
+const EVEN_ROW_DP = 48;
 const NOTHING = '–';
 
 /** Each set that is asked for, beside the same set of `lastSession` if there is one. */
@@ -14,7 +15,8 @@ export function PlannedSets({ sets, lastSession }) {
   const { t } = locale;
   const { isCompact } = useLayout();
   const lastTimes = lastSession && lastTimeFor(sets, lastSession);
-  const isLarge = sets.length <= MOST_LARGE_ROWS && !(isCompact && lastSession);
+  const isShort = sets.length <= MOST_LARGE_ROWS;
+  const isLarge = isShort && !(isCompact && lastSession);
   const [strong, soft] = isLarge ? ['title', 'heading'] : ['heading', 'strong'];
 
   const columns = {
@@ -27,7 +29,7 @@ export function PlannedSets({ sets, lastSession }) {
   return (
     <Table label={t('setup.table.label')} columns={Object.values(columns)}>
       {sets.map((set, at) => (
-        <Row key={at} isShaded={at % 2 === 0}>
+        <Row key={at} isShaded={at % 2 === 0} style={isShort && { minHeight: EVEN_ROW_DP }}>
           <Cell
             column={columns.number}
             variant={soft}

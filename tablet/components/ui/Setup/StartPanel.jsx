@@ -99,5 +99,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   outline: { paddingLeft: space.sm },
   actions: { flexDirection: 'row', gap: space.md },
-  start: { flexGrow: 1, width: 280, minHeight: 88 },
+  start: { flexGrow: 1, width: 264, minHeight: 88 },
 });

@@ -20,12 +20,11 @@ const columnsFor = (t, hasMarks) => ({
 });
 
 /** A row for each part of `results`, and for each set that a plan asked for in vain. */
-export function SetTable({ results, isPlanned, style }) {
+export function SetTable({ results, isPlanned, hasMarks, rowDp, style }) {
   const { t } = useLocale();
-  const { isCompact } = useLayout();
-  const columns = columnsFor(t, !isCompact);
+  const columns = columnsFor(t, hasMarks);
   const longestCm = Math.max(...results.flatMap(({ reps }) => reps.map((rep) => rep.rangeCm)));
-  const shared = { columns, isPlanned, longestCm };
+  const shared = { columns, isPlanned, rowDp, longestCm: hasMarks && longestCm };
 
   return (
     <Table
@@ -61,7 +60,7 @@ function describePart({ t, format }, part) {
 }
 
 /** A set's target stands on its first part: always under a plan, and otherwise where it was missed. */
-function SetRow({ set, part, isFirstPart, isShaded, columns, isPlanned, longestCm }) {
+function SetRow({ set, part, isFirstPart, isShaded, columns, isPlanned, rowDp, longestCm }) {
   const locale = useLocale();
   const { t, format } = locale;
   const { isCompact } = useLayout();
@@ -77,7 +76,7 @@ function SetRow({ set, part, isFirstPart, isShaded, columns, isPlanned, longestC
   const isShort = isFirstPart && missedReps > 0;
 
   return (
-    <Row isShaded={isShaded} style={isPlanned && styles.indented}>
+    <Row isShaded={isShaded} style={[{ minHeight: rowDp }, isPlanned && styles.indented]}>
       {hasTarget && (
         <View style={styles.verdict}>
           <Icon
@@ -100,7 +99,7 @@ function SetRow({ set, part, isFirstPart, isShaded, columns, isPlanned, longestC
         note={(hasTarget || isShort) && t('summary.ofTarget', { reps: set.targetReps })}
         color={isShort ? colors.amberDeep : undefined}
       >
-        {!isCompact && (
+        {longestCm > 0 && (
           <RepMarks
             reps={part?.reps ?? []}
             missed={part === set.parts.at(-1) ? missedReps : 0}

@@ -12,6 +12,8 @@ import { RepChart } from './RepChart.jsx';
 import { SetTable } from './SetTable.jsx';
 
 const TABLE_DP = { frame: 80, row: 52 };
+// In a longer table, only a row that has a second line takes the room for one.
+const MOST_EVEN_ROWS = 5;
 const LEAST_CHART_DP = 220;
 
 export function useSetViews(session) {
@@ -27,13 +29,16 @@ export function useSetViews(session) {
 }
 
 export function SetViews({ views }) {
-  const { results, isPlanned, tableDp, showsBoth, isChartChosen, onLayout } = views;
+  const { isCompact } = useLayout();
+  const { results, isPlanned, rowCount, tableDp, showsBoth, isChartChosen, onLayout } = views;
   return (
     <View onLayout={onLayout} style={styles.views}>
       {(showsBoth || !isChartChosen) && (
         <SetTable
           results={results}
           isPlanned={isPlanned}
+          hasMarks={!isCompact && !showsBoth}
+          rowDp={rowCount <= MOST_EVEN_ROWS ? TABLE_DP.row : undefined}
           style={showsBoth && { flexGrow: 0, minHeight: tableDp }}
         />
       )}

@@ -7,7 +7,6 @@ import { useLayout } from '../../../hooks/useLayout.js';
 import { useLocale } from '../../../hooks/useLocale.js';
 import { AppText } from '../AppText.jsx';
 import { GradientPanel } from '../GradientPanel.jsx';
-import { PlateRings } from '../PlateRings.jsx';
 import { Stat } from '../Stat.jsx';
 import { NewRecord, recordsSetBy } from './NewRecord.jsx';
 
@@ -50,7 +49,7 @@ function describePlan({ t }, session) {
 /** The workout's totals and their change since last time, under a new record or else the reps. */
 export function Totals({ session, exercise, style }) {
   const locale = useLocale();
-  const { isPortrait } = useLayout();
+  const { isPortrait, isCompact } = useLayout();
   const records = recordsSetBy(session, exercise);
   const [reps, ...others] = describeTotals(locale, session, exercise.lastSession);
   const stats = [
@@ -61,15 +60,20 @@ export function Totals({ session, exercise, style }) {
   const leadStyle = isPortrait ? styles.leadBeside : styles.leadAbove;
 
   return (
-    <GradientPanel style={[styles.panel, isPortrait && styles.row, style]}>
+    <GradientPanel
+      style={[styles.panel, isPortrait ? styles.row : isCompact && styles.tight, style]}
+    >
       {records.length > 0 ? (
         <NewRecord records={records} style={leadStyle} />
       ) : (
-        <TotalReps {...reps} style={leadStyle} />
+        <TotalReps
+          {...reps}
+          style={[leadStyle, isPortrait ? styles.lineBeside : styles.lineBelow]}
+        />
       )}
       <View style={[styles.stats, isPortrait && styles.fill]}>
         {stats.map(({ caption, ...stat }) => (
-          <Stat key={stat.label} {...stat} small onDark style={styles.half}>
+          <Stat key={stat.label} {...stat} small={stats.length > 4} onDark style={styles.half}>
             {caption && (
               <AppText variant="caption" color={colors.onDark}>
                 {caption}
@@ -85,7 +89,6 @@ export function Totals({ session, exercise, style }) {
 function TotalReps({ label, value, caption, style }) {
   return (
     <View role="group" aria-label={label} style={[styles.reps, style]}>
-      <PlateRings />
       <AppText variant="heading" color={colors.onDark}>
         {label}
       </AppText>
@@ -102,17 +105,21 @@ function TotalReps({ label, value, caption, style }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { padding: space.md + space.xs, gap: space.md, overflow: 'hidden' },
+  panel: { paddingVertical: space.md, gap: space.md - space.xs },
+  tight: { paddingHorizontal: space.md },
   row: { flexDirection: 'row', gap: space.xl },
   fill: { flex: 1 },
   leadAbove: { flexGrow: 1 },
   leadBeside: { width: 320 },
-  reps: { alignItems: 'center', justifyContent: 'center' },
+  reps: { alignItems: 'center', justifyContent: 'center', borderColor: colors.onDarkLine },
+  lineBelow: { borderBottomWidth: 1 },
+  lineBeside: { borderRightWidth: 1, width: 260 },
   stats: {
+    flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignContent: 'center',
-    rowGap: space.md - space.xs,
+    alignContent: 'space-evenly',
+    rowGap: space.sm,
   },
-  half: { flexGrow: 0, width: '50%' },
+  half: { flexGrow: 0, width: '50%', paddingLeft: space.xs },
 });
