@@ -46,8 +46,13 @@ const offline = (code, message, status) => new ApiError({ code, message, status,
 export const notTheApi = (status) =>
   offline('not_the_api', 'Something other than the Gym Station server answered.', status);
 
-/** The ApiError for a response that is not a success, or for none, from a `knownVersion` server. */
-export function errorFor(response, knownVersion) {
+// React Native's XMLHttpRequest gives the system's reason for a failure as its response text.
+const isCertificateRefused = (request) => /certific|trust anchor/i.test(request?.responseText);
+
+/** The ApiError for axios's failed call to a server that last gave `knownVersion`. */
+export function errorFor({ request, response }, knownVersion) {
+  if (!response && isCertificateRefused(request))
+    return offline('untrusted_certificate', 'The server’s certificate is not trusted.');
   // A 408 is the server's own timeout on a request that was trickling in.
   if (!response || response.status === 408)
     return offline('unreachable', 'The server cannot be reached.');

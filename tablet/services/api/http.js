@@ -34,8 +34,8 @@ export async function request(connection, method, url, body) {
   const timer = setTimeout(() => deadline.abort(), REQUEST_TIMEOUT_MS);
   const { status, data, headers } = await http
     .request({ connection, method, url, data: body, signal: deadline.signal })
-    .catch(({ response }) => {
-      const error = errorFor(response, versionOf(serverUrl));
+    .catch((failure) => {
+      const error = errorFor(failure, versionOf(serverUrl));
       if (error.serverVersion) noteVersion(serverUrl, error.serverVersion);
       throw error;
     })

@@ -9,12 +9,13 @@ import { withWaitingWorkouts } from './waitingWorkouts.js';
 const REFUSAL_SHOWN_S = 20;
 
 // `outage` is why there is no code, and `refusal` why the last person was turned away.
-// Each is null or `{ code, retryAfterS }`.
+// Each is null or `{ code, cause, retryAfterS }`, where `cause` tells the ways of being offline apart.
 const BLANK = { qrText: null, outage: null, refusal: null };
 const REVOKED = { ...BLANK, outage: { code: 'tablet_revoked', retryAfterS: null } };
 
 const reasonOf = ({ isOffline, code, retryAfterS }) => ({
   code: isOffline ? 'offline' : code,
+  cause: code,
   retryAfterS,
 });
 

@@ -33,6 +33,17 @@ test.each([
   expect(await failure()).toMatchObject({ isOffline: true });
 });
 
+test.each([
+  ['Trust anchor for certification path not found.', 'untrusted_certificate'],
+  ['The certificate for this server is invalid.', 'untrusted_certificate'],
+  ['Failed to connect to gym.test/192.0.2.1:443', 'unreachable'],
+])('the system’s "%s" counts as offline, with the code %s', async (reason, code) => {
+  http.defaults.adapter = async (config) => {
+    throw new AxiosError('Network Error', 'ERR_NETWORK', config, { responseText: reason });
+  };
+  expect(await failure()).toMatchObject({ isOffline: true, code });
+});
+
 test('a refusal carries the server’s code and words, and no credential', async () => {
   answerWith(403, { error: 'not_registered', message: 'Not here' });
   const error = await failure();

@@ -23,12 +23,16 @@ function codeStatusOf({ outage }) {
   return outage.code in OUTAGE_ICONS ? outage.code : 'busy';
 }
 
+// Waiting does not cure this one, so whoever passes must learn what it is.
+const isUntrusted = ({ outage }) => outage?.cause === 'untrusted_certificate';
+
 /** The station's face: which machine this is, and the quickest way in. */
 export function ScanPanel({ style }) {
   const { t } = useLocale();
   const { login, station } = useServices();
   const qrText = useStore(login, (state) => state.qrText);
   const codeStatus = useStore(login, codeStatusOf);
+  const isServerUntrusted = useStore(login, isUntrusted);
   const machine = useStore(station, (state) => state.machine);
   const { isPortrait, isCompact } = useLayout();
   const align = isPortrait ? 'left' : 'center';
@@ -67,7 +71,9 @@ export function ScanPanel({ style }) {
             {t(`login.code.title.${codeStatus}`)}
           </AppText>
           <AppText color={colors.onDark} align={align}>
-            {t(`login.code.detail.${codeStatus}`)}
+            {isServerUntrusted
+              ? t('errors.untrusted_certificate')
+              : t(`login.code.detail.${codeStatus}`)}
           </AppText>
         </View>
       </View>
