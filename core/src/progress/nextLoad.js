@@ -1,8 +1,8 @@
 import { ENTERED_LOAD_KG } from '../limits.js';
-import { median, sum } from '../numbers.js';
+import { median } from '../numbers.js';
 import { fromKg, toKg } from '../units.js';
-import { loadsOf, readingErrorKg, trueLoadKg } from './loads.js';
-import { countFullReps } from './records.js';
+import { shortRepsOf } from '../workout/index.js';
+import { loadsOf, readingErrorKg } from './loads.js';
 import { setResults } from './targets.js';
 
 // No stack has a plate lighter than this, so loads that are nearer are readings of one pin.
@@ -53,23 +53,26 @@ function asMarked(loadKg, unit) {
   return isLikely ? likelyKg : nearest(0.5);
 }
 
+/** The heaviest load at which a set met its reps at full range, or 0. */
+function masteredKg(set, usualRangeCm) {
+  const shortReps = shortRepsOf(set, usualRangeCm);
+  const heaviestFirst = set.parts
+    .filter((part) => part.kind !== 'drop' && !part.unconfirmed)
+    .flatMap((part) => part.reps.filter((rep) => !shortReps.includes(rep)).map(() => part.loadKg))
+    .sort((a, b) => b - a);
+  return heaviestFirst[set.targetReps - 1] ?? 0;
+}
+
 /**
- * Null unless every work set met its reps at full range. Then the heaviest of them as `fromKg`,
- * and the load to try next, which is null while the machine's history shows no step.
+ * Null unless every work set met its reps at full range. Then the `loadKg` to try next, which is
+ * null while the machine's history shows no step.
  */
 export function suggestNextLoad(session, { usualRangeCm, knownLoadsKg = [], weightUnit = 'kg' }) {
-  const isHeld = (part) => part.kind !== 'drop' && !part.unconfirmed;
-  const work = setResults(session)
+  const loadsKg = setResults(session)
     .filter(({ kind }) => kind === 'work')
-    .map((set) => ({ ...set, parts: set.parts.filter(isHeld) }));
-  const isEarned = ({ parts, targetReps }) =>
-    sum(parts.map((part) => countFullReps(part, usualRangeCm))) >= targetReps;
-  const heaviestKg = Math.max(0, ...work.flatMap(({ parts }) => parts.map(trueLoadKg)));
-  if (heaviestKg === 0 || !work.every(isEarned)) return null;
+    .map((set) => masteredKg(set, usualRangeCm));
+  if (loadsKg.length === 0 || loadsKg.includes(0)) return null;
 
-  const nextKg = nextPinKg(heaviestKg, pinsOf([...knownLoadsKg, ...loadsOf(session)]));
-  return {
-    fromKg: heaviestKg,
-    loadKg: nextKg <= ENTERED_LOAD_KG.max ? asMarked(nextKg, weightUnit) : null,
-  };
+  const nextKg = nextPinKg(Math.max(...loadsKg), pinsOf([...knownLoadsKg, ...loadsOf(session)]));
+  return { loadKg: nextKg <= ENTERED_LOAD_KG.max ? asMarked(nextKg, weightUnit) : null };
 }

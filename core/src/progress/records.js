@@ -15,7 +15,7 @@ export const usualRangeOf = (avgRangesCm) =>
   avgRangesCm.length === 0 ? null : round(median(avgRangesCm.slice(0, USUAL_RANGE_SESSIONS)), 2);
 
 /** How many of a set's reps are neither short within it nor short of the person's usual range. */
-export function countFullReps({ reps }, usualRangeCm) {
+function countFullReps({ reps }, usualRangeCm) {
   const leastCm = round(USUAL_RANGE_SHARE * (usualRangeCm ?? 0), 6);
   // An upload may leave feedback out. The first rep is the yardstick for the rest.
   const isShort = (rep) => (rep.feedback ?? feedbackFor(rep, [reps[0]])).includes('short_range');

@@ -31,6 +31,22 @@ function provenRangeCm(reps) {
   return longestFirst[longestFirst.length > 3 ? 1 : 0] ?? 0;
 }
 
+function isShortIn({ reps }) {
+  const leastCm = USUAL_RANGE_SHARE * provenRangeCm(reps);
+  return (rep) => has('short_range')(rep) || rep.rangeCm < leastCm;
+}
+
+const isBelowUsual = (rangeCm, usualRangeCm) => rangeCm < USUAL_RANGE_SHARE * (usualRangeCm ?? 0);
+
+/** The reps of a whole set that its advice holds to be short, whatever their chips said. */
+export function shortRepsOf(set, usualRangeCm) {
+  const isShort = isShortIn(set);
+  const isSetShort = isBelowUsual(averageRangeCm(set.reps), usualRangeCm);
+  return set.reps.filter(
+    (rep) => isShort(rep) || (isSetShort && isBelowUsual(rep.rangeCm, usualRangeCm)),
+  );
+}
+
 /** How much slower the last of these reps was lifted than the fastest. */
 export function speedLossPercent(reps) {
   const fastestMps = Math.max(...reps.map((rep) => rep.meanSpeedMps));
@@ -45,15 +61,11 @@ function slipsIn({ reps }, isSlip, leastShare = 0) {
 // The most useful first. Each gives its details if the set shows it.
 const FINDINGS = {
   dropped: (set) => slipsIn(set, has('dropped')),
-
-  short_range(set) {
-    const leastCm = USUAL_RANGE_SHARE * provenRangeCm(set.reps);
-    return slipsIn(set, (rep) => has('short_range')(rep) || rep.rangeCm < leastCm);
-  },
+  short_range: (set) => slipsIn(set, isShortIn(set)),
 
   below_usual_range({ reps }, usualRangeCm) {
     const rangeCm = averageRangeCm(reps);
-    return rangeCm < USUAL_RANGE_SHARE * (usualRangeCm ?? 0) && { rangeCm, usualRangeCm };
+    return isBelowUsual(rangeCm, usualRangeCm) && { rangeCm, usualRangeCm };
   },
 
   too_fast: (set) => slipsIn(set, has('too_fast'), HABIT_SHARE),
@@ -107,13 +119,14 @@ function score(reps, isGood) {
 }
 
 /** For each chip: the `count` of good reps `outOf` those that can be judged. */
-export function scoreTechnique(storedSets) {
+export function scoreTechnique(storedSets, usualRangeCm) {
   const sets = wholeSets(storedSets);
   const reps = sets.flatMap((set) => set.reps);
   const laterReps = sets.flatMap((set) => set.reps.slice(1));
+  const shortReps = new Set(sets.flatMap((set) => shortRepsOf(set, usualRangeCm)));
   const lacks = (code) => (rep) => !has(code)(rep);
   return {
-    range: score(reps, lacks('short_range')),
+    range: score(reps, (rep) => !shortReps.has(rep)),
     speed: score(reps, lacks('too_fast')),
     control: score(reps, lacks('dropped')),
     tempo: score(laterReps, has('steady')),

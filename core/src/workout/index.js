@@ -1,4 +1,4 @@
-export { ADVICE_CODES, adviseOn, phaseShares, scoreTechnique } from './advice.js';
+export { ADVICE_CODES, adviseOn, phaseShares, scoreTechnique, shortRepsOf } from './advice.js';
 export { CUE_CODES } from './cues.js';
 export { PLANNED_SET_FIELDS, REP_FIELDS, SET_FIELDS, TEMPO_FIELDS, toRepRecord } from './fields.js';
 export { TEMPO_PATH_MS } from './guides.js';

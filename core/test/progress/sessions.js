@@ -1,3 +1,4 @@
+import { feedbackFor } from '../../src/motion/index.js';
 import { mean, median, round } from '../../src/numbers.js';
 
 const rangesOf = (reps) => (Array.isArray(reps) ? reps : Array(reps).fill(30));
@@ -20,8 +21,12 @@ function basicSet(reps, weightKg, peakKg) {
 
 export function set(reps, loadKg, fields) {
   const basic = basicSet(reps, loadKg, () => loadKg);
-  const withForce = basic.reps.map((rep) => ({ ...rep, peakForceN: loadKg * 12 }));
-  return { ...basic, reps: withForce, loadKg, ...fields };
+  const measured = basic.reps.map((rep, at) => ({
+    ...rep,
+    peakForceN: loadKg * 12,
+    feedback: feedbackFor(rep, basic.reps.slice(0, at)),
+  }));
+  return { ...basic, reps: measured, loadKg, ...fields };
 }
 
 /** A set as it was stored before `peakForceN`: its measured load is the median of the raw peaks. */

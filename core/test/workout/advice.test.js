@@ -89,6 +89,14 @@ test('technique is scored over all sets, and tempo never on a first rep', () => 
   });
 });
 
+test('the range score leaves out every rep that the advice calls short', () => {
+  const fullReps = (rangesCm, usualRangeCm) =>
+    scoreTechnique(lift(rangesCm.map((rangeCm) => ({ rangeCm }))), usualRangeCm).range.count;
+  assert.equal(fullReps([8, 30, 30, 15, 12]), 2);
+  assert.equal(fullReps([20, 20, 20], 30), 0);
+  assert.equal(fullReps([27, 27, 25], 30), 3);
+});
+
 test('phase shares add up to 100, also when both would round up', () => {
   assert.deepEqual(phaseShares([{ concentricMs: 495, eccentricMs: 505 }]), {
     concentricPercent: 50,

@@ -9,7 +9,9 @@ import { Advice } from './Advice.jsx';
 /** Scores for the whole workout, then the most useful advice. A single rep earns no score. */
 export function TechniqueCard({ sets, usualRangeCm, mostAdvice }) {
   const { t } = useLocale();
-  const scores = Object.entries(scoreTechnique(sets)).filter(([, { outOf }]) => outOf > 1);
+  const scores = Object.entries(scoreTechnique(sets, usualRangeCm)).filter(
+    ([, { outOf }]) => outOf > 1,
+  );
   return (
     <Card style={styles.card}>
       {scores.length > 0 && (
