@@ -5,11 +5,11 @@ import { Screen } from '../components/ui/Screen.jsx';
 import { VisitorBadge } from '../components/ui/VisitorBadge.jsx';
 import { space } from '../constants/theme.js';
 import { useServices } from '../context/ServicesContext.jsx';
-import { historyOn } from '../hooks/useExercise.js';
 import { useLayout } from '../hooks/useLayout.js';
 import { useLocale } from '../hooks/useLocale.js';
 import { useStore } from '../hooks/useStore.js';
 import { useVisitTimeout } from '../hooks/useVisitTimeout.js';
+import { historyOn } from '../services/visit/historyOn.js';
 
 /** One size for both names, so that neither card looks like the lesser. */
 function variantFor(functions) {

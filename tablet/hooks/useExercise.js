@@ -1,16 +1,7 @@
 import { useState } from 'react';
 import { useServices } from '../context/ServicesContext.jsx';
+import { historyOn } from '../services/visit/historyOn.js';
 import { useStore } from './useStore.js';
-
-/** What a visitor brings to one function: their `plan`, `lastSession` and `records`, if any. */
-export function historyOn(machineFunction, visitor) {
-  const find = (list) => list?.find(({ functionId }) => functionId === machineFunction.id);
-  return {
-    plan: find(visitor?.plans),
-    lastSession: find(visitor?.lastSessions),
-    records: find(visitor?.records),
-  };
-}
 
 /** Who is training on which function, and their history on it. */
 export function useExercise() {

@@ -1,6 +1,7 @@
 import { createSampleConverter } from '@gym-station/core/sensor';
 import { createWorkout } from '@gym-station/core/workout';
 import { createStore } from '../store.js';
+import { historyOn } from '../visit/historyOn.js';
 import { createTrace } from './trace.js';
 
 const TICK_MS = 100;
@@ -8,14 +9,6 @@ const TICK_MS = 100;
 const OVERDUE_TICK_MS = 500;
 
 const clock = { nowMs: () => performance.now(), dateMs: () => Date.now() };
-
-function historyOf({ lastSessions, records }, machineFunction) {
-  const isOfFunction = ({ functionId }) => functionId === machineFunction.id;
-  return {
-    lastSession: lastSessions.find(isOfFunction),
-    usualRangeCm: records.find(isOfFunction)?.usualRangeCm,
-  };
-}
 
 /** Runs a workout for whoever is at the machine: feeds it samples and time, and saves it. */
 export function createTraining({ sensorLink, station, visit, sessions, locale, coach, newId }) {
@@ -124,7 +117,8 @@ export function createTraining({ sensorLink, station, visit, sessions, locale, c
     visit.keepFunction();
     const { workout, visitor, machineFunction } = current;
     const { weightUnit } = locale.getState().format;
-    workout.start(plan, { ...historyOf(visitor, machineFunction), weightUnit });
+    const { lastSession, records } = historyOn(machineFunction, visitor);
+    workout.start(plan, { lastSession, usualRangeCm: records?.usualRangeCm, weightUnit });
   }
 
   return {
