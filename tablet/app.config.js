@@ -1,23 +1,36 @@
+import { readFileSync } from 'node:fs';
 import { colors } from './constants/theme.js';
 import { FIREBASE_PACKAGES, firebaseFiles, usesFirebase } from './plugins/firebaseFiles.js';
 
 const appId = process.env.GYM_STATION_APP_ID ?? 'com.gymstation.tablet';
 
-const firebasePlugins = [
-  ...FIREBASE_PACKAGES,
+const { version } = JSON.parse(readFileSync(new URL('package.json', import.meta.url), 'utf8'));
+const rebuild = process.env.GYM_STATION_REBUILD ?? '0';
+if (!/^\d{1,2}$/.test(rebuild)) throw new Error('GYM_STATION_REBUILD must be from 0 to 99.');
+// Device management installs only a higher number: 1.2.0 is 1020000, and its third rebuild 1020003.
+const buildNumber = [...version.split('.'), rebuild].reduce(
+  (sum, part) => sum * 100 + Number(part),
+  0,
+);
+
+const iosBuild = {
+  // Without the scene life cycle, an app built with Xcode 27 stops at launch.
+  enableSceneSupport: true,
   // Firebase comes through Swift Package Manager, which cannot be linked statically.
-  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
-];
+  ...(usesFirebase && { useFrameworks: 'dynamic' }),
+};
 
 export default {
   name: 'Gym Station',
   slug: 'gym-station',
+  version,
   icon: './assets/icon.png',
   // A station may be mounted either way up, and Android 16 ignores a lock anyway.
   orientation: 'default',
 
   android: {
     package: appId,
+    versionCode: buildNumber,
     // A backup restored on a second tablet would make it this station too.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: colors.night },
@@ -31,6 +44,7 @@ export default {
 
   ios: {
     bundleIdentifier: appId,
+    buildNumber: String(buildNumber),
     isTabletOnly: true,
     requireFullScreen: true,
     googleServicesFile: firebaseFiles.ios,
@@ -59,6 +73,9 @@ export default {
     ['expo-navigation-bar', { hidden: true }],
     ['expo-secure-store', { faceIDPermission: false }],
     './plugins/withStorageCap.cjs',
-    ...(usesFirebase ? firebasePlugins : []),
+    './plugins/withLastingActivity.cjs',
+    './plugins/withGymCertificates.cjs',
+    ...(usesFirebase ? FIREBASE_PACKAGES : []),
+    ['expo-build-properties', { ios: iosBuild }],
   ],
 };

@@ -58,7 +58,7 @@ export function createServices({ sensorLink }) {
     connectPairedSensor();
   });
 
-  async function load() {
+  async function start() {
     await station.load();
     await Promise.all([technician.load(), login.load(), sessions.load()]);
     const { checkIn } = startCheckIns({ station, sensorLink, sessions, visit, appVersion });
@@ -70,6 +70,17 @@ export function createServices({ sensorLink }) {
     }
     onNetworkFound(tryServerAgain);
     onForeground(tryServerAgain);
+  }
+
+  // Android can mount the app anew in a runtime that lives on. A second start would take the
+  // workout under way for one that a kill had interrupted.
+  let starting = null;
+  function load() {
+    starting ??= start().catch((error) => {
+      starting = null;
+      throw error;
+    });
+    return starting;
   }
 
   /** After a screen throws. Ending the visit closes and saves a workout under way. */

@@ -1,8 +1,11 @@
 import { ImpactFeedbackStyle, impactAsync, notificationAsync } from 'expo-haptics';
 import { speak, stop } from 'expo-speech';
+import { speakInSilentMode } from './silentMode';
 
 // Many tablets have no motor or voice. Every alert is also on screen, so a failure loses nothing.
 const ignore = () => {};
+
+speakInSilentMode().catch(ignore);
 
 export const alerts = {
   tap: () => impactAsync(ImpactFeedbackStyle.Medium).catch(ignore),
