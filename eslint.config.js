@@ -4,6 +4,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import i18next from 'eslint-plugin-i18next';
 import globals from 'globals';
+import { HERMES_GAPS } from './scripts/native/hermesGaps.js';
 
 const NATIVE_MODULES = {
   message: 'Each native module is imported by one file in services/native.',
@@ -60,6 +61,19 @@ const WORDS_FROM_LOCALES = {
   // Signs and the symbols of units are the same in every language.
   words: { exclude: [/^\P{L}*[A-Z]?\P{L}*$/u, 'cm', 's', 'm/s', 'kJ', 'kcal'] },
 };
+
+const NOT_IN_HERMES = 'Hermes, the tablet’s engine, does not have it.';
+const hermesPaths = HERMES_GAPS.map((path) => path.split('.'));
+const globalsNotInHermes = hermesPaths
+  .filter((path) => path.length === 1)
+  .map(([name]) => ({ name, message: NOT_IN_HERMES }));
+const propertiesNotInHermes = hermesPaths
+  .filter((path) => path.length > 1)
+  .map((path) => ({
+    ...(!path.includes('prototype') && { object: path[0] }),
+    property: path.at(-1),
+    message: NOT_IN_HERMES,
+  }));
 
 const SIMULATOR = {
   message: 'Only the web root may bring in the simulator.',
@@ -171,12 +185,24 @@ export default defineConfig([
       'import/no-relative-packages': 'error',
     },
   },
+  {
+    files: ['core/src/**', 'tablet/**'],
+    ignores: ['tablet/test/**'],
+    rules: {
+      'no-restricted-globals': ['error', ...globalsNotInHermes],
+      'no-restricted-properties': ['error', ...propertiesNotInHermes],
+    },
+  },
   { files: ['tablet/**'], rules: forbidImports(NATIVE_MODULES, SIMULATOR) },
   {
     files: SCREENS.map((folder) => `${folder}/**`),
     rules: {
       ...forbidImports(NATIVE_MODULES, SIMULATOR, IO_PACKAGES),
-      'no-restricted-globals': ['error', ...IO_GLOBALS.map((name) => ({ name, message: NO_IO }))],
+      'no-restricted-globals': [
+        'error',
+        ...globalsNotInHermes,
+        ...IO_GLOBALS.map((name) => ({ name, message: NO_IO })),
+      ],
     },
   },
   {

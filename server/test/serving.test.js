@@ -1,31 +1,21 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import https from 'node:https';
 import { connect, createServer } from 'node:net';
-import path from 'node:path';
 import { test } from 'node:test';
 import { REQUEST_TIMEOUT_MS } from '@gym-station/core/limits';
 import { sql } from 'kysely';
 import WebSocket from 'ws';
 import { defaultProxyFor } from '../src/cli/serve.js';
 import { startApi } from './support/api.js';
+import { newCertificate } from './support/certificate.js';
 import { assertRefused, countStatuses, times } from './support/client.js';
 import { runCommand } from './support/command.js';
 import { POSTGRES_URL } from './support/database.js';
 import { deploy } from './support/deployment.js';
 import { sessionOn } from './support/sessions.js';
 import { PASSWORD } from './support/world.js';
-
-/** The files of a new self-signed certificate for 127.0.0.1. */
-function newCertificate({ folder }, name) {
-  const [cert, key] = ['cert', 'key'].map((part) => path.join(folder, `${name}-${part}.pem`));
-  const request =
-    'req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
-  execFileSync('openssl', [...request.split(' '), '-out', cert, '-keyout', key], { stdio: 'pipe' });
-  return { cert, key };
-}
 
 test('with a certificate it serves HTTPS and WSS', async (t) => {
   const { location, serve } = await deploy(t);

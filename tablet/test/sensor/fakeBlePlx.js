@@ -1,10 +1,6 @@
 import { SENSOR_UUIDS } from '@gym-station/core/sensor';
 import { fromByteArray } from 'base64-js';
-import { DeviceEventEmitter, NativeModules } from 'react-native';
 import { DEMO_SENSOR } from '../../simulator/radio.js';
-
-// The library keeps the object that it finds at import, so each test refills this same one.
-NativeModules.BlePlx = {};
 
 const CODES = {
   cancelled: 2,
@@ -26,13 +22,12 @@ const NEIGHBOURS = [
 
 const errorText = (name) => JSON.stringify({ errorCode: CODES[name] });
 const refuse = (name) => Promise.reject(new Error(errorText(name)));
-const emit = (event, payload) => DeviceEventEmitter.emit(event, payload);
 
 /**
  * Stands in for react-native-ble-plx's native half, between the real BleManager and `machine`.
  * It has each platform's known faults, and lists in `brokenRules` what a real radio would punish.
  */
-export function installFakeBlePlx({ machine, os }) {
+export function installFakeBlePlx(nativeModule, { machine, os, emit }) {
   const fake = {
     state: 'PoweredOn',
     sensorId: DEMO_SENSOR.id,
@@ -170,7 +165,7 @@ export function installFakeBlePlx({ machine, os }) {
     });
   });
 
-  Object.assign(NativeModules.BlePlx, {
+  Object.assign(nativeModule, {
     ScanEvent: 'scan',
     ReadEvent: 'read',
     StateChangeEvent: 'state',

@@ -1,12 +1,16 @@
-// The fake must be in place before the library is imported.
-import { installFakeBlePlx } from './fakeBlePlx.js';
-
-import { DeviceEventEmitter, PermissionsAndroid, Platform } from 'react-native';
+import { DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
 import { createBleLink } from '../../services/sensor/bleLink.js';
 import { createSensorLink } from '../../services/sensor/sensorLink.js';
 import { createMachine } from '../../simulator/machine.js';
 import { createSimulatedRadio, DEMO_SENSOR } from '../../simulator/radio.js';
+import { installFakeBlePlx } from './fakeBlePlx.js';
+
+// The library keeps the native module that it finds at import, so each test refills this same one.
+jest.mock('react-native-ble-plx', () => {
+  jest.requireActual('react-native').NativeModules.BlePlx = {};
+  return jest.requireActual('react-native-ble-plx');
+});
 
 const IOS_STATES = { on: 'PoweredOn', off: 'PoweredOff', denied: 'Unauthorized' };
 
@@ -40,7 +44,8 @@ export function bluetoothRig({ os, version }) {
   jest.replaceProperty(Platform, 'OS', os);
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
   const machine = createMachine();
-  const native = installFakeBlePlx({ machine, os });
+  const emit = (...event) => DeviceEventEmitter.emit(...event);
+  const native = installFakeBlePlx(NativeModules.BlePlx, { machine, os, emit });
 
   const questions = [];
   let answer = 'granted';

@@ -10,9 +10,15 @@ export const PLATFORMS = ['android', 'ios'];
 
 const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
 
-/** Runs one of the expo package's commands, and resolves with what it printed. */
-export async function run(command, args, cwd) {
-  const script = join(ROOT, 'node_modules/expo/bin', command);
+const TOOLS = {
+  expo: 'expo/bin/cli',
+  autolinking: 'expo/bin/autolinking',
+  codegen: 'react-native/scripts/generate-codegen-artifacts.js',
+};
+
+/** Runs one of the tools of a native build, and resolves with what it printed. */
+export async function run(tool, args, cwd) {
+  const script = join(ROOT, 'node_modules', TOOLS[tool]);
   const { stdout } = await promisify(execFile)(process.execPath, [script, ...args], { cwd, env });
   return stdout;
 }
