@@ -20,6 +20,6 @@ test('4. Rest counts down from 15, then set 2 shows with set 1 still listed', as
   await page.clock.runFor(1_000);
   await see(page, 'Set 2 of 2');
   assert.equal(await page.getByTestId('rep-count').innerText(), '0');
-  const earlier = await page.getByRole('list', { name: 'Earlier sets' }).innerText();
+  const earlier = await page.getByRole('list', { name: 'Sets of this workout' }).innerText();
   assert.match(earlier, /Set 1\s+3 reps · 30\.0 cm · 20 kg/);
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { CounterPanel } from '../components/ui/Execution/CounterPanel.jsx';
 import { ExecutionHeader } from '../components/ui/Execution/ExecutionHeader.jsx';
+import { GAP_DP } from '../components/ui/Execution/sizes.js';
 import { SetDetails } from '../components/ui/Execution/SetDetails.jsx';
 import { SetList } from '../components/ui/Execution/SetList.jsx';
 import { GradientPanel } from '../components/ui/GradientPanel.jsx';
@@ -16,7 +17,7 @@ export function ExecutionScreen() {
   const { isPortrait } = useLayout();
 
   return (
-    <Screen header={<ExecutionHeader />} footer={<SetList />}>
+    <Screen header={<ExecutionHeader />} footer={<SetList />} style={styles.screen}>
       <View style={[styles.body, !isPortrait && styles.row]}>
         <GradientPanel style={isPortrait ? styles.above : styles.beside}>
           <CounterPanel />
@@ -30,7 +31,8 @@ export function ExecutionScreen() {
 }
 
 const styles = StyleSheet.create({
-  body: { flexGrow: 1, gap: space.md },
+  screen: { paddingVertical: space.sm },
+  body: { flexGrow: 1, gap: GAP_DP },
   row: { flexDirection: 'row' },
   beside: { width: '32%', padding: space.md },
   above: { height: 340, paddingVertical: space.md },

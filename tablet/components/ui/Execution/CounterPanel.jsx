@@ -4,21 +4,26 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { colors, space } from '../../../constants/theme.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useLocale } from '../../../hooks/useLocale.js';
+import { useSize } from '../../../hooks/useSize.js';
 import { useWorkout } from '../../../hooks/useWorkout.js';
 import { AppText } from '../AppText.jsx';
 import { FeedbackChips } from './FeedbackChips.jsx';
 import { SetProgress } from './SetProgress.jsx';
 
-const LARGEST_COUNT_DP = 260;
+// The room that the widest digit needs, with a margin for the pulse.
+const DIGIT_EMS = { width: 0.66, height: 0.88 };
 const PULSE = { scale: 1.12, durationMs: 220 };
 
 /** What is read from across the machine: the set, the count and the last rep's chips. */
 export function CounterPanel() {
   const { t } = useLocale();
   const { isPortrait } = useLayout();
+  const [room, onLayout] = useSize();
   const counter = (
     <View role="status" aria-label={t('execution.repCount')} style={styles.counter}>
-      <Count />
+      <View style={styles.room} onLayout={onLayout}>
+        {room && <Count room={room} />}
+      </View>
       <Target />
     </View>
   );
@@ -35,12 +40,13 @@ export function CounterPanel() {
   );
 }
 
-function Count() {
+/** As large as the room allows. It floats in that room, so a new count moves nothing else. */
+function Count({ room }) {
   const count = useWorkout(({ sets }) => sets.at(-1).reps.length);
-  const { width, isPortrait } = useLayout();
-  // As large as lets the widest two digits fit the panel.
-  const lineHeight = Math.min(LARGEST_COUNT_DP, width * (isPortrait ? 0.3 : 0.21));
-  const fontSize = count < 100 ? lineHeight : (lineHeight * 2) / 3;
+  const digits = Math.max(2, String(count).length);
+  const fontSize = Math.floor(
+    Math.min(room.height / DIGIT_EMS.height, room.width / (digits * DIGIT_EMS.width)),
+  );
 
   // The pulse stands in for the buzz on tablets that have no motor.
   const scale = useSharedValue(1);
@@ -52,10 +58,11 @@ function Count() {
   }, [count, scale]);
 
   return (
-    <Animated.View style={pulse}>
+    <Animated.View style={[styles.count, { width: room.width, height: fontSize }, pulse]}>
       <AppText
         variant="hero"
-        style={{ fontSize, lineHeight }}
+        align="center"
+        style={{ fontSize, lineHeight: fontSize }}
         color={colors.onDark}
         allowFontScaling={false}
         testID="rep-count"
@@ -71,7 +78,7 @@ function Target() {
   const targetReps = useWorkout(({ sets }) => sets.at(-1).targetReps);
   const targetLoadKg = useWorkout(({ sets }) => sets.at(-1).targetLoadKg);
   return (
-    <View style={styles.target}>
+    <>
       <AppText variant="title" color={colors.onDark} align="center">
         {t('execution.ofReps', { count: targetReps })}
       </AppText>
@@ -80,13 +87,14 @@ function Target() {
           {t('execution.targetLoad', { load: format.load(targetLoadKg) })}
         </AppText>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', gap: space.lg },
   column: { flex: 1, justifyContent: 'space-between', gap: space.sm },
-  counter: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  target: { marginTop: -space.md },
+  counter: { flex: 1 },
+  room: { flex: 1, minHeight: 140, justifyContent: 'center' },
+  count: { position: 'absolute', overflow: 'hidden' },
 });

@@ -7,9 +7,8 @@ import { useTimeLeftMs } from '../../../hooks/usePolled.js';
 import { useWorkout } from '../../../hooks/useWorkout.js';
 import { AppText } from '../AppText.jsx';
 import { Icon } from '../Icon.jsx';
+import { bandHeight } from './sizes.js';
 import { describeCue } from './verdicts.js';
-
-export const BAND_DP = 92;
 
 /** The one thing to tell the lifter now. With nothing to correct, it says how far there is to go. */
 export function CueBand() {
@@ -58,13 +57,17 @@ function PausedSet({ abortsAtMs }) {
 }
 
 const Band = memo(function Band({ tone, icon, title, detail }) {
-  const { isCompact } = useLayout();
+  const layout = useLayout();
   const { text, ground } = tones[tone];
   return (
-    <View role="status" testID="cue" style={[styles.band, { backgroundColor: ground }]}>
+    <View
+      role="status"
+      testID="cue"
+      style={[styles.band, bandHeight(layout), { backgroundColor: ground }]}
+    >
       <Icon name={icon} color={text} size={40} />
       <View style={styles.words}>
-        <AppText variant={isCompact ? 'title' : 'figure'} color={text}>
+        <AppText variant={layout.isCompact ? 'title' : 'figure'} color={text}>
           {title}
         </AppText>
         {Boolean(detail) && (
@@ -82,7 +85,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    minHeight: BAND_DP,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.card,

@@ -6,7 +6,7 @@ import { useWorkout } from '../../../hooks/useWorkout.js';
 import { Chip } from '../Chip.jsx';
 import { lookOf } from './verdicts.js';
 
-const CHIP_DP = 46;
+const CHIP_DP = 44;
 const MOST_CHIPS = 3;
 
 /** One code each for the range, the pace and the control. A correction comes before praise. */

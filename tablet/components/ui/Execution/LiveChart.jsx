@@ -70,7 +70,7 @@ function Plot({ size, rangeMark, hasTempo }) {
 
 const Backdrop = memo(function Backdrop({ size, scale, rangeMark, usualY }) {
   const { t } = useLocale();
-  const { area, cmAxis, loadAxis, yOfCm } = scale;
+  const { area, cmAxis, loadAxis, nowX, yOfCm } = scale;
   const across = { x1: area.left, x2: area.right };
   const [highY, lowY] = rangeMark ? [rangeMark.highCm, rangeMark.lowCm].map(yOfCm) : [];
   return (
@@ -94,7 +94,7 @@ const Backdrop = memo(function Backdrop({ size, scale, rangeMark, usualY }) {
       {usualY !== null && (
         <>
           <Line {...across} y1={usualY} y2={usualY} stroke={colors.ink} {...MARK} />
-          <Figure x={area.right} y={usualY - 8} textAnchor="end" fill={colors.ink}>
+          <Figure x={nowX} y={usualY - 8} textAnchor="end" fill={colors.ink}>
             {t('execution.chart.usualRange')}
           </Figure>
         </>

@@ -13,10 +13,10 @@ import { RepBars } from './RepBars.jsx';
 const WORK_REFRESH_MS = 200;
 
 /** The last rep's figures and the running work, under the range of each rep if there is room. */
-export const LiveFigures = memo(function LiveFigures({ set, hasBars }) {
+export const LiveFigures = memo(function LiveFigures({ set, hasBars, fills }) {
   const rep = set.reps.at(-1);
   return (
-    <Card style={[styles.card, !hasBars && styles.fill]}>
+    <Card style={[styles.card, fills && styles.fill]}>
       {hasBars && (
         <View style={styles.row}>
           <Figure name="range" value={rep?.rangeCm} decimals={1} unit="cm" style={styles.range} />
@@ -53,7 +53,7 @@ function Figure({ name, value = null, decimals, unit, style = styles.narrow }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.sm + space.xs, gap: space.sm },
-  fill: { flexGrow: 1, justifyContent: 'center' },
+  fill: { flexGrow: 1, justifyContent: 'space-evenly', paddingVertical: space.xs },
   row: { flexDirection: 'row', alignItems: 'flex-end' },
   range: { flexGrow: 0, width: '22%' },
   narrow: { width: '22%' },

@@ -6,6 +6,7 @@ import { useLocale } from '../../../hooks/useLocale.js';
 import { Button } from '../Button.jsx';
 import { Guarded } from '../Guarded.jsx';
 import { Notice } from '../Notice.jsx';
+import { unbrokenLoad } from './verdicts.js';
 
 /** Something that only the lifter can settle. The count goes on while it waits. */
 export const Question = memo(function Question({ question, ownerName }) {
@@ -16,9 +17,9 @@ export const Question = memo(function Question({ question, ownerName }) {
     name: ownerName?.split(' ')[0],
     number: setNumber,
     count: repCount,
-    load: loadKg && format.load(loadKg),
-    entered: enteredKg && format.load(enteredKg),
-    measured: measuredKg && format.load(measuredKg),
+    load: unbrokenLoad(loadKg, format),
+    entered: unbrokenLoad(enteredKg, format),
+    measured: unbrokenLoad(measuredKg, format),
   };
 
   return (

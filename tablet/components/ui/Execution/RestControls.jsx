@@ -12,6 +12,7 @@ import { Button } from '../Button.jsx';
 import { Card } from '../Card.jsx';
 import { Guarded } from '../Guarded.jsx';
 import { LoadStepper } from '../Setup/LoadStepper.jsx';
+import { GAP_DP } from './sizes.js';
 
 const RING_DP = { compact: 192, roomy: 224 };
 
@@ -87,9 +88,9 @@ function Countdown({ endsAtMs, totalMs }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.md },
+  row: { flexDirection: 'row', gap: GAP_DP },
   rest: {
-    flex: 1.8,
+    flex: 1.65,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-evenly',

@@ -1,3 +1,4 @@
+import { useLayout } from '../../../hooks/useLayout.js';
 import { useDeferredWorkout } from '../../../hooks/useWorkout.js';
 import { CueBand } from './CueBand.jsx';
 import { LiveChart } from './LiveChart.jsx';
@@ -11,6 +12,7 @@ import { RestMessage } from './RestMessage.jsx';
 export function SetDetails() {
   const workout = useDeferredWorkout();
   const { sets, next, plan, question, rangeMark, isRunOn } = workout;
+  const { isPortrait } = useLayout();
   const isResting = workout.state === 'resting';
   const isLifting = !isResting || isRunOn;
 
@@ -23,7 +25,9 @@ export function SetDetails() {
       )}
       {question && <Question question={question} ownerName={workout.ownerName} />}
       {!isLifting && !question && <RestMessage workout={workout} />}
-      {!(isResting && isRunOn) && <LiveFigures set={sets.at(-1)} hasBars={!isResting} />}
+      {!(isResting && isRunOn) && (
+        <LiveFigures set={sets.at(-1)} hasBars={!isResting || isPortrait} fills={isResting} />
+      )}
     </>
   );
 }

@@ -9,33 +9,34 @@ import { Button } from '../Button.jsx';
 import { Guarded } from '../Guarded.jsx';
 import { Icon } from '../Icon.jsx';
 import { describeSet } from '../Setup/wording.js';
+import { GAP_DP } from './sizes.js';
 
 /** The sets that are done, then those to come, and a way to add one. */
 export function SetList() {
   const { t } = useLocale();
   const { state, sets, plan, canAddSet } = useDeferredWorkout();
   const scroller = useRef(null);
-  const done = state === 'active' ? sets.slice(0, -1) : sets;
-  const show = ({ nativeEvent }) => scroller.current?.scrollTo({ x: nativeEvent.layout.x });
+  const doneCount = sets.length - (state === 'active' ? 1 : 0);
 
   return (
     <View style={styles.row}>
       <ScrollView ref={scroller} horizontal tabIndex={0} showsHorizontalScrollIndicator={false}>
-        <View role="list" aria-label={t('execution.earlierSets')} style={styles.row}>
-          {done.map((set) => (
-            <View key={set.number} role="listitem" onLayout={show}>
-              <DoneSet set={set} />
-            </View>
-          ))}
+        <View role="list" aria-label={t('execution.sets')} style={styles.row}>
+          {plan.sets.map((planned, position) =>
+            position < doneCount ? (
+              <DoneSet key={position} set={sets[position]} scroller={scroller} />
+            ) : (
+              <SetToCome key={position} number={position + 1} planned={planned} />
+            ),
+          )}
         </View>
-        <SetsToCome plannedSets={plan.sets} doneCount={done.length} />
       </ScrollView>
       <AddSet setCount={plan.sets.length} canAddSet={canAddSet} />
     </View>
   );
 }
 
-const DoneSet = memo(function DoneSet({ set: { number, parts } }) {
+const DoneSet = memo(function DoneSet({ set: { number, parts }, scroller }) {
   const locale = useLocale();
   const { t, format } = locale;
   const describeWhole = ({ reps, avgRangeCm, loadKg }) =>
@@ -48,8 +49,10 @@ const DoneSet = memo(function DoneSet({ set: { number, parts } }) {
       .join(' · ');
   const describePart = ({ reps, loadKg }) => describeSet(locale, { reps: reps.length, loadKg });
 
+  const scrollHere = ({ nativeEvent }) => scroller.current?.scrollTo({ x: nativeEvent.layout.x });
+
   return (
-    <View style={[styles.set, styles.done]}>
+    <View role="listitem" onLayout={scrollHere} style={[styles.set, styles.done]}>
       <Icon name="checkmark-circle" color={colors.green} />
       <AppText variant="strong">{t('execution.set', { number })}</AppText>
       <AppText color={colors.muted}>
@@ -59,19 +62,15 @@ const DoneSet = memo(function DoneSet({ set: { number, parts } }) {
   );
 });
 
-const SetsToCome = memo(function SetsToCome({ plannedSets, doneCount }) {
+const SetToCome = memo(function SetToCome({ number, planned }) {
   const locale = useLocale();
   const { t } = locale;
   return (
-    <View role="list" aria-label={t('execution.setsToCome')} style={styles.row}>
-      {plannedSets.slice(doneCount).map((planned, position) => (
-        <View key={position} role="listitem" style={styles.set}>
-          <AppText variant="strong" color={colors.muted}>
-            {t('execution.set', { number: doneCount + position + 1 })}
-          </AppText>
-          <AppText color={colors.muted}>{describeSet(locale, planned)}</AppText>
-        </View>
-      ))}
+    <View role="listitem" style={styles.set}>
+      <AppText variant="strong" color={colors.muted}>
+        {t('execution.set', { number })}
+      </AppText>
+      <AppText color={colors.muted}>{describeSet(locale, planned)}</AppText>
     </View>
   );
 });
@@ -97,7 +96,7 @@ const styles = StyleSheet.create({
   set: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    gap: GAP_DP,
     height: target.regular,
     marginRight: space.sm,
     paddingHorizontal: space.md,

@@ -22,11 +22,17 @@ const LOOKS = {
 /** The tone and icon of a chip's or a cue's code. Those not listed are a tempo's phases. */
 export const lookOf = (code) => LOOKS[code] ?? correction('musical-notes');
 
+/** A load for a sentence, which must not wrap between the number and its unit. */
+export const unbrokenLoad = (kg, format) => kg && format.load(kg).replace(' ', '\u00A0');
+
 /** A cue as `{ tone, icon, title, detail }`: what to do, then why. */
 export function describeCue(cue, tempo, { t, format }) {
   const values = {
-    measured: cue.measuredKg && format.load(nearestPinKg(cue.measuredKg, format.weightUnit)),
-    target: cue.targetKg && format.load(cue.targetKg),
+    measured: unbrokenLoad(
+      cue.measuredKg && nearestPinKg(cue.measuredKg, format.weightUnit),
+      format,
+    ),
+    target: unbrokenLoad(cue.targetKg, format),
     percent: cue.percent && format.number(cue.percent),
     usual: cue.usualRangeCm && format.cm(cue.usualRangeCm, 0),
     ...tempo,
