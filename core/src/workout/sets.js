@@ -43,11 +43,11 @@ function kindOf(part, earlierParts, target) {
 }
 
 /** The first rep that began over a minute late, at a load that nothing of the owner's explains. */
-function firstDoubtfulRep({ target, entry, isVouchedFor }, parts, earlierKg) {
+function firstDoubtfulRep({ target, entry, lastTime, isVouchedFor }, parts, earlierKg) {
   if (isVouchedFor) return undefined;
   const isDoubtful = ({ reps, measuredKg }, position) => {
-    const ownLoadsKg = [parts[position - 1]?.measuredKg ?? earlierKg, target.loadKg, entry?.loadKg];
-    const knownKg = ownLoadsKg.filter(Boolean);
+    const latestKg = parts[position - 1]?.measuredKg ?? earlierKg ?? lastTime?.loadKg;
+    const knownKg = [latestKg, target.loadKg, entry?.loadKg].filter(Boolean);
     const isStrange = knownKg.length > 0 && knownKg.every((kg) => isAnotherLoad(kg, measuredKg));
     return reps[0].lateMs > LATE_MS && measuredKg !== null && isStrange;
   };

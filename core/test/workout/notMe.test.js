@@ -44,6 +44,17 @@ test('only a member’s set that begins over a minute late, at another load, is 
   assert.deepEqual(codesOf(secondSet({ userId: null })), []);
 });
 
+test('a late first set that asks no load is held against her last time', () => {
+  const codesAt = (pinKg) => {
+    const rig = createRig({ userId: 'ana', pinKg });
+    rig.start({}, { lastSession: planOf([[3, 20]]) });
+    rig.wait(61_000);
+    rig.lift(1);
+    return codesOf(rig);
+  };
+  assert.deepEqual([20, 70].map(codesAt), [[], ['still_you']]);
+});
+
 test('with no answer the sets stay hers, unconfirmed, and are not her last time', () => {
   const rig = secondSet({ reps: 3 });
   rig.nextSet();
