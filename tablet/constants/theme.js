@@ -20,6 +20,7 @@ export const colors = {
   green: '#28A745',
   greenDeep: '#176B2C',
   greenTint: '#E5F6E9',
+  greenOnDark: '#A6F0B9',
   amber: '#F59E0B',
   amberDeep: '#874B00',
   amberTint: '#FFF2D9',
@@ -38,6 +39,7 @@ export const gradients = { workout: [colors.ocean, colors.night] };
 export const tones = {
   info: { text: colors.blueDeep, ground: colors.blueTint, icon: 'information-circle' },
   success: { text: colors.greenDeep, ground: colors.greenTint, icon: 'checkmark-circle' },
+  successOnDark: { text: colors.greenOnDark, ground: colors.onDarkWell, icon: 'checkmark-circle' },
   warning: { text: colors.amberDeep, ground: colors.amberTint, icon: 'warning' },
   error: { text: colors.coralDeep, ground: colors.coralTint, icon: 'alert-circle' },
   neutral: { text: colors.ink, ground: colors.line, icon: 'ellipse' },

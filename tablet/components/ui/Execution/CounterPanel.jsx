@@ -1,11 +1,12 @@
+import { nearestPinKg } from '@gym-station/core/workout';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { colors, space } from '../../../constants/theme.js';
+import { colors, space, type } from '../../../constants/theme.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useLocale } from '../../../hooks/useLocale.js';
 import { useSize } from '../../../hooks/useSize.js';
-import { useWorkout } from '../../../hooks/useWorkout.js';
+import { useDeferredWorkout, useWorkout } from '../../../hooks/useWorkout.js';
 import { AppText } from '../AppText.jsx';
 import { FeedbackChips } from './FeedbackChips.jsx';
 import { SetProgress } from './SetProgress.jsx';
@@ -25,6 +26,7 @@ export function CounterPanel() {
         {room && <Count room={room} />}
       </View>
       <Target />
+      <Load />
     </View>
   );
 
@@ -73,28 +75,40 @@ function Count({ room }) {
   );
 }
 
+/** An open set shows the load that it asks. In rest, that would be taken for the next set's. */
+function describeLoad({ isClosed, targetLoadKg, enteredKg, measuredKg }, { t, format }) {
+  if (!isClosed && targetLoadKg !== null) {
+    return t('execution.targetLoad', { load: format.load(targetLoadKg) });
+  }
+  const loadKg = enteredKg ?? (measuredKg && nearestPinKg(measuredKg, format.weightUnit));
+  return loadKg ? t('execution.liftedLoad', { load: format.load(loadKg) }) : null;
+}
+
 function Target() {
-  const { t, format } = useLocale();
+  const { t } = useLocale();
   const targetReps = useWorkout(({ sets }) => sets.at(-1).targetReps);
-  const targetLoadKg = useWorkout(({ sets }) => sets.at(-1).targetLoadKg);
   return (
-    <>
-      <AppText variant="title" color={colors.onDark} align="center">
-        {t('execution.ofReps', { count: targetReps })}
-      </AppText>
-      {targetLoadKg !== null && (
-        <AppText variant="heading" color={colors.onDark} align="center">
-          {t('execution.targetLoad', { load: format.load(targetLoadKg) })}
-        </AppText>
-      )}
-    </>
+    <AppText variant="title" color={colors.onDark} align="center">
+      {t('execution.ofReps', { count: targetReps })}
+    </AppText>
+  );
+}
+
+function Load() {
+  const locale = useLocale();
+  const { sets } = useDeferredWorkout();
+  return (
+    <AppText variant="heading" color={colors.onDark} align="center" style={styles.load}>
+      {describeLoad(sets.at(-1), locale)}
+    </AppText>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', gap: space.lg },
-  column: { flex: 1, justifyContent: 'space-between', gap: space.sm },
+  column: { flex: 1, justifyContent: 'space-between', gap: space.md },
   counter: { flex: 1 },
   room: { flex: 1, minHeight: 140, justifyContent: 'center' },
+  load: { minHeight: type.heading.lineHeight },
   count: { position: 'absolute', overflow: 'hidden' },
 });

@@ -41,20 +41,19 @@ const Bar = memo(function Bar({ ownerName, isWaiting, canFinishSet }) {
         </AppText>
       </View>
       <Guarded step={asksWho} style={[styles.choice, !asksWho && styles.atEnd]}>
-        {asksWho ? (
+        {asksWho && (
           <Button
             kind="secondary"
             icon="swap-horizontal"
             label={t('execution.notMe')}
             onPress={training.notMe}
           />
-        ) : (
+        )}
+        {canFinishSet && (
           <Button
-            key="finish"
             kind="secondary"
             icon="checkmark-done"
             label={t('execution.finishSet')}
-            disabled={!canFinishSet}
             onPress={training.finishSet}
           />
         )}

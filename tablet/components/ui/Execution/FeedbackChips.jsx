@@ -29,9 +29,19 @@ export function FeedbackChips() {
   );
 }
 
+/** Praise sinks into the panel, so that only a correction draws the eye. */
 const Verdict = memo(function Verdict({ code }) {
   const { t } = useLocale();
-  return <Chip large {...lookOf(code)} label={t(`execution.chip.${code}`)} style={styles.chip} />;
+  const { tone, icon } = lookOf(code);
+  return (
+    <Chip
+      large
+      tone={tone === 'success' ? 'successOnDark' : tone}
+      icon={icon}
+      label={t(`execution.chip.${code}`)}
+      style={styles.chip}
+    />
+  );
 });
 
 const styles = StyleSheet.create({

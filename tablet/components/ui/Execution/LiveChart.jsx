@@ -13,6 +13,8 @@ import { Curves, STROKES } from './Curves.jsx';
 import { boundsOf, createScale } from './chartScale.js';
 
 const REDRAW_MS = 40;
+// A mark's name stands clear of a curve that just reaches the mark.
+const NAME_ABOVE_DP = 11;
 const MARK = { strokeWidth: 2, strokeDasharray: '8 5' };
 
 /** The last ten seconds of movement and load, and with a tempo the path to follow next. */
@@ -85,7 +87,7 @@ const Backdrop = memo(function Backdrop({ size, scale, rangeMark, usualY }) {
             fill={colors.greenTint}
             fillOpacity={0.6}
           />
-          <Figure x={area.left} y={highY - 6} fill={colors.greenDeep}>
+          <Figure x={area.left} y={highY - NAME_ABOVE_DP} fill={colors.greenDeep}>
             {t('execution.chart.firstRep')}
           </Figure>
         </>
@@ -94,7 +96,7 @@ const Backdrop = memo(function Backdrop({ size, scale, rangeMark, usualY }) {
       {usualY !== null && (
         <>
           <Line {...across} y1={usualY} y2={usualY} stroke={colors.ink} {...MARK} />
-          <Figure x={nowX} y={usualY - 8} textAnchor="end" fill={colors.ink}>
+          <Figure x={nowX} y={usualY - NAME_ABOVE_DP} textAnchor="end" fill={colors.ink}>
             {t('execution.chart.usualRange')}
           </Figure>
         </>

@@ -1,7 +1,7 @@
 import { workTotals } from '@gym-station/core/workout';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../../constants/theme.js';
+import { colors, space } from '../../../constants/theme.js';
 import { useServices } from '../../../context/ServicesContext.jsx';
 import { useLocale } from '../../../hooks/useLocale.js';
 import { usePolled } from '../../../hooks/usePolled.js';
@@ -12,22 +12,26 @@ import { RepBars } from './RepBars.jsx';
 // As fast as a changing figure can still be read.
 const WORK_REFRESH_MS = 200;
 
-/** The last rep's figures and the running work, under the range of each rep if there is room. */
-export const LiveFigures = memo(function LiveFigures({ set, hasBars, fills }) {
+/** The range of each rep, then the last rep's speed and the running work. A brief one is one row. */
+export const LiveFigures = memo(function LiveFigures({ set, fills, isBrief }) {
   const rep = set.reps.at(-1);
   return (
     <Card style={[styles.card, fills && styles.fill]}>
-      {hasBars && (
-        <View style={styles.row}>
-          <Figure name="range" value={rep?.rangeCm} decimals={1} unit="cm" style={styles.range} />
-          <RepBars reps={set.reps} targetReps={set.targetReps} />
-        </View>
-      )}
       <View style={styles.row}>
-        <Figure name="speed" value={rep?.meanSpeedMps} decimals={2} unit="m/s" />
-        <Figure name="speedLoss" value={set.speedLossPercent} unit="%" style={styles.wide} />
-        <RunningWork />
+        <Figure name="range" value={rep?.rangeCm} decimals={1} unit="cm" />
+        <RepBars reps={set.reps} targetReps={set.targetReps} />
+        {isBrief && <RunningWork />}
       </View>
+      {!isBrief && (
+        <>
+          <View style={styles.rule} />
+          <View style={styles.row}>
+            <Figure name="speed" value={rep?.meanSpeedMps} decimals={2} unit="m/s" />
+            <Figure name="speedLoss" value={set.speedLossPercent} unit="%" />
+            <RunningWork />
+          </View>
+        </>
+      )}
     </Card>
   );
 });
@@ -38,24 +42,28 @@ const RunningWork = memo(function RunningWork() {
   return (
     <>
       <Figure name="work" value={totalWorkJ} unit="J" />
-      <Figure name="energy" value={kcal} decimals={2} unit="kcal" style={styles.wide} />
+      <Figure name="energy" value={kcal} decimals={2} unit="kcal" />
     </>
   );
 });
 
-function Figure({ name, value = null, decimals, unit, style = styles.narrow }) {
+function Figure({ name, value = null, decimals, unit }) {
   const { t, format } = useLocale();
+  const label = t(`execution.figure.${name}`);
   const shown = value === null ? '–' : format.number(value, decimals);
-  return (
-    <Stat small label={t(`execution.figure.${name}`)} value={shown} unit={unit} style={style} />
-  );
+  return <Stat small label={label} value={shown} unit={unit} style={styles.figure} />;
 }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.sm + space.xs, gap: space.sm },
   fill: { flexGrow: 1, justifyContent: 'space-evenly', paddingVertical: space.xs },
-  row: { flexDirection: 'row', alignItems: 'flex-end' },
-  range: { flexGrow: 0, width: '22%' },
-  narrow: { width: '22%' },
-  wide: { width: '28%' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: space.md,
+  },
+  rule: { height: 1, backgroundColor: colors.line },
+  // Wide enough for any likely value, so that a new digit moves nothing.
+  figure: { flexGrow: 0, minWidth: 116 },
 });

@@ -1,23 +1,31 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../../constants/theme.js';
-import { useLayout } from '../../../hooks/useLayout.js';
 import { useLocale } from '../../../hooks/useLocale.js';
+import { useSize } from '../../../hooks/useSize.js';
 import { AppText } from '../AppText.jsx';
 import { Icon } from '../Icon.jsx';
 
 const TALLEST_DP = 38;
+// Two digits, and the gap to the next bar.
+const NARROWEST_SLOT_DP = 32;
 
 /** A bar for each rep of the set. A long set shows its latest reps, so each figure stays legible. */
 export function RepBars({ reps, targetReps }) {
   const { t } = useLocale();
-  const { isCompact } = useLayout();
-  const slots = Math.min(Math.max(targetReps, reps.length), isCompact ? 12 : 15);
+  const [room, onLayout] = useSize();
+  const mostSlots = room ? Math.floor((room.width + space.sm) / NARROWEST_SLOT_DP) : Infinity;
+  const slots = Math.min(Math.max(targetReps, reps.length), mostSlots);
   const shown = reps.slice(-slots);
   const firstShown = reps.length - shown.length;
   const tallestCm = Math.max(...shown.map((rep) => rep.rangeCm));
   return (
-    <View role="list" aria-label={t('execution.rangeOfEachRep')} style={styles.bars}>
+    <View
+      role="list"
+      aria-label={t('execution.rangeOfEachRep')}
+      onLayout={onLayout}
+      style={styles.bars}
+    >
       {shown.map(({ rangeCm, feedback }, position) => (
         <Bar
           key={firstShown + position}
@@ -57,6 +65,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     gap: space.sm,
     height: TALLEST_DP + 28,
+    marginRight: space.sm,
   },
   slot: { flex: 1 },
   bar: {

@@ -29,7 +29,7 @@ export function RestControls({ workout: { sets, next, restEndsAtMs, restMs } }) 
   }
 
   return (
-    <Guarded step={next.number} style={styles.row}>
+    <Guarded style={styles.row}>
       <Card style={styles.rest}>
         <Countdown endsAtMs={restEndsAtMs} totalMs={restMs} />
         <View style={styles.buttons}>
@@ -42,7 +42,6 @@ export function RestControls({ workout: { sets, next, restEndsAtMs, restMs } }) 
         </View>
       </Card>
       <LoadStepper
-        key={next.number}
         small
         title={t('execution.nextLoad')}
         loadKg={next.enteredKg}

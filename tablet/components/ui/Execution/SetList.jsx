@@ -26,7 +26,12 @@ export function SetList() {
             position < doneCount ? (
               <DoneSet key={position} set={sets[position]} scroller={scroller} />
             ) : (
-              <SetToCome key={position} number={position + 1} planned={planned} />
+              <SetToCome
+                key={position}
+                number={position + 1}
+                planned={planned}
+                isNext={position === doneCount}
+              />
             ),
           )}
         </View>
@@ -62,15 +67,16 @@ const DoneSet = memo(function DoneSet({ set: { number, parts }, scroller }) {
   );
 });
 
-const SetToCome = memo(function SetToCome({ number, planned }) {
+const SetToCome = memo(function SetToCome({ number, planned, isNext }) {
   const locale = useLocale();
   const { t } = locale;
+  const color = isNext ? colors.blueDeep : colors.muted;
   return (
-    <View role="listitem" style={styles.set}>
-      <AppText variant="strong" color={colors.muted}>
+    <View role="listitem" style={[styles.set, isNext && styles.next]}>
+      <AppText variant="strong" color={color}>
         {t('execution.set', { number })}
       </AppText>
-      <AppText color={colors.muted}>{describeSet(locale, planned)}</AppText>
+      <AppText color={color}>{describeSet(locale, planned)}</AppText>
     </View>
   );
 });
@@ -105,5 +111,6 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
   },
   done: { backgroundColor: colors.card },
+  next: { backgroundColor: colors.blueTint, borderColor: colors.blueSoft },
   add: { marginLeft: space.md },
 });

@@ -22,6 +22,8 @@ const LOOKS = {
 /** The tone and icon of a chip's or a cue's code. Those not listed are a tempo's phases. */
 export const lookOf = (code) => LOOKS[code] ?? correction('musical-notes');
 
+export const isFault = (cue) => cue !== null && lookOf(cue.code).tone === 'error';
+
 /** A load for a sentence, which must not wrap between the number and its unit. */
 export const unbrokenLoad = (kg, format) => kg && format.load(kg).replace(' ', '\u00A0');
 
