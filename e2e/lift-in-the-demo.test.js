@@ -10,10 +10,12 @@ import {
   press,
   readCount,
   readFigure,
+  readRanges,
   readSetTable,
   see,
   startWorkout,
   stopClock,
+  tap,
 } from './support/workout.js';
 
 async function openMidWorkout(t, setup) {
@@ -60,9 +62,27 @@ test('a played set has the weight and range typed, and stops when pressed again'
   await hurry(page, 8000);
 
   assert.equal(await readCount(page), 2);
-  const firstRep = page.getByRole('list', { name: 'Range of each rep' }).getByRole('listitem');
-  assert.equal(await firstRep.first().innerText(), '50');
+  assert.equal((await readRanges(page))[0], 50);
   assertNear(await readFigure(page, 'Work'), 2 * 32.5 * 9.81 * 0.5, 5);
+});
+
+test('each style of lifting gets its own word in the rest that follows', async (t) => {
+  const wordFor = {
+    'Constant tension': 'Full range on all 5 reps',
+    Tiring: 'Short range on reps 4, 5',
+    Squeeze: 'Lowered under control.',
+    'Let go': 'The load was dropped on reps 1–5',
+    'Drop set': '3 × 20 kg + 2 × 15 kg',
+  };
+  const page = await openMidWorkout(t, { targetSets: 6, targetReps: 5 });
+  for (const [style, word] of Object.entries(wordFor)) {
+    await press(page, style);
+    const playing = drawer(page).getByRole('button', { name: style, pressed: true });
+    while (await playing.count()) await hurry(page, 1000);
+    await hurry(page, 3600);
+    await see(page, word);
+    await tap(page, 'Skip');
+  }
 });
 
 test('one button lifts a whole workout: a warm-up, extra reps and a drop set', async (t) => {

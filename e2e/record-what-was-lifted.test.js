@@ -5,6 +5,7 @@ import { sum } from '@gym-station/core/numbers';
 import { assertNear } from '../core/test/truth.js';
 import { openTablet } from './support/browser.js';
 import { scanQr } from './support/login.js';
+import { setPlan } from './support/plan.js';
 import {
   beginAnonymously,
   button,
@@ -12,8 +13,10 @@ import {
   hurry,
   lift,
   liftAndGoOn,
+  press,
   readCount,
   readFigure,
+  readRanges,
   readSetTable,
   see,
   simulate,
@@ -60,6 +63,8 @@ test('a warm-up, extra reps, an early start and a drop set are stored as lifted'
   assert.equal(await readCount(page), 6);
   await see(page, '2 extra reps');
   await restSeconds(page, 15);
+  await see(page, 'Load 40 kg');
+  assert.deepEqual(await readRanges(page), Array(6).fill(30));
 
   await hurry(page, 9_000);
   await lift(page, { reps: 4, weightKg: 35 });
@@ -160,6 +165,28 @@ test('only a finished, accepted load is stored, and one tap takes the measured o
   assertSets(stored.sets.slice(0, 3), lifted.slice(0, 3));
   assert.equal(stored.sets[3].loadKg, 13.75);
   assertNear(stored.totalWorkJ, trueWorkJ(lifted), 6, 'work');
+});
+
+test('with no load reading, one tap makes the target the load', async (t) => {
+  const { page, server } = await openTablet(t);
+  const ana = await server.signIn('ana');
+  await setPlan(server, ana, { sets: [{ reps: 3, loadKg: 40 }] });
+  await simulate(page, 'setLoadCell', false);
+  await scanQr(page, ana);
+  await chooseFunction(page);
+  await press(page, 'Start');
+  await see(page, 'No load measured: your reps still count');
+  await stopClock(page);
+
+  await lift(page, { reps: 2 });
+  await see(page, 'No load measured. Is set 1 at 40 kg?');
+  assert.equal(await readFigure(page, 'Work'), 0);
+  await tap(page, 'Yes, 40 kg');
+  await lift(page, { reps: 1 });
+
+  const stored = await uploadedWorkout(page, ana);
+  assertSets(stored.sets, [['work', 3, 40]]);
+  assertNear(stored.totalWorkJ, 353, 2, 'work');
 });
 
 test("a stranger's reps do not go into the history of a member who walked away", async (t) => {

@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertNear } from '../../core/test/truth.js';
 import { openTablet } from '../support/browser.js';
-import { beginAnonymously, lift, readFigure, startWorkout } from '../support/workout.js';
+import {
+  beginAnonymously,
+  lift,
+  readFigure,
+  readRanges,
+  startWorkout,
+} from '../support/workout.js';
 
 test('3. Three anonymous reps of 30 cm are counted and measured, and work increases', async (t) => {
   const { page } = await openTablet(t);
@@ -17,6 +23,5 @@ test('3. Three anonymous reps of 30 cm are counted and measured, and work increa
     assertNear(rangeCm, 30, 1, 'range');
     assertNear(workJ, count * 20 * 9.81 * 0.3, 2, 'work');
   }
-  const bars = page.getByRole('list', { name: 'Range of each rep' }).getByRole('listitem');
-  assert.deepEqual(await bars.allInnerTexts(), ['30', '30', '30']);
+  assert.deepEqual(await readRanges(page), [30, 30, 30]);
 });

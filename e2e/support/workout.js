@@ -72,6 +72,12 @@ export const readCount = async (page) => Number(await page.getByTestId('rep-coun
 export const readChips = async (page) =>
   (await page.getByTestId('chips').innerText()).match(/[\p{L} ]+/gu);
 
+/** The centimetres over each rep's bar. */
+export async function readRanges(page) {
+  const bars = page.getByRole('list', { name: 'Range of each rep' }).getByRole('listitem');
+  return (await bars.allInnerTexts()).map(Number.parseFloat);
+}
+
 /** For `beforeLoad`: what the tablet says is then listed in `window.spoken`. */
 export const recordSpeech = (page) =>
   page.addInitScript(() => {
