@@ -4,9 +4,9 @@ import { checkAccessibility, openTablet } from './support/browser.js';
 import {
   choose,
   findMachine,
-  listMachines,
   onboard,
   openAdmin,
+  revokeTablets,
   type,
   typeAdmin,
 } from './support/technician.js';
@@ -14,6 +14,7 @@ import {
   beginAnonymously,
   button,
   chooseFunction,
+  hurry,
   lift,
   press,
   see,
@@ -38,16 +39,12 @@ async function leaveUnsentWorkout(page, server) {
   return { hasArrived: async () => (await newest()).id !== earlierId };
 }
 
-async function revokeTablets(server) {
-  const admin = await server.signIn('admin');
-  const { tablets } = (await listMachines(server)).find(({ id }) => id === server.demo.machineId);
-  for (const { id } of tablets) await admin.api('DELETE', `/tablets/${id}`);
-}
-
 test('the admin edits, deletes and adds functions, but never deletes the last', async (t) => {
   const { page, server } = await openTablet(t);
   const functionsOnServer = async () => (await findMachine(server)).functions;
   const [, row] = await functionsOnServer();
+  const admin = await server.signIn('admin');
+  const path = `/machines/${server.demo.machineId}`;
   await openAdmin(page, server.demo);
   await checkAccessibility(page);
   assert.equal(await button(page, 'Add a function').count(), 0);
@@ -58,19 +55,28 @@ test('the admin edits, deletes and adds functions, but never deletes the last', 
   await checkAccessibility(page);
   await simulate(page, 'setNetwork', false);
   await press(page, 'Save');
+  await press(page, 'New name');
   await see(page, 'The server cannot be reached.');
+  await admin.api('PATCH', `${path}/functions/${row.id}`, { startsAt: 'top' });
   await simulate(page, 'setNetwork', true);
   await press(page, 'Save');
+  await press(page, 'New name');
 
   await press(page, 'Delete Chest press');
   await checkAccessibility(page);
   await press(page, 'Cancel');
   assert.equal((await functionsOnServer()).length, 2);
   await press(page, 'Delete Chest press');
+  const holding = new Promise((hold) => page.route('**/functions/*', hold, { times: 1 }));
   await press(page, 'Delete');
+  const slowDeletion = await holding;
+  assert.ok(await button(page, 'Delete Low row').isDisabled());
+  await slowDeletion.continue();
   await see(page, 'A machine’s last function cannot be deleted.');
   assert.ok(await button(page, 'Delete Low row').isDisabled());
-  assert.deepEqual(await functionsOnServer(), [{ ...row, name: 'Low row', reversed: true }]);
+  assert.deepEqual(await functionsOnServer(), [
+    { ...row, name: 'Low row', startsAt: 'top', reversed: true },
+  ]);
 
   await press(page, 'Add a function');
   await type(page, 'Function name', 'Curl');
@@ -83,10 +89,52 @@ test('the admin edits, deletes and adds functions, but never deletes the last', 
   assert.deepEqual([curl.muscleGroup, curl.reversed], ['arms', false]);
 });
 
+test('a new exercise starts a new history, and a renamed machine leaves the old one', async (t) => {
+  const { page, server } = await openTablet(t);
+  const [ana, admin] = [await server.signIn('ana'), await server.signIn('admin')];
+  const history = await ana.api('GET', '/sessions');
+  const { id, gymId, functions } = await findMachine(server);
+  await admin.api('POST', '/machines', { gymId, name: 'Cable 01', functions });
+  await openAdmin(page, server.demo);
+
+  await press(page, 'Edit Chest press');
+  await type(page, 'Function name', 'seated  row');
+  await press(page, 'Save');
+  await see(page, 'The machine already has a function of that name.');
+  await type(page, 'Function name', 'Biceps curl');
+  await choose(page, 'Arms');
+  for (const name of ['Save', 'Cancel', 'Save', 'New exercise', 'Rename']) await press(page, name);
+  await type(page, 'Machine name', 'cable 01');
+  await press(page, 'Save');
+  await see(page, 'The gym already has a machine of that name.');
+  await type(page, 'Machine name', 'Cable 02');
+  await press(page, 'Save');
+  await press(page, 'Close');
+  await see(page, 'Anonymous');
+
+  const changed = await findMachine(server);
+  assert.deepEqual([changed.name, changed.functions[0].name], ['Cable 02', 'Biceps curl']);
+  assert.notEqual(changed.functions[0].id, functions[0].id);
+  assert.deepEqual(await ana.api('GET', '/sessions'), history);
+
+  // The tablet waits on Login while the gym's app replaces the other function.
+  const reading = page.waitForResponse(
+    async (answer) => answer.url().endsWith(id) && (await answer.text()).includes('Shrug'),
+  );
+  const shrug = { name: 'Shrug', muscleGroup: 'shoulders', replaces: functions[1].id };
+  await admin.api('POST', `/machines/${id}/functions`, shrug);
+  await reading;
+  await beginAnonymously(page, 'Shrug');
+});
+
 test('pairing another sensor asks first, and calls for a new calibration', async (t) => {
   const { page, server } = await openTablet(t);
   await openAdmin(page, server.demo);
   await press(page, 'Re-pair');
+  await choose(page, 'DFS-B5E4');
+  await press(page, 'Pair');
+  await hurry(page, 12_000);
+  await page.getByRole('alert').getByText('DFS-B5E4 does not answer').waitFor();
   await choose(page, 'DFS-3C09');
   await press(page, 'Pair');
   await press(page, 'Cancel');
@@ -115,6 +163,9 @@ test('a revoked tablet is enrolled again, and its waiting workout uploads', asyn
   await checkAccessibility(page);
   assert.equal(await workout.hasArrived(), false);
 
+  await press(page, 'Reset the tablet');
+  await see(page, /It is revoked, so its unsent workouts cannot upload/);
+  await press(page, 'Cancel');
   await press(page, 'Enrol again');
   await checkAccessibility(page);
   await typeAdmin(page, server.demo.admin);
@@ -129,6 +180,7 @@ test('an unsent workout survives a reset, and reaches its owner after onboarding
   const workout = await leaveUnsentWorkout(page, server);
   await openAdmin(page, server.demo);
   await press(page, 'Reset the tablet');
+  await see(page, /Unsent workouts are kept, and still reach this gym/);
   await press(page, 'Reset');
   await see(page, 'Sign in to your gym');
   // Its old token would otherwise deliver the workout before the new enrolment could.

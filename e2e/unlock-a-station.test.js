@@ -26,6 +26,16 @@ test('the lock outlasts a restart and a new date, and yields to the admin’s pa
   await press(page, 'Set the PIN');
   await see(page, 'Wrong email or password.');
   await checkAccessibility(page);
+  await press(page, 'Back');
+  await see(page, /Locked/);
+
+  // The form waits for the admin, but a password that is left in it does not.
+  await press(page, 'Forgot the PIN?');
+  await typeNewPin(page, '902110');
+  await typeAdmin(page, admin);
+  await page.clock.fastForward('02:00');
+  await press(page, 'Set the PIN');
+  await see(page, 'Enter the admin’s password.');
   await typeAdmin(page, admin);
   await press(page, 'Set the PIN');
   await press(page, 'Close');
@@ -34,6 +44,10 @@ test('the lock outlasts a restart and a new date, and yields to the admin’s pa
   await holdLogo(page);
   await enterPin(page, pin);
   await see(page, 'Wrong PIN. 2 tries left.');
+  await press(page, 'Back');
+  await see(page, 'Anonymous');
+  await holdLogo(page);
+  assert.equal(await page.getByText('Wrong PIN').count(), 0);
   await enterPin(page, '902110');
   await see(page, 'Admin menu');
 });

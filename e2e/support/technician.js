@@ -1,5 +1,5 @@
 // What an installer does at the machine: onboarding, the PIN and calibration.
-import { press, see, simulate } from './workout.js';
+import { button, hurry, press, see, simulate, stopClock } from './workout.js';
 
 const HOLD_LOGO_MS = 1_200;
 const HANDLE_ARRIVES_MS = 1_000;
@@ -7,6 +7,17 @@ const HANDLE_ARRIVES_MS = 1_000;
 export const type = (scope, label, text) => scope.getByLabel(label, { exact: true }).fill(text);
 
 export const choose = (scope, name) => scope.getByRole('radio', { name }).click();
+
+/** Taps a button, and the same spot again as soon as `outcome` shows, with no time in between. */
+export async function tapTwice(page, name, outcome) {
+  await button(page, name).hover();
+  await stopClock(page);
+  await press(page, name);
+  await see(page, outcome);
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.resume();
+}
 
 export async function typeAdmin(page, { email, password }) {
   await type(page, 'Admin email', email);
@@ -72,16 +83,16 @@ export async function openAdmin(page, { pin }) {
 /** Sets the machine's weight or position, and lets it come to rest. */
 export async function setMachine(page, control, value) {
   await simulate(page, control, value);
-  await page.clock.runFor(HANDLE_ARRIVES_MS);
+  await hurry(page, HANDLE_ARRIVES_MS);
 }
 
 /** Takes calibration's readings with 22.5 kg and 40.5 cm, and stops at the check. */
-export async function takeReadings(page) {
+export async function takeReadings(page, weight = { typed: '22,5', kg: 22.5 }) {
   await see(page, 'Connected');
   await setMachine(page, 'setWeightKg', 0);
   await press(page, 'Read the tare');
-  await type(page, 'Known weight', '22,5');
-  await setMachine(page, 'setWeightKg', 22.5);
+  await type(page, 'Known weight', weight.typed);
+  await setMachine(page, 'setWeightKg', weight.kg);
   await press(page, 'Read the weight');
   await press(page, 'Mark the start');
   await type(page, 'Distance lifted', ' 40.5 ');
@@ -99,3 +110,15 @@ export async function listMachines(server) {
 
 export const findMachine = async (server, id = server.demo.machineId) =>
   (await server.signIn('admin')).api('GET', `/machines/${id}`);
+
+/** Sets the demo gym's name, language or weight unit. */
+export async function changeGym(server, settings) {
+  const { gymId } = await findMachine(server);
+  await (await server.signIn('admin')).api('PATCH', `/gyms/${gymId}`, settings);
+}
+
+export async function revokeTablets(server) {
+  const admin = await server.signIn('admin');
+  const tablets = (await listMachines(server)).flatMap((machine) => machine.tablets);
+  for (const { id } of tablets) await admin.api('DELETE', `/tablets/${id}`);
+}

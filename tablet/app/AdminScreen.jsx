@@ -23,7 +23,8 @@ export function AdminScreen() {
 
   // A reset empties the station a moment before this screen goes.
   if (!state.config) return null;
-  if (!job) return <AdminMenu state={state} onOpen={setJob} />;
+  // A revocation is newer news than any failure that the menu is showing.
+  if (!job) return <AdminMenu key={state.revoked} state={state} onOpen={setJob} />;
 
   const Form = FORMS[job.form];
   return <Form state={state} machineFunction={job.machineFunction} onClose={() => setJob(null)} />;

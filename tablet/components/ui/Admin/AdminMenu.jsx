@@ -21,9 +21,10 @@ export function AdminMenu({ state, onOpen }) {
   const { technician } = useServices();
   const { isPortrait } = useLayout();
   const [failure, setFailure] = useState(null);
-  const { machine } = state;
+  const { machine, retirement, revoked } = state;
+  const isInService = !retirement && !revoked;
   const column = [styles.column, !isPortrait && styles.half];
-  const card = { state, onOpen, onFailure: setFailure };
+  const card = { state, canEdit: isInService, onOpen, onFailure: setFailure };
 
   return (
     <Guarded>
@@ -40,15 +41,22 @@ export function AdminMenu({ state, onOpen }) {
         }
         footer={failure && <Failure error={failure} />}
       >
-        <OutOfService {...state} onEnrol={() => onOpen({ form: 'enrol' })} />
-        <View style={[styles.column, !isPortrait && styles.sideBySide]}>
+        {!isInService && (
+          <OutOfService
+            reason={retirement ?? 'revoked'}
+            onEnrol={() => onOpen({ form: 'enrol' })}
+          />
+        )}
+        <View style={[styles.column, styles.growing, !isPortrait && styles.sideBySide]}>
           <View style={column}>
             <SensorCard {...card} />
             <FunctionsCard {...card} />
           </View>
-          <View style={column}>
+          <View style={[column, styles.growing]}>
             <TabletCard {...card} />
-            <UploadsPanel />
+            <View style={styles.uploadsRoom}>
+              <UploadsPanel style={styles.uploads} />
+            </View>
           </View>
         </View>
       </Screen>
@@ -56,10 +64,8 @@ export function AdminMenu({ state, onOpen }) {
   );
 }
 
-function OutOfService({ retirement, revoked, onEnrol }) {
+function OutOfService({ reason, onEnrol }) {
   const { t } = useLocale();
-  if (!retirement && !revoked) return null;
-  const reason = retirement ?? 'revoked';
   return (
     <Notice
       tone="error"
@@ -77,4 +83,8 @@ const styles = StyleSheet.create({
   column: { gap: space.md },
   sideBySide: { flexDirection: 'row' },
   half: { flex: 1 },
+  growing: { flexGrow: 1 },
+  // The queue may be any length, so it gets the room that is left and never stretches the page.
+  uploadsRoom: { flexGrow: 1, minHeight: 260 },
+  uploads: { position: 'absolute', width: '100%', maxHeight: '100%' },
 });

@@ -16,12 +16,13 @@ const summaryOf = ({ muscleGroup, startsAt, reversed }, t) =>
     ...(reversed ? [t('admin.functions.reversed')] : []),
   ].join(' · ');
 
-export function FunctionsCard({ state, onOpen, onFailure }) {
+export function FunctionsCard({ state, canEdit, onOpen, onFailure }) {
   const { t } = useLocale();
   const { station } = useServices();
   const { functions } = state.machine;
   const [toDelete, setToDelete] = useState(null);
   const [deletingId, setDeletingId] = useState(null);
+  const isBlocked = !canEdit || deletingId !== null;
   const isLast = functions.length <= FUNCTIONS_PER_MACHINE.min;
 
   async function confirmDelete() {
@@ -44,7 +45,7 @@ export function FunctionsCard({ state, onOpen, onFailure }) {
             iconOnly
             icon="create-outline"
             label={t('admin.functions.edit', { name: each.name })}
-            disabled={deletingId !== null}
+            disabled={isBlocked}
             onPress={() => onOpen({ form: 'function', machineFunction: each })}
           />
           <Button
@@ -53,12 +54,12 @@ export function FunctionsCard({ state, onOpen, onFailure }) {
             icon="trash-outline"
             label={t('admin.functions.delete', { name: each.name })}
             busy={deletingId === each.id}
-            disabled={isLast || deletingId !== null}
+            disabled={isLast || isBlocked}
             onPress={() => setToDelete(each)}
           />
         </Row>
       ))}
-      {isLast && (
+      {isLast && canEdit && (
         <AppText variant="caption" color={colors.muted}>
           {t('technician.problem.last_function')}
         </AppText>
@@ -67,6 +68,7 @@ export function FunctionsCard({ state, onOpen, onFailure }) {
         <Button
           kind="secondary"
           icon="add"
+          disabled={isBlocked}
           label={t('admin.functions.add')}
           onPress={() => onOpen({ form: 'function' })}
         />

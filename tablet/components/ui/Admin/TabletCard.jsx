@@ -6,7 +6,7 @@ import { Button } from '../Button.jsx';
 import { Dialog } from '../Dialog.jsx';
 import { MenuCard, Row } from './MenuCard.jsx';
 
-export function TabletCard({ state, onOpen, onFailure }) {
+export function TabletCard({ state, canEdit, onOpen, onFailure }) {
   const { t } = useLocale();
   const { technician } = useServices();
   const [isAsking, setIsAsking] = useState(false);
@@ -23,6 +23,7 @@ export function TabletCard({ state, onOpen, onFailure }) {
         <Button
           kind="secondary"
           label={t('admin.rename.open')}
+          disabled={!canEdit}
           onPress={() => onOpen({ form: 'rename' })}
         />
       </Row>

@@ -24,6 +24,7 @@ export function MachineStep({ answers, admin: { machines }, setback, frame }) {
       schema={object({
         machineName: string().when('machineId', ([id], any) => (id ? any : newName)),
       })}
+      hasList
       pinned={<Consequence machines={machines} setback={setback} />}
     >
       <MachineFields machines={machines} initialSearch={setback ? machineName : ''} />

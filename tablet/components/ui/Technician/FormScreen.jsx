@@ -15,6 +15,7 @@ import { StepRail } from './StepRail.jsx';
  * A screen that is one form. `onSubmit` gets the values as `schema` casts them; if it rejects, the
  * reason shows above the button and the values stay. `onBack` gets them as typed.
  * `pinned` and `otherAction` stay in sight with the button. One step of many has a `progress`.
+ * With `hasList`, the list scrolls and the fields above it stay put.
  */
 export function FormScreen({
   title,
@@ -29,6 +30,7 @@ export function FormScreen({
   onBack,
   otherAction,
   disabled,
+  hasList,
   children,
 }) {
   const { isPortrait } = useLayout();
@@ -57,18 +59,12 @@ export function FormScreen({
               >
                 {aside}
               </Header>
-              <Card style={[styles.card, isBesideRail && styles.fill]}>
-                <ScrollView
-                  tabIndex={0}
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={styles.fields}
-                >
-                  {children}
-                </ScrollView>
+              <Card style={[styles.shrinking, isBesideRail && styles.fill]}>
+                <Fields hasList={hasList}>{children}</Fields>
                 {pinned}
                 {status && <Failure error={status} />}
                 <View style={styles.actions}>
-                  <View style={styles.otherAction}>{otherAction}</View>
+                  <View style={styles.shrinking}>{otherAction}</View>
                   <Button
                     label={submitLabel}
                     busy={isSubmitting}
@@ -90,6 +86,19 @@ export function FormScreen({
   );
 }
 
+function Fields({ hasList, children }) {
+  if (hasList) return <View style={[styles.fields, styles.listArea]}>{children}</View>;
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.fields}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 // The card shrinks to the space that the keyboard leaves, and only its fields scroll.
 const styles = StyleSheet.create({
   page: { flex: 1 },
@@ -98,9 +107,9 @@ const styles = StyleSheet.create({
   column: { flexShrink: 1, gap: space.md },
   narrow: { width: '100%', maxWidth: 840 },
   fill: { flex: 1 },
-  card: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
+  listArea: { flexGrow: 1, flexShrink: 1 },
   fields: { gap: space.md },
   actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.md },
-  otherAction: { flexShrink: 1 },
   submit: { minWidth: 220 },
 });

@@ -1,13 +1,19 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { colors, space } from '../../../constants/theme.js';
 import { AppText } from '../AppText.jsx';
 import { Choice } from '../Choice.jsx';
 import { Icon } from '../Icon.jsx';
 
-/** One choice among many `rows`, each `{ id, name, detail }`. */
+/** One choice among many `rows`, each `{ id, name, detail }`. It scrolls by itself. */
 export function PickList({ label, rows, chosenId, onChoose }) {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.list}>
+    <ScrollView
+      role="radiogroup"
+      aria-label={label}
+      keyboardShouldPersistTaps="handled"
+      nestedScrollEnabled
+      contentContainerStyle={styles.list}
+    >
       {rows.map((row) => {
         const isChosen = row.id === chosenId;
         return (
@@ -19,13 +25,19 @@ export function PickList({ label, rows, chosenId, onChoose }) {
             <AppText variant="strong" style={styles.name}>
               {row.name}
             </AppText>
-            <AppText variant="caption" color={colors.muted} align="right" style={styles.detail}>
+            <AppText
+              variant="caption"
+              color={colors.muted}
+              align="right"
+              numberOfLines={2}
+              style={styles.detail}
+            >
               {row.detail}
             </AppText>
           </Choice>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 

@@ -34,6 +34,7 @@ export function SensorForm({ otherMachines = [], ...props }) {
       initialValues={{ sensor: null }}
       schema={schema}
       pinned={<MovementCheck />}
+      hasList
       {...props}
     >
       <SensorPicker otherMachines={otherMachines} />
