@@ -11,6 +11,7 @@ const MINUTE_MS = 60_000;
 
 const statusOf = async (gym) => (await fleetOf(gym))[0];
 const problemsOf = async (gym) => (await statusOf(gym)).problems;
+const retirementOf = async ({ get, machine }) => (await get(`/machines/${machine.id}`)).retirement;
 const tabletIdsOf = async (gym) => (await statusOf(gym)).tablets.map(({ id }) => id);
 
 test('each machine lists what its tablet last found wrong', async () => {
@@ -74,12 +75,12 @@ test('a replaced tablet hands in its workouts, edits nothing, and retires itself
   const machineId = tablet.machine.id;
   const { token } = await tablet.logIn(ana);
   const spare = await gym.newTablet(tablet.machine);
-  assert.equal((await report(tablet)).retirement, null);
+  assert.equal(await retirementOf(tablet), undefined);
   await spare.delete(`/tablets/${spare.id}`);
 
   const successor = await gym.admin.post('/tablets', { machineId, replace: true });
-  const lastWords = { sensorState: 'lost', areUploadsStuck: true };
-  assert.equal((await report(tablet, lastWords)).retirement, 'replaced');
+  await report(tablet, { sensorState: 'lost', areUploadsStuck: true });
+  assert.equal(await retirementOf(tablet), 'replaced');
   assert.deepEqual(await tabletIdsOf(gym), [successor.id, tablet.id]);
   assert.deepEqual(await problemsOf(gym), ['needs_calibration', 'uploads_stuck']);
   const renaming = tablet.send('PATCH', `/machines/${machineId}`, { name: 'Mine' });
@@ -120,7 +121,7 @@ test('a retired machine keeps its history, takes waiting workouts, and frees its
   await gym.admin.delete(path);
   assert.equal((await tablet.get(path)).retiredAt, retiredAt);
   assert.deepEqual(await fleetOf(gym), []);
-  assert.equal((await report(tablet)).retirement, 'machine_retired');
+  assert.equal(await retirementOf(tablet), 'machine_retired');
   await assertRefused(gym.admin.send('PATCH', path, { name: 'Back' }), 409, 'machine_retired');
   await assertRefused(gym.admin.send('POST', '/tablets', { machineId }), 409, 'machine_retired');
 

@@ -1,6 +1,7 @@
 import { requireMachine, requireMachineEditor, requireRole, ROLES } from '../access.js';
 import { Forbidden, NotFound, refusal } from '../http/refusals.js';
 import { Id, IdParams, NoContent, object, pageOf, PageQuery } from '../http/schemas.js';
+import { retirementOf } from '../tablets/tablets.js';
 import { addCalibration, listCalibrations } from './calibrations.js';
 import { listFleet } from './fleet.js';
 import {
@@ -78,7 +79,8 @@ function fleetRoutes(app, context) {
     },
     async handler({ caller, params }) {
       await requireMachine(context, caller, params.id);
-      return readMachine(context, params.id);
+      const machine = await readMachine(context, params.id);
+      return { ...machine, retirement: caller.tablet && retirementOf(caller.tablet, machine) };
     },
   });
 

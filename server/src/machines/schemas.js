@@ -111,17 +111,24 @@ export const NewMachine = named('NewMachine', object({ gymId: Id, ...wholeMachin
 
 const { language, weightUnit } = Gym.properties;
 
+const machineProperties = {
+  id: string,
+  gymId: string,
+  gymName: string,
+  gym: object({ name: string, language, weightUnit }),
+  name: string,
+  functions: arrayOf(MachineFunction),
+  calibration: orNull(Calibration),
+  retiredAt: orNull(Time),
+};
+
 export const Machine = named(
   'Machine',
-  object({
-    id: string,
-    gymId: string,
-    gymName: string,
-    gym: object({ name: string, language, weightUnit }),
-    name: string,
-    functions: arrayOf(MachineFunction),
-    calibration: orNull(Calibration),
-    retiredAt: orNull(Time),
+  object(machineProperties, {
+    retirement: described(
+      oneOf(['replaced', 'machine_retired']),
+      'Only for a tablet that should retire, once it has uploaded everything',
+    ),
   }),
   {
     id: EXAMPLE_IDS.machine,
@@ -138,7 +145,7 @@ export const Machine = named(
 export const MachineStatus = named(
   'MachineStatus',
   object({
-    ...Machine.properties,
+    ...machineProperties,
     problems: described(arrayOf(oneOf(Object.keys(PROBLEMS))), 'Empty when it needs nobody'),
     tablets: arrayOf(Tablet),
   }),

@@ -1,8 +1,8 @@
 import { requireMachine, requireTablet } from '../access.js';
 import { Forbidden, NotFound, refusal } from '../http/refusals.js';
 import { IdParams, NoContent } from '../http/schemas.js';
-import { Enrolment, NewTablet, TabletReport, TabletStanding } from './schemas.js';
-import { enrolTablet, revokeTablet, takeReport } from './tablets.js';
+import { Enrolment, NewTablet, TabletReport } from './schemas.js';
+import { enrolTablet, keepReport, revokeTablet } from './tablets.js';
 import { requireOwnTablet } from './tabletTokens.js';
 
 const tags = ['Tablets'];
@@ -36,11 +36,12 @@ export async function tabletRoutes(app, { context }) {
       summary: 'Report a tablet’s health, as that tablet',
       params: IdParams,
       body: TabletReport,
-      response: { 200: TabletStanding, 403: Forbidden },
+      response: { 204: NoContent, 403: Forbidden },
     },
-    async handler({ caller: { tablet }, params, body }) {
+    async handler({ caller: { tablet }, params, body }, reply) {
       requireOwnTablet(tablet, params.id);
-      return takeReport(context, tablet, body);
+      await keepReport(context, tablet.id, body);
+      reply.code(204);
     },
   });
 

@@ -7,7 +7,6 @@ import {
   Name,
   named,
   object,
-  oneOf,
   orNull,
   string,
   text,
@@ -57,18 +56,6 @@ export const TabletReport = named(
     queueLength: 0,
     areUploadsStuck: false,
   },
-);
-
-export const TabletStanding = named(
-  'TabletStanding',
-  object({
-    id: string,
-    retirement: described(
-      orNull(oneOf(['replaced', 'machine_retired'])),
-      'Why the tablet should end its enrolment, once it has uploaded all that it holds',
-    ),
-  }),
-  { id: EXAMPLE_IDS.tablet, retirement: null },
 );
 
 export const Tablet = named(

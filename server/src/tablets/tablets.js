@@ -73,21 +73,24 @@ export async function revokeTablet({ db, engine, now }, id) {
   await engine.publish({ tabletId: id, isRevoked: true });
 }
 
-/**
- * Keeps a tablet's report, and tells it whether to retire. The server cannot do that for it: only
- * the tablet knows that no workout is under way or still to come.
- */
-export async function takeReport({ db }, { id, replacedAt }, sent) {
-  const report = JSON.stringify(sent);
-  const { queueLength } = sent;
-  const stored = await enrolledTablets(db)
-    .select(['report', 'queueLength', 'retiredAt'])
-    .where('tablets.id', '=', id)
-    .executeTakeFirst();
+/** Most reports repeat the last one, and then write nothing. */
+export function keepReport({ db }, id, sent) {
+  const [report, { queueLength }] = [JSON.stringify(sent), sent];
+  const isNews = (eb) =>
+    eb('report', 'is distinct from', report).or('queueLength', '!=', queueLength);
+  return db
+    .updateTable('tablets')
+    .set({ report, queueLength })
+    .where('id', '=', id)
+    .where(isNews)
+    .execute();
+}
 
-  if (report !== stored?.report || queueLength !== stored.queueLength) {
-    await db.updateTable('tablets').set({ report, queueLength }).where('id', '=', id).execute();
-  }
-  if (stored?.retiredAt) return { id, retirement: 'machine_retired' };
-  return { id, retirement: replacedAt ? 'replaced' : null };
+/**
+ * Why a tablet should retire, if it should. The server cannot do that for it: only the tablet knows
+ * that no workout is under way or still to come.
+ */
+export function retirementOf({ replacedAt }, machine) {
+  if (machine.retiredAt) return 'machine_retired';
+  return replacedAt ? 'replaced' : undefined;
 }

@@ -55,7 +55,7 @@ export const createTablet = (connection, tablet) =>
   having('token', request(connection, 'POST', '/tablets', tablet));
 
 export const sendReport = (connection, report) =>
-  having('id', request(connection, 'PUT', `/tablets/${connection.tabletId}/report`, report));
+  request(connection, 'PUT', `/tablets/${connection.tabletId}/report`, report);
 
 export const retireTablet = (connection) =>
   request(connection, 'DELETE', `/tablets/${connection.tabletId}`);

@@ -41,10 +41,7 @@ export function startCheckIns({ station, sensorLink, sessions, visit, appVersion
   }
 
   async function report() {
-    await station.call(
-      (connection) => sendReport(connection, health()),
-      ({ retirement }) => ({ retirement }),
-    );
+    await station.call((connection) => sendReport(connection, health()));
     if (isReadyToRetire()) await station.call(retireTablet, () => ({ revoked: true }));
   }
 
@@ -56,8 +53,8 @@ export function startCheckIns({ station, sensorLink, sessions, visit, appVersion
   });
 
   function lookForChange() {
-    const { config, machine } = station.getState();
-    const look = config && JSON.stringify([config.tabletId, machine, health(), isReadyToRetire()]);
+    const { config } = station.getState();
+    const look = config && JSON.stringify([config.tabletId, health(), isReadyToRetire()]);
     if (look !== lastLook) checkIn();
     lastLook = look;
   }

@@ -47,11 +47,12 @@ export function createMachineSync({ record, link }) {
     const { machine: cached, revoked: wasRevoked } = record.getState();
     return link.call(
       (connection) => readMachine(connection, cached.id),
-      (machine, stored) => ({
+      ({ retirement = null, ...machine }, stored) => ({
         // An edit since we asked makes this answer the older news.
         machine: stored.machine === cached ? machine : stored.machine,
         calibrations: takeUp(machine.calibration, stored),
         revoked: stored.revoked && !wasRevoked,
+        retirement,
       }),
     );
   }
