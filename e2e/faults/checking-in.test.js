@@ -102,7 +102,7 @@ test('a queue that stands for five minutes is stuck, and a long workout is not',
 });
 
 const WAYS_OUT = {
-  replaced: (gym, machine) => gym.install(machine),
+  tablet_replaced: (gym, machine) => gym.install(machine),
   machine_retired: (gym, { id }) => gym.admin.delete(`/machines/${id}`),
 };
 

@@ -17,6 +17,8 @@ import { refuseUnknownInput } from './http/unknownInput.js';
 import { validationError, validatorCompiler } from './http/validation.js';
 import { IDENTIFY } from './identify.js';
 import { loginRoutes } from './logins/routes.js';
+import { calibrationRoutes } from './machines/calibrationRoutes.js';
+import { machineEditRoutes } from './machines/editRoutes.js';
 import { machineRoutes } from './machines/routes.js';
 import { meRoutes } from './me/routes.js';
 import { phoneRoutes } from './phone/routes.js';
@@ -39,6 +41,8 @@ const ROUTES = [
   gymKeyRoutes,
   trainerRoutes,
   machineRoutes,
+  machineEditRoutes,
+  calibrationRoutes,
   tabletRoutes,
   challengeRoutes,
   phoneRoutes,

@@ -26,6 +26,12 @@ import {
 import { Tablet } from '../tablets/schemas.js';
 import { PROBLEMS } from './fleet.js';
 
+export const CONFLICTS = {
+  retired: { machine_retired: 'The machine is retired' },
+  machineName: { machine_name_taken: 'The gym has a machine of that name' },
+  functionName: { function_name_taken: 'Two functions would share a name' },
+};
+
 const scale = {
   tareRaw: within(integer, { min: -(2 ** 31), max: 2 ** 31 - 1 }),
   kgPerRaw: { ...number, exclusiveMinimum: 0, maximum: UPLOAD.loadKg.max },
@@ -126,7 +132,7 @@ export const Machine = named(
   'Machine',
   object(machineProperties, {
     retirement: described(
-      oneOf(['replaced', 'machine_retired']),
+      oneOf(['tablet_replaced', 'machine_retired']),
       'Only for a tablet that should retire, once it has uploaded everything',
     ),
   }),

@@ -92,5 +92,5 @@ export function keepReport({ db }, id, sent) {
  */
 export function retirementOf({ replacedAt }, machine) {
   if (machine.retiredAt) return 'machine_retired';
-  return replacedAt ? 'replaced' : undefined;
+  return replacedAt ? 'tablet_replaced' : undefined;
 }
