@@ -80,7 +80,7 @@ test('a replaced tablet hands in its workouts, edits nothing, and retires itself
 
   const successor = await gym.admin.post('/tablets', { machineId, replace: true });
   await report(tablet, { sensorState: 'lost', areUploadsStuck: true });
-  assert.equal(await retirementOf(tablet), 'replaced');
+  assert.equal(await retirementOf(tablet), 'tablet_replaced');
   assert.deepEqual(await tabletIdsOf(gym), [successor.id, tablet.id]);
   assert.deepEqual(await problemsOf(gym), ['needs_calibration', 'uploads_stuck']);
   const renaming = tablet.send('PATCH', `/machines/${machineId}`, { name: 'Mine' });
@@ -90,6 +90,19 @@ test('a replaced tablet hands in its workouts, edits nothing, and retires itself
   await tablet.delete(`/tablets/${tablet.id}`);
   assert.deepEqual(await tabletIdsOf(gym), [successor.id]);
   await assertRefused(tablet.send('GET', `/machines/${machineId}`), 401, 'tablet_revoked');
+});
+
+test('workouts on a replaced tablet that was switched off are stuck', async () => {
+  const gym = await api.newGym();
+  const old = await gym.newTablet();
+  await report(old, { queueLength: 2 });
+  const successor = await gym.newTablet(old.machine);
+  await report(successor);
+  assert.deepEqual(await problemsOf(gym), []);
+
+  api.skipTime(6 * MINUTE_MS);
+  await report(successor);
+  assert.deepEqual(await problemsOf(gym), ['uploads_stuck']);
 });
 
 test('an enrolment that is repeated leaves one tablet, and takes over no other', async () => {

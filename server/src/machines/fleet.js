@@ -8,17 +8,23 @@ import { machinesWithGyms, presentMachines } from './machines.js';
 const UNTROUBLED_SENSOR_STATES = ['connected', 'scanning', 'idle'];
 
 const lastHeardAt = ({ lastSeenAt, enrolledAt }) => lastSeenAt ?? enrolledAt;
+const isSilent = (tablet, nowMs) => nowMs - lastHeardAt(tablet) > TABLET_SILENT_AFTER_MS;
+
+/** A tablet that sends no reports, or has stopped sending them, is judged by its queue. */
+function hasStuckUploads(tablet, nowMs) {
+  const { report, queueLength } = tablet;
+  return report?.areUploadsStuck || (queueLength > 0 && (!report || isSilent(tablet, nowMs)));
+}
 
 /** Why a machine may need someone. `report` is the last one from its `tablet`, if it has both. */
 export const PROBLEMS = {
   no_tablet: ({ tablet }) => !tablet,
-  silent: ({ tablet, nowMs }) => tablet && nowMs - lastHeardAt(tablet) > TABLET_SILENT_AFTER_MS,
+  silent: ({ tablet, nowMs }) => tablet && isSilent(tablet, nowMs),
   sensor_lost: ({ report }) => report && !UNTROUBLED_SENSOR_STATES.includes(report.sensorState),
   no_load_reading: ({ report }) => report?.sensorState === 'connected' && !report.hasLoadReading,
   needs_calibration: ({ report, machine }) => !(report?.isCalibrated ?? machine.calibration),
   // Workouts on a replaced tablet are as much at risk as any.
-  uploads_stuck: ({ tablets }) =>
-    tablets.some(({ report, queueLength }) => report?.areUploadsStuck ?? queueLength > 0),
+  uploads_stuck: ({ tablets, nowMs }) => tablets.some((each) => hasStuckUploads(each, nowMs)),
 };
 
 function problemsOf(machine, tablets, nowMs) {
