@@ -66,6 +66,19 @@ test('a slow refresh undoes neither an edit nor a reset', async (t) => {
   assert.equal(station.getState().machine, null);
 });
 
+test('the slow answer to an edit does not hide a later change', async (t) => {
+  const { station, press, row, path } = await install();
+  const holding = holdAnswer(t, /PATCH/);
+  const renaming = station.renameMachine('Duo');
+  const release = await holding;
+  await gym.admin.delete(`${path}/functions/${press.id}`);
+  await station.refresh();
+  release();
+  await renaming;
+  await new Promise(station.subscribe);
+  await assertFunctions(station, [row]);
+});
+
 test('the gym’s name, language and unit are kept for a start with no network', async () => {
   const other = await newGym(api);
   const station = await other.install();

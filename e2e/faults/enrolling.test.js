@@ -116,7 +116,10 @@ test('of two tablets that onboard one machine at once, the second is sent back t
 
   const states = both.map(({ getState }) => getState());
   assert.deepEqual(states.map(({ step }) => step).sort(), ['done', 'machine']);
-  assert.equal(states.find(({ setback }) => setback === 'name_taken').admin.machines.length, 1);
+  assert.equal(
+    states.find(({ returnReason }) => returnReason === 'name_taken').admin.machines.length,
+    1,
+  );
   assert.equal((await fleetOf(gym)).length, 1);
 });
 

@@ -68,8 +68,7 @@ export async function newGym(api) {
   const login = { serverUrl: api.origin, gymCode, email: admin.email, password: PASSWORD };
 
   async function enrol(station, machine = { name: uniqueName('Duo'), functions: FUNCTIONS }) {
-    const enrolment = { machine, sensor: SENSOR, pin: PIN, replace: true };
-    await station.enrol({ admin: await signInAdmin(login), ...enrolment });
+    await station.enrol({ admin: await signInAdmin(login), machine, sensor: SENSOR, pin: PIN });
     return station;
   }
 

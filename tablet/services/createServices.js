@@ -12,6 +12,7 @@ import { createRecords } from './records.js';
 import { createLocale } from './locale/createLocale.js';
 import { translations } from './locale/translations.js';
 import { createLogin } from './login/createLogin.js';
+import { followPairedSensor } from './sensor/pairedSensor.js';
 import { createSessions } from './sessions/createSessions.js';
 import { startCheckIns } from './station/checkIns.js';
 import { createStation } from './station/createStation.js';
@@ -44,19 +45,7 @@ export function createServices({ sensorLink }) {
   const login = createLogin({ records, station, visit, sessions, locale });
   const coach = createCoach({ alerts, visit, locale });
   const training = createTraining({ sensorLink, station, visit, sessions, coach, locale, newId });
-
-  function connectPairedSensor() {
-    const { config } = station.getState();
-    if (config) sensorLink.connect({ id: config.sensorDeviceId, name: config.sensorName });
-    else sensorLink.disconnect();
-  }
-
-  let pairedSensorId;
-  station.subscribe(({ config }) => {
-    if (config?.sensorDeviceId === pairedSensorId) return;
-    pairedSensorId = config?.sensorDeviceId;
-    connectPairedSensor();
-  });
+  const connectPairedSensor = followPairedSensor({ station, visit, sensorLink });
 
   async function start() {
     await station.load();

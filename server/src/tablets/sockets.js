@@ -27,7 +27,7 @@ function parse(data) {
   }
 }
 
-function converse(context, hub, socket) {
+function serveSocket(context, hub, socket) {
   const deadline = setTimeout(() => socket.close(CLOSE.timedOut), REQUEST_TIMEOUT_MS);
   socket.once('close', () => clearTimeout(deadline));
 
@@ -70,7 +70,7 @@ export function tabletSockets(app, context) {
     scope.get('/ws', {
       config: { caller: 'anyone' },
       schema,
-      wsHandler: (socket) => converse(context, hub, socket),
+      wsHandler: (socket) => serveSocket(context, hub, socket),
       async handler() {
         throw new ApiError(426, 'upgrade_required', 'Open this address as a WebSocket.');
       },

@@ -1,8 +1,8 @@
 import { CHECK_IN_EVERY_MS, UPLOADS_STUCK_AFTER_MS } from '@gym-station/core/limits';
 import { retireTablet, sendReport } from '../api/stationApi.js';
-import { joined } from './turns.js';
+import { coalesced } from './serialQueue.js';
 
-const LOOK_EVERY_MS = 2_000;
+const CHECK_HEALTH_EVERY_MS = 2_000;
 
 /**
  * Keeps the tablet in touch with its server on any screen: on a timer, and soon after its health
@@ -10,7 +10,7 @@ const LOOK_EVERY_MS = 2_000;
  */
 export function startCheckIns({ station, sensorLink, sessions, visit, appVersion }) {
   let hasLoadReading = true;
-  let lastLook = null;
+  let lastStatus = null;
   let queue = { length: 0, movedAtMs: 0 };
 
   /** Whether a workout was refused, or the queue has not got shorter for a long time. */
@@ -46,17 +46,17 @@ export function startCheckIns({ station, sensorLink, sessions, visit, appVersion
   }
 
   /** Never rejects: the next one makes up for it. */
-  const checkIn = joined(async () => {
+  const checkIn = coalesced(async () => {
     await station.refresh();
     const { config, revoked } = station.getState();
     if (config && !revoked) await report().catch(() => {});
   });
 
-  function lookForChange() {
+  function checkInIfChanged() {
     const { config } = station.getState();
-    const look = config && JSON.stringify([config.tabletId, health(), isReadyToRetire()]);
-    if (look !== lastLook) checkIn();
-    lastLook = look;
+    const status = config && JSON.stringify([config.tabletId, health(), isReadyToRetire()]);
+    if (status !== lastStatus) checkIn();
+    lastStatus = status;
   }
 
   const stopListening = sensorLink.onSample(({ raw, overloaded }) => {
@@ -64,9 +64,9 @@ export function startCheckIns({ station, sensorLink, sessions, visit, appVersion
   });
   const timers = [
     setInterval(checkIn, CHECK_IN_EVERY_MS),
-    setInterval(lookForChange, LOOK_EVERY_MS),
+    setInterval(checkInIfChanged, CHECK_HEALTH_EVERY_MS),
   ];
-  lookForChange();
+  checkInIfChanged();
 
   function stop() {
     stopListening();

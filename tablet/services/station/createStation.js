@@ -1,9 +1,9 @@
 import { isSameName } from '@gym-station/core/names';
 import { createMachine, readMachine } from '../api/stationApi.js';
-import { createMachineSync, takeUp } from './machineSync.js';
+import { createMachineSync, withServerCalibration } from './machineSync.js';
 import { createPin } from './pin.js';
 import { createServerLink } from './serverLink.js';
-import { createStationRecord, UNBOXED } from './stationRecord.js';
+import { createStationRecord, NOT_ENROLLED } from './stationRecord.js';
 
 /** This tablet's place in a gym: its machine, sensor, calibration and credentials. */
 export function createStation({ records, secrets, newId, randomHex }) {
@@ -39,34 +39,33 @@ export function createStation({ records, secrets, newId, randomHex }) {
     },
 
     /**
-     * Takes over `machine` if it has an id, or else makes it. With `replace`, the machine's other
-     * tablets retire. Safe to repeat after a failure.
+     * Takes over `machine` if it has an id, or else makes it. The machine's other tablets then
+     * retire. Safe to repeat after a failure.
      */
-    async enrol({ admin, machine: chosen, sensor, pin: newPin, replace = false }) {
+    async enrol({ admin, machine: chosen, sensor, pin: newPin }) {
       const machine = chosen.id
         ? await readMachine(admin.connection, chosen.id)
         : await addMachine(admin, chosen);
       await pin.set(newPin);
       const config = {
         serverUrl: admin.connection.serverUrl,
-        tabletId: await link.enrol(admin, { machineId: machine.id, replace }),
+        tabletId: await link.enrol(admin, machine.id),
         gymId: admin.gym.id,
         machineId: machine.id,
         sensorDeviceId: sensor.id,
         sensorName: sensor.name,
         onboardedAt: new Date().toISOString(),
       };
-      const calibrations = takeUp(machine.calibration, { ...UNBOXED, config });
+      const calibrations = withServerCalibration(machine.calibration, { ...NOT_ENROLLED, config });
       // The config is written last: until it exists, the tablet counts as new.
-      await record.change(() => ({ ...UNBOXED, config, machine, calibrations }));
+      await record.change(() => ({ ...NOT_ENROLLED, config, machine, calibrations }));
       unfinishedMachines = [];
       await admin.signOut();
     },
 
     /** Puts the tablet back in service. Its machine, sensor, calibration and PIN stay. */
     async enrolAgain(admin) {
-      const { machineId } = record.getState().config;
-      const tabletId = await link.enrol(admin, { machineId, replace: true });
+      const tabletId = await link.enrol(admin, record.getState().config.machineId);
       await record.change(({ config }) => ({
         config: { ...config, tabletId },
         revoked: false,
@@ -87,7 +86,7 @@ export function createStation({ records, secrets, newId, randomHex }) {
 
     /** Forgets the station. Unsent workouts and their tokens are the queue's, and stay. */
     async reset() {
-      await record.change(() => UNBOXED);
+      await record.change(() => NOT_ENROLLED);
       await forgetSecrets();
     },
   };

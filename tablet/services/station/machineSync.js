@@ -6,7 +6,7 @@ import {
   renameMachine,
   uploadCalibration,
 } from '../api/stationApi.js';
-import { createTurns, joined } from './turns.js';
+import { createSerialQueue, coalesced } from './serialQueue.js';
 
 const withCalibration = (calibrations, added) => [
   ...calibrations.filter(({ sensorName }) => sensorName !== added.sensorName),
@@ -14,7 +14,7 @@ const withCalibration = (calibrations, added) => [
 ];
 
 /** The tablet's `calibrations` once it has heard of the server's current one. */
-export function takeUp(offered, { calibrations, config }) {
+export function withServerCalibration(offered, { calibrations, config }) {
   if (!offered) return calibrations;
   // One that names no sensor is for the one that is paired when it first arrives.
   const known = calibrations.find(({ updatedAt }) => updatedAt === offered.updatedAt);
@@ -27,7 +27,7 @@ export function takeUp(offered, { calibrations, config }) {
 
 /** Keeps the cached machine and calibrations in step with a server that may be away for days. */
 export function createMachineSync({ record, link }) {
-  const inTurn = createTurns();
+  const enqueue = createSerialQueue();
 
   const pushCalibration = (unsent) =>
     link.call(
@@ -50,7 +50,7 @@ export function createMachineSync({ record, link }) {
       ({ retirement = null, ...machine }, stored) => ({
         // An edit since we asked makes this answer the older news.
         machine: stored.machine === cached ? machine : stored.machine,
-        calibrations: takeUp(machine.calibration, stored),
+        calibrations: withServerCalibration(machine.calibration, stored),
         revoked: stored.revoked && !wasRevoked,
         retirement,
       }),
@@ -58,7 +58,7 @@ export function createMachineSync({ record, link }) {
   }
 
   /** Never rejects: on any failure the station carries on with what it has cached. */
-  const refresh = joined(async () => {
+  const refresh = coalesced(async () => {
     for (const step of [pushCalibrations, pullMachine]) {
       if (link.connection()) await step().catch(() => {});
     }
@@ -84,15 +84,14 @@ export function createMachineSync({ record, link }) {
 
   /** An edit needs the server, and sends only what it changes, so it undoes nobody else's. */
   const editing = (send) => (change) =>
-    inTurn(() =>
+    enqueue(() =>
       link.call(
         (connection) => send(connection, record.getState().machine.id, change),
         (machine) => ({ machine }),
       ),
-    ).catch((error) => {
-      // The cached machine may be why it failed, or the edit may have arrived after all.
+    ).finally(() => {
+      // A slow answer may be older than what it replaced, and a failed edit may have arrived.
       refresh();
-      throw error;
     });
 
   return {

@@ -13,8 +13,8 @@ export function createPin({ secrets, randomHex }) {
   const record = secrets.single('station.pinHash');
   return {
     set(pin) {
-      const recipe = { salt: randomHex(SALT_BYTES), rounds: ROUNDS };
-      return record.write({ ...recipe, hash: hashOf(pin, recipe) });
+      const settings = { salt: randomHex(SALT_BYTES), rounds: ROUNDS };
+      return record.write({ ...settings, hash: hashOf(pin, settings) });
     },
 
     async matches(pin) {

@@ -36,9 +36,9 @@ export function createServerLink({ record, secrets, newId }) {
   }
 
   /** Gets a new token on the admin's word, and resolves with the tablet's new id. */
-  async function enrol({ gym, connection: asAdmin }, { machineId, replace }) {
+  async function enrol({ gym, connection: asAdmin }, machineId) {
     if (!unfinishedIds.has(gym.id)) unfinishedIds.set(gym.id, newId());
-    const wanted = { id: unfinishedIds.get(gym.id), machineId, replace };
+    const wanted = { id: unfinishedIds.get(gym.id), machineId, replace: true };
     const { id, token } = await createTablet(asAdmin, wanted);
     await storedCredential.write({ id, token });
     credential = { id, token };

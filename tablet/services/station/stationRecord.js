@@ -1,8 +1,8 @@
 import { withGym } from '../api/stationApi.js';
 import { createStore } from '../store.js';
-import { createTurns } from './turns.js';
+import { createSerialQueue } from './serialQueue.js';
 
-export const UNBOXED = {
+export const NOT_ENROLLED = {
   config: null,
   machine: null,
   // Each holds one for each sensor at most, so that pairing the wrong sensor loses nothing.
@@ -13,10 +13,10 @@ export const UNBOXED = {
 };
 
 function fromFormat1({ config, machine, calibration, isCalibrationUnsent, revoked }) {
-  if (!config) return UNBOXED;
+  if (!config) return NOT_ENROLLED;
   const { gymName, ...lasting } = config;
   return {
-    ...UNBOXED,
+    ...NOT_ENROLLED,
     config: lasting,
     machine: withGym({ gymName, ...machine }),
     [isCalibrationUnsent ? 'unsentCalibrations' : 'calibrations']: calibration ? [calibration] : [],
@@ -37,9 +37,9 @@ function stateOf({ calibrations, unsentCalibrations, ...shown }) {
 /** What the tablet knows of its station. It is one record, so a power cut leaves no half of it. */
 export function createStationRecord(records) {
   const record = records.single('station', [fromFormat1]);
-  const { getState, setState, subscribe } = createStore(stateOf(UNBOXED));
-  const inTurn = createTurns();
-  let stored = UNBOXED;
+  const { getState, setState, subscribe } = createStore(stateOf(NOT_ENROLLED));
+  const enqueue = createSerialQueue();
+  let stored = NOT_ENROLLED;
 
   function show(value) {
     stored = value;
@@ -61,8 +61,8 @@ export function createStationRecord(records) {
     getState,
     subscribe,
     getStored: () => stored,
-    load: async () => show((await record.read()) ?? UNBOXED),
+    load: async () => show((await record.read()) ?? NOT_ENROLLED),
     /** Stores `patchFor(stored)`, if any, after earlier changes. A failed write changes nothing. */
-    change: (patchFor) => inTurn(() => apply(patchFor)),
+    change: (patchFor) => enqueue(() => apply(patchFor)),
   };
 }

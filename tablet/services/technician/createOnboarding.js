@@ -15,19 +15,19 @@ function machineOf({ machineId, machineName, firstFunction, secondFunction }) {
 
 /** The admin's way through onboarding. Nothing is stored, or made on the server, until `finish`. */
 export function createOnboarding({ technician }) {
-  // `setback` is why it has gone back to this step: 'timed_out' or 'name_taken'.
+  // `returnReason` is why it has gone back to this step: 'timed_out' or 'name_taken'.
   const { getState, setState, subscribe } = createStore({
     step: 'gym',
     answers: {},
     admin: null,
-    setback: null,
+    returnReason: null,
   });
   const answersWith = (values) => ({ ...getState().answers, ...values });
 
   function move(by, values) {
     const answers = answersWith(values);
     const steps = onboardingStepsFor(answers);
-    setState({ answers, step: steps[steps.indexOf(getState().step) + by], setback: null });
+    setState({ answers, step: steps[steps.indexOf(getState().step) + by], returnReason: null });
   }
 
   async function signIn({ password, ...gymAnswers }) {
@@ -43,12 +43,12 @@ export function createOnboarding({ technician }) {
     const { admin, answers } = getState();
     const enrolment = { admin, machine: machineOf(answers), sensor, pin: answers.pin };
     try {
-      await technician.finishOnboarding({ ...enrolment, replace: true });
+      await technician.finishOnboarding(enrolment);
       setState({ step: 'done', answers: { machineId: answers.machineId }, admin: null });
     } catch (error) {
       if (error.code !== 'machine_name_taken') throw error;
       const machines = await listMachines(admin.connection, admin.gym.id);
-      setState({ step: 'machine', admin: { ...admin, machines }, setback: 'name_taken' });
+      setState({ step: 'machine', admin: { ...admin, machines }, returnReason: 'name_taken' });
     }
   }
 
@@ -59,7 +59,7 @@ export function createOnboarding({ technician }) {
     if (!admin) return;
     admin.signOut();
     const answers = answersWith({ email: '', pin: '', pinAgain: '' });
-    setState({ step: 'gym', answers, admin: null, setback: 'timed_out' });
+    setState({ step: 'gym', answers, admin: null, returnReason: 'timed_out' });
   }
 
   return {

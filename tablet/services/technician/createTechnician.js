@@ -24,14 +24,14 @@ export function createTechnician({ records, station, sensorLink }) {
     }
   }
 
-  async function letIn() {
+  async function grantAccess() {
     await lockout.recordSuccess();
     const { screen, calibrator } = getState();
     if (screen === 'Pin') setState({ screen: calibrator ? 'Calibration' : 'Admin' });
   }
 
   /** Resolves once `sensor` streams. Rejects if the attempt to reach it fails. */
-  function requireAnswer(sensor) {
+  function verifySensor(sensor) {
     sensorLink.connect(sensor);
     return new Promise((resolve, reject) => {
       const stop = sensorLink.onState(decide);
@@ -56,7 +56,7 @@ export function createTechnician({ records, station, sensorLink }) {
     lockout,
     load: lockout.load,
     close,
-    requireAnswer,
+    verifySensor,
 
     askForPin: () => setState({ screen: 'Pin' }),
 
@@ -64,17 +64,17 @@ export function createTechnician({ records, station, sensorLink }) {
     async unlock(pin) {
       const matches = await station.matchesPin(pin);
       if (lockout.getState().remainingMs > 0) return;
-      await (matches ? letIn() : lockout.recordFailure());
+      await (matches ? grantAccess() : lockout.recordFailure());
     },
 
     async replacePin({ email, password, pin }) {
       await asAdmin({ email, password }, () => station.setPin(pin));
-      await letIn();
+      await grantAccess();
     },
 
     /** Onboarding stays on screen once the tablet is enrolled, to offer calibration. */
     async finishOnboarding(enrolment) {
-      await requireAnswer(enrolment.sensor);
+      await verifySensor(enrolment.sensor);
       setState({ screen: 'Onboarding' });
       await station.enrol(enrolment);
       await lockout.recordSuccess();

@@ -1,7 +1,9 @@
 import { createRecords } from '../../services/records.js';
+import { followPairedSensor } from '../../services/sensor/pairedSensor.js';
 import { createSensorLink } from '../../services/sensor/sensorLink.js';
 import { createStation } from '../../services/station/createStation.js';
 import { createTechnician } from '../../services/technician/createTechnician.js';
+import { createVisit } from '../../services/visit/createVisit.js';
 import { createMachine, FACTORY_HARDWARE } from '../../simulator/machine.js';
 import { createSimulatedRadio, DEMO_SENSOR } from '../../simulator/radio.js';
 import disk from '../fixtures/unsent-calibration-1.1.0.json';
@@ -29,32 +31,64 @@ async function launch() {
   const technician = createTechnician({ records, station, sensorLink });
   await station.load();
   await technician.load();
-  return { machine, sensorLink, technician };
+  return { machine, sensorLink, station, technician };
 }
 
-test('a locked pad refuses even the right PIN, for five minutes', async () => {
+test('a locked pad refuses even the right PIN, for five minutes each time', async () => {
   const { technician } = await launch();
   technician.askForPin();
-  for (const pin of ['1111', '123', '12345']) await technician.unlock(pin);
-  await pass(299_000);
-  await technician.unlock(PIN);
-  expect(technician.getState().screen).toBe('Pin');
-
-  await pass(1_000);
+  for (let lock = 0; lock < 2; lock += 1) {
+    for (const pin of ['1111', '123', '12345']) await technician.unlock(pin);
+    await pass(299_000);
+    await technician.unlock(PIN);
+    expect(technician.getState().screen).toBe('Pin');
+    expect(technician.lockout.getState().remainingMs).toBe(1_000);
+    await pass(1_000);
+  }
   await technician.unlock(PIN);
   expect(technician.getState().screen).toBe('Admin');
+});
+
+test('a passer-by’s two wrong PINs do not let one typo lock the technician out', async () => {
+  const { technician } = await launch();
+  technician.askForPin();
+  for (const pin of ['1111', '2222']) await technician.unlock(pin);
+  await pass(300_000);
+  for (const pin of ['1235', PIN]) await technician.unlock(pin);
+  expect(technician.getState().screen).toBe('Admin');
+});
+
+test('a replaced tablet frees the sensor once its visitor has left, until it is back in service', async () => {
+  const { station, sensorLink } = await launch();
+  const visit = createVisit({ station });
+  followPairedSensor({ station, visit, sensorLink });
+  const hearOf = (retirement) =>
+    station.call(
+      async () => retirement,
+      () => ({ retirement }),
+    );
+  async function statusAfter(change) {
+    await change();
+    await pass(5_000);
+    return sensorLink.getState().status;
+  }
+
+  expect(await statusAfter(visit.begin)).toBe('connected');
+  expect(await statusAfter(() => hearOf('tablet_replaced'))).toBe('connected');
+  expect(await statusAfter(visit.end)).toBe('idle');
+  expect(await statusAfter(() => hearOf(null))).toBe('connected');
 });
 
 test('a sensor is accepted only once it streams', async () => {
   const { machine, technician } = await launch();
   machine.setPower(false);
-  const refusal = technician.requireAnswer(DEMO_SENSOR).catch(({ code }) => code);
+  const refusal = technician.verifySensor(DEMO_SENSOR).catch(({ code }) => code);
   await pass(20_000);
   expect(await refusal).toBe('sensor_silent');
 
   machine.setPower(true);
   await pass(20_000);
-  await expect(technician.requireAnswer(DEMO_SENSOR)).resolves.toBeUndefined();
+  await expect(technician.verifySensor(DEMO_SENSOR)).resolves.toBeUndefined();
 });
 
 describe('calibration', () => {

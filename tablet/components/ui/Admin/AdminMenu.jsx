@@ -49,7 +49,7 @@ export function AdminMenu({ state, onOpen }) {
         )}
         <View style={[styles.column, styles.growing, !isPortrait && styles.sideBySide]}>
           <View style={column}>
-            <SensorCard {...card} />
+            {!retirement && <SensorCard {...card} />}
             <FunctionsCard {...card} />
           </View>
           <View style={[column, styles.growing]}>

@@ -10,7 +10,7 @@ export function PairForm({ state: { config, calibration }, onClose }) {
   const [question, ask] = useQuestion();
 
   async function pair({ sensor }) {
-    await technician.requireAnswer(sensor);
+    await technician.verifySensor(sensor);
     const stopsTraining = calibration !== null && !station.hasCalibrationFor(sensor);
     if (stopsTraining && !(await ask(sensor))) return;
     await station.pairSensor(sensor);

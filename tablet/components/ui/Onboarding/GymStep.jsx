@@ -21,7 +21,7 @@ const gymSchema = (t) =>
     gymCode: string().trim().required(t('onboarding.gym.codeMissing')),
   });
 
-export function GymStep({ onboarding, answers, setback, frame }) {
+export function GymStep({ onboarding, answers, returnReason, frame }) {
   const { t } = useLocale();
   const { serverUrl = SERVER_RULES.initialAddress, gymCode = '', email = '' } = answers;
   const signIn = (values) =>
@@ -37,7 +37,7 @@ export function GymStep({ onboarding, answers, setback, frame }) {
       onSubmit={signIn}
       onBack={null}
     >
-      {setback && (
+      {returnReason && (
         <Notice title={t('onboarding.gym.timedOut')} detail={t('onboarding.gym.signInAgain')} />
       )}
       <FieldRow>

@@ -11,7 +11,7 @@ import { PickList } from '../Technician/PickList.jsx';
 import { machineNameSchema } from '../Technician/schemas.js';
 import { TextField } from '../TextField.jsx';
 
-export function MachineStep({ answers, admin: { machines }, setback, frame }) {
+export function MachineStep({ answers, admin: { machines }, returnReason, frame }) {
   const { t } = useLocale();
   const { machineId, machineName = '' } = answers;
   // A tablet that was reset belongs on its old machine, and not on a twin with the same name.
@@ -25,18 +25,19 @@ export function MachineStep({ answers, admin: { machines }, setback, frame }) {
         machineName: string().when('machineId', ([id], any) => (id ? any : newName)),
       })}
       hasList
-      pinned={<Consequence machines={machines} setback={setback} />}
+      pinned={<ChoiceNotice machines={machines} returnReason={returnReason} />}
     >
-      <MachineFields machines={machines} initialSearch={setback ? machineName : ''} />
+      <MachineFields machines={machines} initialSearch={returnReason ? machineName : ''} />
     </FormScreen>
   );
 }
 
-function Consequence({ machines, setback }) {
+function ChoiceNotice({ machines, returnReason }) {
   const { t } = useLocale();
   const { values, dirty } = useFormikContext();
   const chosen = machines.find(({ id }) => id === values.machineId);
-  if (setback && !dirty) return <Notice tone="warning" title={t('onboarding.machine.justAdded')} />;
+  if (returnReason && !dirty)
+    return <Notice tone="warning" title={t('onboarding.machine.justAdded')} />;
   if (!chosen) return null;
   const detail = chosen.tablets.length > 0 && t('onboarding.machine.replacesTablet');
   return <Notice icon="swap-horizontal" title={chosen.name} detail={detail} />;

@@ -1,5 +1,5 @@
-/** Gives `inTurn(job)`, which starts each job once the one before it has settled. */
-export function createTurns() {
+/** Gives `enqueue(job)`, which starts each job once the one before it has settled. */
+export function createSerialQueue() {
   let last = Promise.resolve();
   return (job) => {
     const result = last.then(job);
@@ -9,11 +9,11 @@ export function createTurns() {
 }
 
 /** `job`, which runs once more for all the calls that come while it is running. */
-export function joined(job) {
-  const inTurn = createTurns();
+export function coalesced(job) {
+  const enqueue = createSerialQueue();
   let waiting = null;
   return () =>
-    (waiting ??= inTurn(() => {
+    (waiting ??= enqueue(() => {
       waiting = null;
       return job();
     }));
