@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { issueAccountToken } from '../src/accounts/accountTokens.js';
+import { verifyCredentials } from '../src/accounts/signIn.js';
 import { startApi } from './support/api.js';
 import { assertRefused, countStatuses, times } from './support/client.js';
 import { PASSWORD } from './support/world.js';
@@ -23,6 +25,14 @@ test('a reset code sets the password once, and signs the account out everywhere'
   await assertRefused(ana.send('GET', '/me'), 401, 'invalid_token');
   await api.signIn(ana.loginId, 'a new password');
   await assertRefused(use(code), 410, 'code_expired');
+});
+
+test('a sign-in with the old password that is under way does not outlive the reset', async () => {
+  const ana = await gym.newMember();
+  const code = await codeFor(ana);
+  const checked = await verifyCredentials(api.context, { id: ana.loginId, password: PASSWORD }, '');
+  await use(code);
+  await assert.rejects(issueAccountToken(api.context, checked), { code: 'invalid_credentials' });
 });
 
 const OUT_OF_REACH = {

@@ -6,12 +6,26 @@ import { hashSecret, newSecret } from '../secrets.js';
 // A token's life is extended at most this often, so that reading is not a write each time.
 const EXTEND_EVERY_MS = 60_000;
 
-export async function issueAccountToken({ db, now }, userId) {
+export const invalidCredentials = () =>
+  new ApiError(401, 'invalid_credentials', 'Wrong ID or password.');
+
+/** Refuses if the password has changed since `user` was read, or a sign-in could outlive a reset. */
+export async function issueAccountToken({ db, engine, now }, { id, passwordHash }) {
   const token = newSecret();
+  const row = db
+    .selectFrom('users')
+    .select(({ cast, val }) => [
+      val(hashSecret(token)).as('tokenHash'),
+      'id',
+      cast(val(now() + ACCOUNT_TOKEN_IDLE_MS), 'bigint').as('expiresAt'),
+    ])
+    .where((eb) => eb.and({ id, passwordHash }));
   await db
     .insertInto('accountTokens')
-    .values({ tokenHash: hashSecret(token), userId, expiresAt: now() + ACCOUNT_TOKEN_IDLE_MS })
-    .execute();
+    .columns(['tokenHash', 'userId', 'expiresAt'])
+    .expression(engine.lockRows(row))
+    .returning('userId')
+    .executeTakeFirstOrThrow(invalidCredentials);
   return token;
 }
 

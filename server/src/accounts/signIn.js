@@ -4,9 +4,9 @@ import {
   GUESSES_PER_SOURCE,
   LOGIN_LOCKOUT,
 } from '@gym-station/core/limits';
-import { ApiError } from '../http/errors.js';
 import { hashSecret } from '../secrets.js';
 import { loginKeyOf } from '../spelling.js';
+import { invalidCredentials } from './accountTokens.js';
 import { isPasswordOf } from './passwords.js';
 import { refuseIfAnySpent, throttle, unlessThrottled } from './throttle.js';
 import { findAccount } from './users.js';
@@ -19,7 +19,7 @@ const checkPassword = (user, password, source, throttles) =>
   unlessThrottled(source, throttles, async () => {
     if (!(await isPasswordOf(user, password))) {
       await Promise.all(throttles.map((each) => each.spend()));
-      throw new ApiError(401, 'invalid_credentials', 'Wrong ID or password.');
+      throw invalidCredentials();
     }
     // Guesses sent to several processes pass the first check together. This hides which was right.
     await refuseIfAnySpent(throttles);

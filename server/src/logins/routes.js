@@ -39,7 +39,7 @@ export async function loginRoutes(app, { context }) {
       const { body } = request;
       if (!body.tabletId) {
         const user = await verifyCredentials(context, body, sourceOf(request));
-        const token = await issueAccountToken(context, user.id);
+        const token = await issueAccountToken(context, user);
         return { token, user, deviceKey: deviceKeyOf(user) };
       }
       const tablet = await authenticateTablet(context, credentialsOf(request));

@@ -70,6 +70,6 @@ export async function joinAsNewUser(outer, codeHash, { loginId, password }) {
   const { user, gym } = await claim(outer, entry, (context, { name }) =>
     insertUser(context, { loginId, name, passwordHash }),
   );
-  const token = await issueAccountToken(outer, user.id);
+  const token = await issueAccountToken(outer, user);
   return { user, gym, token, deviceKey: deviceKeyOf(user) };
 }
