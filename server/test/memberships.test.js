@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startApi } from './support/api.js';
 import { assertRefused, idsOf } from './support/client.js';
+import { planPath } from './support/lifted.js';
 import { sessionOn } from './support/sessions.js';
 
 const HOUR_MS = 3_600_000;
@@ -13,6 +14,7 @@ test('a gym that adds a stranger learns their name by no route', async () => {
   const [gym, home] = [await api.newGym(), await api.newStation()];
   const stranger = await home.gym.setMember(await api.newPerson(SECRET_NAME));
   await home.tablet.train(stranger);
+  await home.gym.setMember(gym.admin);
   const member = `/gyms/${gym.id}/members/${stranger.loginId}`;
 
   const added = await gym.admin.put(member, { role: 'trainer', pending: false });
@@ -35,6 +37,31 @@ test('a gym that adds a stranger learns their name by no route', async () => {
     const { status, text } = await gym.admin.send(...attempt);
     assert.ok(status < 300 && !text.includes(SECRET_NAME), `${attempt}: ${text}`);
   }
+});
+
+test('a trainer who never accepted is not named by their plans, also once removed', async () => {
+  const { gym, ana, tablet } = await api.newStation();
+  const trainer = await gym.invite(await api.newPerson(SECRET_NAME), { role: 'trainer' });
+  await ana.put(`/me/trainers/${trainer.id}`);
+  await trainer.put(planPath(ana, tablet.machine), { sets: [{ reps: 8 }] });
+  const authorName = async () =>
+    (await gym.admin.get(`/users/${ana.id}/plans`)).items[0].author.name;
+
+  assert.equal(await authorName(), null);
+  await gym.admin.delete(`/gyms/${gym.id}/members/${trainer.id}`);
+  assert.equal(await authorName(), null);
+});
+
+test('a pending student’s trainer learns their name when they accept', async () => {
+  const [gym, elsewhere] = [await api.newGym(), await api.newGym()];
+  const trainer = await elsewhere.setMember(await gym.newMember('trainer'));
+  const student = await elsewhere.setMember(await gym.invite(await api.newPerson(SECRET_NAME)));
+  await student.put(`/me/trainers/${trainer.id}`);
+  const studentName = async () => (await trainer.get('/me/students')).items[0].name;
+
+  assert.equal(await studentName(), null);
+  await student.put(`/me/gyms/${gym.id}`);
+  assert.equal(await studentName(), SECRET_NAME);
 });
 
 test('accepting, or a login on a tablet, shows the gym the name', async () => {
@@ -83,12 +110,14 @@ test('someone who leaves or is removed keeps their history, and can no longer tr
 
   for (const end of [leave, remove]) {
     const ana = await gym.newMember();
-    const session = await tablet.train(ana);
+    const [earlier, underWay] = [await tablet.train(ana), sessionOn(tablet.machine)];
+    const { token } = await tablet.logIn(ana);
     await end(ana);
+    await tablet.upload(underWay, token);
 
     await assertRefused(tablet.tryLogIn(ana), 403, 'not_registered');
     await assertRefused(ana.send('PUT', `/me/gyms/${gym.id}`), 404, 'not_found');
-    assert.deepEqual(idsOf(await ana.get('/sessions')), [session.id]);
+    assert.deepEqual(idsOf(await ana.get('/sessions')), [underWay.id, earlier.id]);
   }
 });
 

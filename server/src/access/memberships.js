@@ -71,15 +71,22 @@ export const nameAtGym = (userColumn, gymColumn) =>
     eb.not(eb.exists(membershipsOfNamed(1).whereRef('ofNamed.gymId', '=', gymColumn))),
   );
 
-/** A person's name in a row with no gym: null unless they have accepted one of the reader's. */
-export const nameKnownTo = (readerId, userColumn) =>
+/**
+ * The name of one side of a grant, which has no gym: null unless they have accepted one that the
+ * reader belongs to, and at which the grant's trainer is a trainer. Fellow students are strangers.
+ */
+export const nameInGrant = (readerId, userColumn) =>
   nameOf(userColumn).where(
-    eb.or([
-      eb('named.id', '=', readerId),
-      eb.exists(
-        membershipsOfNamed(0)
-          .innerJoin('memberships as ofReader', 'ofReader.gymId', 'ofNamed.gymId')
-          .where('ofReader.userId', '=', readerId),
-      ),
-    ]),
+    eb.exists(
+      membershipsOfNamed(0)
+        .innerJoin('memberships as ofReader', 'ofReader.gymId', 'ofNamed.gymId')
+        .where('ofReader.userId', '=', readerId)
+        .where(eb.or(['ofNamed', 'ofReader'].map(isGrantsTrainer))),
+    ),
   );
+
+const isGrantsTrainer = (membership) =>
+  eb.and({
+    [`${membership}.userId`]: eb.ref('grants.trainerId'),
+    [`${membership}.role`]: 'trainer',
+  });

@@ -148,6 +148,14 @@ export async function acceptMembership(outer, key) {
   await inTransaction(outer, (context) => markAccepted(context, key));
 }
 
+/** Only the pending membership kept its holder's name off the plans that they wrote there. */
+const unsignPlans = ({ db }, { userId, gymId }) =>
+  db
+    .updateTable('plans')
+    .set({ authorId: null })
+    .where((eb) => eb.and({ authorId: userId, gymId }))
+    .execute();
+
 /** The person's roster entry goes with it. Their sessions stay. */
 export const removeMembership = (outer, key) =>
   inTransaction(outer, async (context) => {
@@ -156,4 +164,5 @@ export const removeMembership = (outer, key) =>
     if (!membership) throw notFound('membership');
     if (isLastingAdmin(membership)) await requireAnotherAdmin(context, gym, key.userId);
     await context.db.deleteFrom('memberships').where(isRowOf(key)).execute();
+    if (membership.pending) await unsignPlans(context, key);
   });

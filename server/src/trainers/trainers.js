@@ -1,4 +1,4 @@
-import { coaching, nameKnownTo, trainersAndStudents } from '../access.js';
+import { coaching, nameInGrant, trainersAndStudents } from '../access.js';
 import { notFound } from '../http/errors.js';
 import { readPage } from '../http/pages.js';
 import { toIso } from '../time.js';
@@ -9,7 +9,7 @@ export const grantsNaming = ({ db }, side, readerId) =>
     .selectFrom('grants')
     .innerJoin('users', 'users.id', `grants.${side}`)
     .select(['users.id', 'loginId', 'grantedAt', 'studentId', 'trainerId'])
-    .select(nameKnownTo(readerId, 'users.id').as('name'));
+    .select(nameInGrant(readerId, 'users.id').as('name'));
 
 /** Adds the gyms at which each grant is in force. `ownSide` is what all the rows share. */
 export async function withGyms(context, grants, ownSide) {
