@@ -84,6 +84,21 @@ test('a record set at another gym shows to nobody here', async () => {
   assert.deepEqual(loadsIn((await tablet.logIn(ana)).records), [40]);
 });
 
+test('once a member has left, those who still read their sessions read their records', async () => {
+  const { gym, ana, tomas, tablet } = await coachedStation(api);
+  const [session, neverTrained] = [await tablet.train(ana), await gym.newMember()];
+  for (const member of [ana, neverTrained]) await member.delete(`/me/gyms/${gym.id}`);
+
+  assert.equal((await recordsOf(ana, gym.admin))[0].heaviest.sessionId, session.id);
+  for (const subject of ['records', 'plans', 'progress']) {
+    const statusFor = async (reader, { id }) =>
+      (await reader.send('GET', `/users/${id}/${subject}`)).status;
+    assert.equal(await statusFor(gym.admin, ana), 200);
+    assert.equal(await statusFor(tomas, ana), 404);
+    assert.equal(await statusFor(gym.admin, neverTrained), 404);
+  }
+});
+
 test('records follow uploads in any order or at once, deletions, and a rebuild', async () => {
   const { gym, tomas, tablet } = await coachedStation(api);
   const workout = fc.record({

@@ -47,11 +47,16 @@ export const erasableBy = (context, userId) => (eb) =>
 /** Whether any of this person's sessions, past or future, could be the reader's to see. */
 export async function mayFollow(context, readerId, userId) {
   if (readerId === userId) return true;
-  const shared = await context.db
-    .selectFrom('memberships as theirs')
-    .select('theirs.gymId')
-    .where('theirs.userId', '=', userId)
-    .where(readableBy(context, readerId, 'theirs'))
-    .executeTakeFirst();
-  return Boolean(shared);
+  const gymsIn = (table) =>
+    context.db
+      .selectFrom(`${table} as theirs`)
+      .select('theirs.gymId')
+      .where('theirs.userId', '=', userId);
+  const asMember = gymsIn('memberships').where(readableBy(context, readerId, 'theirs'));
+  if (await asMember.executeTakeFirst()) return true;
+
+  // A gym's staff go on reading what was done there by someone who has left.
+  const staffedGyms = activeMemberships(context, readerId, STAFF_ROLES).select('gymId');
+  const asVisitor = gymsIn('attendance').where('theirs.gymId', 'in', staffedGyms);
+  return Boolean(await asVisitor.executeTakeFirst());
 }
