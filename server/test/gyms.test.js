@@ -52,6 +52,13 @@ test('an admin changes a gym, and its days follow the new time zone', async () =
   );
 });
 
+test('a time zone keeps its present name', async () => {
+  const { id, admin } = await api.newGym();
+  for (const timeZone of ['Asia/Kolkata', 'Europe/Kyiv', 'America/Argentina/Buenos_Aires', 'UTC']) {
+    assert.equal((await admin.patch(`/gyms/${id}`, { timeZone })).timeZone, timeZone);
+  }
+});
+
 test('an admin adds a member by login ID, and never by email', async () => {
   const [gym, ana] = [await api.newGym(), await api.newPerson()];
   await assertRefused(setMember(gym.admin, gym, ana.email, {}), 404, 'not_found');

@@ -11,9 +11,14 @@ const canonicalCode = (code) => canonical(code).toUpperCase();
 export const findGymByCode = ({ db }, code) =>
   db.selectFrom('gyms').selectAll().where('code', '=', canonicalCode(code)).executeTakeFirst();
 
+// A name that is well spelt stays, since Intl gives back old ones such as Asia/Calcutta.
+const AREA_AND_PLACE = /^[A-Z][a-z]+(\/[A-Z][a-z][\w-]*)+$/;
+
 function canonicalTimeZone(timeZone) {
   try {
-    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+    const known = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+    const isRenamed = known.toLowerCase() !== timeZone.toLowerCase();
+    return isRenamed && AREA_AND_PLACE.test(timeZone) ? timeZone : known;
   } catch {
     throw invalidField('timeZone', `must be a name such as Europe/Lisbon, not ${timeZone}`);
   }
