@@ -86,6 +86,7 @@ const SERVER_LAYERS = [
     'version.js',
     'secrets.js',
     'time.js',
+    'turns.js',
     'spelling.js',
     'translations.js',
     'csv.js',

@@ -2,13 +2,13 @@ import { setTimeout } from 'node:timers/promises';
 import ipaddr from 'ipaddr.js';
 import { ApiError } from '../http/errors.js';
 import { hashSecret } from '../secrets.js';
-import { createTurns } from './turns.js';
+import { createTurns } from '../turns.js';
 
 const HASHES_AT_ONCE_PER_SOURCE = 2;
-const PAUSE_PER_REFUSAL_MS = 5;
+const REFUSAL_PAUSE_MS = { forEachWaiting: 5, max: 2_000 };
 
 const inSourcesTurn = createTurns(HASHES_AT_ONCE_PER_SOURCE);
-const inRefusalsTurn = createTurns(1);
+let refusalsWaiting = 0;
 
 /** One IPv6 subscriber holds a whole /64, so its addresses count as one source. */
 export function sourceOf({ ip }) {
@@ -70,10 +70,19 @@ export function throttle({ db, now }, key, { attempts, windowMs }) {
   };
 }
 
+/** A flood asks again as soon as it is answered, so the wider it is, the longer each answer takes. */
+async function paceRefusal() {
+  refusalsWaiting += 1;
+  await setTimeout(
+    Math.min(refusalsWaiting * REFUSAL_PAUSE_MS.forEachWaiting, REFUSAL_PAUSE_MS.max),
+  );
+  refusalsWaiting -= 1;
+}
+
 /**
  * Runs `work`, which may hash a password, unless one of the `throttles` is spent. A source's
  * requests take turns, so that a burst cannot all pass the check before the first is counted, nor
- * fill the threads that hash. Refusals are paced, since a flood asks again as soon as it is answered.
+ * fill the threads that hash.
  */
 export async function unlessThrottled(source, throttles, work) {
   try {
@@ -82,7 +91,7 @@ export async function unlessThrottled(source, throttles, work) {
       return work();
     });
   } catch (error) {
-    if (error.status === 429) await inRefusalsTurn('all', () => setTimeout(PAUSE_PER_REFUSAL_MS));
+    if (error.status === 429) await paceRefusal();
     throw error;
   }
 }

@@ -6,6 +6,7 @@ import { giveWay, inTransaction } from '../database/transaction.js';
 import { changeTerms, lockGym } from '../gyms/memberships.js';
 import { invalidFields } from '../http/errors.js';
 import { searchTextOf } from '../spelling.js';
+import { createTurns } from '../turns.js';
 import { changesIn, countChanges, inBatches, objectionsTo, reviewRoster } from './review.js';
 
 // An entry that exists keeps its code, its date and its user.
@@ -82,12 +83,16 @@ export async function storeChanges(outer, sender, reviewed) {
 export const newEntriesIn = (made) =>
   made.filter(({ before }) => !before).map(({ after, joinCode }) => ({ ...after, joinCode }));
 
-/** `sender` is `{ gymId, isGymKey }`. A field that is left out keeps its value, as does an entry. */
-export async function saveRoster(context, sender, { members, dryRun }) {
-  const { changes, problems } = await reviewRoster(context, sender, members);
-  refuseAny(problems);
-  if (dryRun) return { ...countChanges(changes, members.length), items: [] };
+// Calls that waited for the gym's lock instead would each hold a connection that other gyms need.
+const inGymsTurn = createTurns(1);
 
-  const made = await storeChanges(context, sender, changes);
-  return { ...countChanges(made, members.length), items: newEntriesIn(made) };
-}
+/** `sender` is `{ gymId, isGymKey }`. A field that is left out keeps its value, as does an entry. */
+export const saveRoster = (context, sender, { members, dryRun }) =>
+  inGymsTurn(sender.gymId, async () => {
+    const { changes, problems } = await reviewRoster(context, sender, members);
+    refuseAny(problems);
+    if (dryRun) return { ...countChanges(changes, members.length), items: [] };
+
+    const made = await storeChanges(context, sender, changes);
+    return { ...countChanges(made, members.length), items: newEntriesIn(made) };
+  });
