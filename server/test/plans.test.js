@@ -89,6 +89,18 @@ test('of edits made from the same plan, one is saved', async () => {
   assert.equal((await plansOf(ana)).length, 1);
 });
 
+test('neither a deletion nor a first plan passes over a plan that its sender has not seen', async () => {
+  const { ana, tomas, path } = await coachedStation(api);
+  const first = await tomas.put(path, { ...PLAN, replaces: null });
+  await assertRefused(ana.send('PUT', path, { ...PLAN, replaces: null }), 409, 'conflict');
+
+  const second = await ana.put(path, PLAN);
+  await assertRefused(tomas.send('DELETE', path, { replaces: first.id }), 409, 'conflict');
+  assert.deepEqual(await plansOf(ana), [second]);
+  assert.equal((await tomas.send('DELETE', path, { replaces: second.id })).status, 204);
+  assert.deepEqual(await plansOf(ana), []);
+});
+
 test('a trainer neither writes nor reads at the student’s other gym', async () => {
   const { ana, tomas, path } = await coachedStation(api);
   const other = await api.newStation();
@@ -162,10 +174,11 @@ test('a workout whose plan is gone is stored, and judged by the plan that it had
   assert.deepEqual(recent, { sessions: 2, reps: 32, plannedSessions: 2, metTargets: 1 });
 });
 
-test('a retired machine takes no plan and offers none', async () => {
+test('a retired machine takes no plan and offers none, but an export still has it', async () => {
   const { gym, ana, tablet, path } = await coachedStation(api);
-  await ana.put(path, PLAN);
+  const plan = await ana.put(path, PLAN);
   await gym.admin.delete(`/machines/${tablet.machine.id}`);
+  assert.deepEqual((await ana.get('/me/export')).plans, [plan]);
   assert.deepEqual(await plansOf(ana), []);
   await assertRefused(ana.send('PUT', path, PLAN), 404, 'not_found');
 });

@@ -50,10 +50,10 @@ export async function lockMachineInService(context, id) {
   return machine;
 }
 
-/** The functions that can be trained on today, joined to their machines. */
+/** Functions joined to their machines, also those that are deleted or retired. */
+export const allFunctions = (db) =>
+  db.selectFrom('functions').innerJoin('machines', 'machines.id', 'functions.machineId');
+
+/** Those that can be trained on today. */
 export const offeredFunctions = (db) =>
-  db
-    .selectFrom('functions')
-    .innerJoin('machines', 'machines.id', 'functions.machineId')
-    .where('functions.slot', 'is not', null)
-    .where('machines.retiredAt', 'is', null);
+  allFunctions(db).where('functions.slot', 'is not', null).where('machines.retiredAt', 'is', null);

@@ -1,4 +1,5 @@
 import { errorCodes } from 'fastify';
+import { isOptional } from './schemas.js';
 
 /** Clients label a request that has no body too: many as JSON, and axios as a form. */
 const unlessEmpty = (parse) => (request, body, done) =>
@@ -11,4 +12,11 @@ export function acceptOnlyJson(app) {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('application/json', { parseAs: 'string' }, unlessEmpty(parseJson));
   app.addContentTypeParser('*', { parseAs: 'string' }, unlessEmpty(refuse));
+
+  app.addHook('preValidation', (request, reply, done) => {
+    if (request.body === undefined && isOptional(request.routeOptions.schema?.body)) {
+      request.body = {};
+    }
+    done();
+  });
 }

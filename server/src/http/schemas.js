@@ -8,6 +8,9 @@ export const object = (required, optional = {}) => ({
   additionalProperties: false,
 });
 
+/** A body with no required field may be left out. */
+export const isOptional = (body) => body !== undefined && !body.required?.length;
+
 /** An object that keeps properties which it does not know, but for those in `except`. */
 export const extensible = (schema, { except } = {}) => ({
   ...schema,

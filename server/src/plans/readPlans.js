@@ -1,4 +1,4 @@
-import { nameAtGym, offeredFunctions, readableBy } from '../access.js';
+import { allFunctions, nameAtGym, offeredFunctions, readableBy } from '../access.js';
 import { unindexed } from '../database/unindexed.js';
 import { readPage } from '../http/pages.js';
 import { toIso } from '../time.js';
@@ -7,7 +7,7 @@ import { onItsFunction, withNames } from './exercises.js';
 const RESULT_FIELDS = ['sessionId', 'plannedReps', 'doneReps', 'metTargets'];
 
 /** A query for a person's plans in force. One for a function that is gone cannot be followed. */
-export function plansFor({ db }, userId) {
+export function plansFor({ db }, userId, functions = offeredFunctions) {
   const lastResult = db
     .selectFrom('results')
     .whereRef('results.planId', '=', 'plans.id')
@@ -16,7 +16,7 @@ export function plansFor({ db }, userId) {
     .orderBy('results.startedAt', 'desc')
     .orderBy('results.position', 'desc')
     .limit(1);
-  return offeredFunctions(db)
+  return functions(db)
     .$call(withNames)
     .innerJoin('plans', onItsFunction('plans'))
     .select(['plans.id', 'sets', 'guidance', 'authorId', 'plans.updatedAt'])
@@ -56,7 +56,7 @@ export async function plansOf(context, userId) {
     .orderBy('withdrawnAt', 'desc')
     .execute();
   return {
-    plans: (await plansFor(context, userId).execute()).map(presentPlan),
+    plans: (await plansFor(context, userId, allFunctions).execute()).map(presentPlan),
     earlierPlans: earlier.map((plan) => ({
       ...plan,
       sets: JSON.parse(plan.sets),

@@ -5,12 +5,13 @@ import { NotFound, refusal } from '../http/refusals.js';
 import { Id, NoContent, object, pageOf, PageQuery, UserRef } from '../http/schemas.js';
 import { listPlans } from './readPlans.js';
 import { listRecords } from './readRecords.js';
-import { NewPlan, PersonalRecords, Plan } from './schemas.js';
+import { NewPlan, PersonalRecords, Plan, PlanDeletion } from './schemas.js';
 import { deletePlan, savePlan } from './writePlans.js';
 
 const tags = ['Plans and records'];
 const UserParams = object({ user: UserRef });
 const ExerciseParams = object({ user: UserRef, machineId: Id, functionId: Id });
+const PlanChanged = refusal({ conflict: 'The plan in force is not the one named by `replaces`' });
 
 export async function planRoutes(app, { context }) {
   async function exerciseIn({ user, machineId, functionId }) {
@@ -35,11 +36,7 @@ export async function planRoutes(app, { context }) {
       summary: 'Set the plan for one exercise, as the person or their trainer at that gym',
       params: ExerciseParams,
       body: NewPlan,
-      response: {
-        200: Plan,
-        404: NotFound,
-        409: refusal({ conflict: 'The plan named by `replaces` has been changed or deleted' }),
-      },
+      response: { 200: Plan, 404: NotFound, 409: PlanChanged },
     },
     handler: async ({ caller, params, body }) =>
       savePlan(context, caller.account.userId, await exerciseIn(params), body),
@@ -52,10 +49,11 @@ export async function planRoutes(app, { context }) {
       tags,
       summary: 'Delete the plan for one exercise. Workouts keep the targets that they had',
       params: ExerciseParams,
-      response: { 204: NoContent, 404: NotFound },
+      body: PlanDeletion,
+      response: { 204: NoContent, 404: NotFound, 409: PlanChanged },
     },
-    async handler({ caller, params }, reply) {
-      await deletePlan(context, caller.account.userId, await exerciseIn(params));
+    async handler({ caller, params, body }, reply) {
+      await deletePlan(context, caller.account.userId, await exerciseIn(params), body);
       reply.code(204);
     },
   });

@@ -57,20 +57,17 @@ const prescription = {
   note: 'Shoulder blades on the pad',
 };
 
-export const NewPlan = named(
-  'NewPlan',
-  object(
-    { sets },
-    {
-      ...guidance,
-      replaces: described(
-        Id,
-        'The `id` of the plan that you edited. If it has changed since, nothing is saved',
-      ),
-    },
-  ),
-  prescription,
+const replaces = described(
+  orNull(Id),
+  'The `id` of the plan that you read, or null if there was none. If that is no longer so, ' +
+    'nothing changes',
 );
+
+export const NewPlan = named('NewPlan', object({ sets }, { ...guidance, replaces }), prescription);
+
+export const PlanDeletion = named('PlanDeletion', object({}, { replaces }), {
+  replaces: EXAMPLE_IDS.plan,
+});
 
 const PlanResult = named(
   'PlanResult',

@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { TEMPO_TOTAL_S } from '@gym-station/core/limits';
 import { round, sum } from '@gym-station/core/numbers';
 import { completePlan } from '@gym-station/core/workout';
-import { holdsRole, noSuchExercise, offeredFunctions, requirePlanAuthor } from '../access.js';
+import {
+  allFunctions,
+  holdsRole,
+  noSuchExercise,
+  offeredFunctions,
+  requirePlanAuthor,
+} from '../access.js';
 import { inTransaction } from '../database/transaction.js';
 import { ApiError, invalidField } from '../http/errors.js';
 import { plansFor, presentPlan } from './readPlans.js';
@@ -14,8 +20,21 @@ function requireCountableTempo(tempo) {
   }
 }
 
-/** Ends the plan in force, and gives its id. Changes to a person's plans take turns from here on. */
-async function withdraw({ db, engine, now }, exercise) {
+/** Gives the gym of an exercise that is among `functions`, if the author may plan it. */
+async function requirePlannable(context, authorId, { userId, machineId, functionId }, functions) {
+  const { gymId } = await functions(context.db)
+    .select('gymId')
+    .where((eb) => eb.and({ machineId, 'functions.id': functionId }))
+    .executeTakeFirstOrThrow(noSuchExercise);
+  await requirePlanAuthor(context, authorId, { userId, gymId });
+  return gymId;
+}
+
+/**
+ * Ends the plan in force, unless `replaces` is given and is not its id. Changes to a person's plans
+ * take turns from here on.
+ */
+async function withdraw({ db, engine, now }, exercise, replaces) {
   await engine
     .lockRows(db.selectFrom('users').select('id').where('id', '=', exercise.userId))
     .execute();
@@ -26,7 +45,10 @@ async function withdraw({ db, engine, now }, exercise) {
     .where('withdrawnAt', 'is', null)
     .returning('id')
     .executeTakeFirst();
-  return withdrawn?.id;
+  if (replaces !== undefined && replaces !== (withdrawn?.id ?? null)) {
+    const message = 'The plan has changed since you read it. Read it again.';
+    throw new ApiError(409, 'conflict', message, { field: 'replaces' });
+  }
 }
 
 /** `exercise` is `{ userId, machineId, functionId }`. */
@@ -34,20 +56,12 @@ export async function savePlan(outer, authorId, exercise, { replaces, note, ...g
   const { sets, tempo, stopAtSpeedLossPercent } = completePlan(given);
   requireCountableTempo(tempo);
 
-  const { userId, machineId, functionId } = exercise;
-  const { gymId } = await offeredFunctions(outer.db)
-    .select('gymId')
-    .where((eb) => eb.and({ machineId, 'functions.id': functionId }))
-    .executeTakeFirstOrThrow(noSuchExercise);
-  await requirePlanAuthor(outer, authorId, { userId, gymId });
+  const { userId } = exercise;
+  const gymId = await requirePlannable(outer, authorId, exercise, offeredFunctions);
   if (!(await holdsRole(outer, userId, gymId))) throw noSuchExercise();
 
   return inTransaction(outer, async (context) => {
-    const replacedId = await withdraw(context, exercise);
-    if (replaces && replaces !== replacedId) {
-      const message = 'The plan has changed since you read it. Read it again.';
-      throw new ApiError(409, 'conflict', message, { field: 'replaces' });
-    }
+    await withdraw(context, exercise, replaces);
     const plan = {
       id: randomUUID(),
       ...exercise,
@@ -64,14 +78,7 @@ export async function savePlan(outer, authorId, exercise, { replaces, note, ...g
 }
 
 /** People may delete their own plan also at a gym that they have left. */
-export async function deletePlan(outer, authorId, exercise) {
-  const { userId, machineId, functionId } = exercise;
-  const { gymId } = await outer.db
-    .selectFrom('functions')
-    .innerJoin('machines', 'machines.id', 'functions.machineId')
-    .select('gymId')
-    .where((eb) => eb.and({ machineId, 'functions.id': functionId }))
-    .executeTakeFirstOrThrow(noSuchExercise);
-  await requirePlanAuthor(outer, authorId, { userId, gymId });
-  await inTransaction(outer, (context) => withdraw(context, exercise));
+export async function deletePlan(outer, authorId, exercise, { replaces }) {
+  await requirePlannable(outer, authorId, exercise, allFunctions);
+  await inTransaction(outer, (context) => withdraw(context, exercise, replaces));
 }
