@@ -12,10 +12,11 @@ const definition = await api.anyone.get('/openapi.json');
 const exampleOf = (name) => definition.components.schemas[name].examples[0];
 
 const customOptions = { strict: false, coerceTypes: false, removeAdditional: false };
-const compile = AjvCompiler()(
-  { api: { $id: 'api', components: definition.components } },
-  { customOptions },
+// The document leaves room for later fields, but today's answers must have none that it lacks.
+const components = JSON.parse(JSON.stringify(definition.components), (_, node) =>
+  node?.type === 'object' ? { additionalProperties: false, ...node } : node,
 );
+const compile = AjvCompiler()({ api: { $id: 'api', components } }, { customOptions });
 const operations = Object.values(definition.paths).flatMap(Object.values);
 
 /** Each method gives its answer's body, once that has been held to the document's schema. */

@@ -18,7 +18,7 @@ import { LANGUAGES } from '../translations.js';
 
 // With no @ and never the shape of an id, a login ID cannot be mistaken for either.
 export const LoginId = {
-  ...trimmed(text(LOGIN_ID_LENGTH)),
+  ...described(trimmed(text(LOGIN_ID_LENGTH)), 'Letters and digits of any script, and . _ + -'),
   pattern: '^[\\p{L}\\p{N}][\\p{L}\\p{M}\\p{N}._+-]*$',
   not: { type: 'string', pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' },
   'x-rule': 'may hold letters, digits and . _ + - only, and must not look like a user id',

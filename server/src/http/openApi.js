@@ -1,8 +1,9 @@
+import { STATUS_CODES } from 'node:http';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import { VERSION } from '../version.js';
 import { CALLERS, openToAnyone } from './callers.js';
-import { withNamedSchemas } from './namedSchemas.js';
+import { forGenerators } from './forGenerators.js';
 import { describeRefusal, refusalsOf } from './refusals.js';
 
 const bearer = (description) => ({ type: 'http', scheme: 'bearer', description });
@@ -12,7 +13,10 @@ const openapi = {
   info: {
     title: 'Gym Station API',
     version: VERSION,
-    description: 'Tablets write workouts here. Members’, trainers’ and gyms’ apps read them.',
+    description:
+      'Tablets write workouts here. Members’, trainers’ and gyms’ apps read them. ' +
+      'An unknown field in a request is a 400, unless that route’s own answer carries it. ' +
+      'Answers may gain fields in later releases.',
   },
   servers: [{ url: '/', description: 'The server that gave out this document' }],
   components: {
@@ -38,9 +42,12 @@ const docsPage = {
 
 function withCallerAndErrors({ schema = {}, url, route }) {
   const { security, badCredentials } = CALLERS[route.config?.caller] ?? {};
-  const response = { ...schema.response };
+  const response = {};
+  for (const [status, answer] of Object.entries(schema.response ?? {})) {
+    response[status] = { description: STATUS_CODES[status], ...answer };
+  }
   for (const [status, meanings] of Object.entries(refusalsOf(route, badCredentials))) {
-    response[status] = describeRefusal(meanings);
+    response[status] = describeRefusal(status, meanings);
   }
   return { url, schema: { security, ...schema, response } };
 }
@@ -50,7 +57,7 @@ export function publishOpenApi(app) {
   app.register(swagger, {
     openapi,
     transform: withCallerAndErrors,
-    transformObject: ({ openapiObject }) => withNamedSchemas(openapiObject),
+    transformObject: ({ openapiObject }) => forGenerators(openapiObject),
   });
   app.register(openToAnyone(swaggerUi, docsPage));
 }

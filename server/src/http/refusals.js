@@ -1,4 +1,4 @@
-import { arrayOf, described, named, object, string } from './schemas.js';
+import { arrayOf, described, integer, named, object, string } from './schemas.js';
 
 const Problem = named('Problem', object({ field: string, message: string }), {
   field: 'members[2].name',
@@ -52,8 +52,10 @@ export function refusalsOf({ method, schema }, badCredentials) {
   return all;
 }
 
+const RETRY_AFTER = { 'Retry-After': described(integer, 'Seconds to wait') };
+
 /** How OpenAPI describes one error status, with an example for each code. */
-export function describeRefusal(meanings) {
+export function describeRefusal(status, meanings) {
   const codes = Object.entries(meanings);
   const examples = Object.fromEntries(
     codes.map(([error, meaning]) => [error, { value: { error, message: `${meaning}.` } }]),
@@ -61,5 +63,6 @@ export function describeRefusal(meanings) {
   return {
     description: codes.map(([code, meaning]) => `\`${code}\`: ${meaning}.`).join(' '),
     content: { 'application/json': { schema: ErrorAnswer, examples } },
+    ...(status === '429' && { headers: RETRY_AFTER }),
   };
 }
