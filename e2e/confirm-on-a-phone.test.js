@@ -162,6 +162,24 @@ test('someone from another gym is offered the code field, and gets in with no ne
   assert.deepEqual(admitted, [visitor.id]);
 });
 
+test('a newcomer who outlasts the scanned code is told that they have joined', async () => {
+  const { gym, tablet } = await api.newStation({ name: 'Riverside' });
+  const phone = await open(pathOf(await tablet.showCode()));
+  await press(phone, 'New here? Use your join code');
+  const password = phone.getByLabel('Choose a password');
+  await password.fill(PASSWORD);
+  assert.equal(await password.getAttribute('type'), 'password');
+  await press(phone, 'Show what is typed');
+  assert.equal(await password.getAttribute('type'), 'text');
+
+  api.skipTime(195_000);
+  const typed = { 'Join code': await joinCodeFor(gym, 'Rui Costa'), 'Choose a login ID': 'rui' };
+  await submit(phone, typed, 'Join');
+  await seeHeading(phone, 'This code has expired');
+  await see(phone, 'You have joined Riverside. Your login ID is rui.');
+  await api.signIn('rui');
+});
+
 test('the join page speaks the browser’s language, and names what is wrong', async () => {
   const { gym, ana } = await api.newStation();
   const code = await joinCodeFor(gym, 'João Silva');
@@ -179,6 +197,7 @@ test('the join page speaks the browser’s language, and names what is wrong', a
   await seeProblem(phone, 'de 8 a 256 caracteres');
   await join(ana.loginId, PASSWORD);
   await seeProblem(phone, 'já está em uso');
+  assert.equal(await phone.locator('[aria-invalid=true]').inputValue(), ana.loginId);
   await checkAccessibility(phone);
   await join('joao', PASSWORD);
   await seeHeading(phone, 'Boas-vindas, João Silva');

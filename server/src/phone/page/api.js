@@ -61,6 +61,7 @@ export const keepDeviceKey = (deviceKey) => storage?.setItem(DEVICE_KEY, deviceK
 
 /** Takes the answer to a sign-in. Unless its owner chose to `stay`, it ends with the page. */
 export function takeAccount({ token, user, deviceKey }, { stay }) {
+  signOut();
   account = { token, name: user.name, isKept: Boolean(stay && storage) };
   keepDeviceKey(deviceKey);
   if (account.isKept) storage.setItem(ACCOUNT, JSON.stringify(account));

@@ -1,6 +1,6 @@
 import { account, post, signIn, signOutUnlessKept } from './api.js';
 import { askToJoin, askToReset, joinAsAccount, signOutLink } from './codes.js';
-import { fragment, show, showGym } from './view.js';
+import { fragment, show, showGym, showNews } from './view.js';
 import { describeError, t } from './words.js';
 
 const ASK_EVERY_MS = 250;
@@ -50,7 +50,7 @@ const askForJoinCode = () =>
       onPress: ({ code }) =>
         joinAsAccount(code)
           .finally(() => account || askToLogIn())
-          .then(confirm),
+          .then(confirmAsJoined),
     },
   });
 
@@ -68,6 +68,11 @@ async function confirm() {
   }
 }
 
+function confirmAsJoined({ user, gym }) {
+  showNews(t('phone.confirm.joined', { gymName: gym.name, loginId: user.loginId }));
+  return confirm();
+}
+
 const signInAndConfirm = (credentials) => signIn(credentials).then(confirm);
 
 function askToLogIn() {
@@ -80,6 +85,7 @@ function askToLogIn() {
   const back = [{ label: t('common.back'), onPress: askToLogIn }];
   // The reset code is spent by now, so a failure from here on belongs on the login form.
   function logInAfterReset(credentials) {
+    showNews(t('phone.confirm.passwordSet', { loginId: credentials.id }));
     askToLogIn();
     return signInAndConfirm(credentials);
   }
@@ -88,7 +94,7 @@ function askToLogIn() {
     fields: ['login', 'password', 'stay'],
     action: { label: t('phone.confirm.action'), onPress: signInAndConfirm },
     links: [
-      { label: t('phone.confirm.hasJoinCode'), onPress: () => askToJoin(confirm, back) },
+      { label: t('phone.confirm.hasJoinCode'), onPress: () => askToJoin(confirmAsJoined, back) },
       { label: t('phone.confirm.forgot'), onPress: () => askToReset(logInAfterReset, back) },
     ],
   });

@@ -15,6 +15,7 @@
     <header class="wordmark"><span>Gym</span> Station</header>
     <main>
       <div aria-live="polite">
+        <p id="news"></p>
         <p id="gym"></p>
         <h1 id="title"></h1>
         <p id="detail"></p>
@@ -28,80 +29,21 @@
       <nav id="links"></nav>
     </main>
 
-    <template id="login">
-      <label>
-        <span data-text="phone.field.login"></span>
-        <input
-          name="id"
-          autocomplete="username"
-          autocapitalize="none"
-          spellcheck="false"
-          required
-        />
-      </label>
+    <template id="field">
+      <div class="field">
+        <label><span></span><input spellcheck="false" required /></label>
+        <button type="button" class="eye" hidden>
+          <svg viewBox="0 0 24 24" aria-hidden="true">
+            <path d="M2 12q4-7 10-7t10 7q-4 7-10 7T2 12Z" />
+            <circle cx="12" cy="12" r="3" />
+            <path class="stroke" d="M4 4l16 16" />
+          </svg>
+        </button>
+        <small></small>
+      </div>
     </template>
-    <template id="password">
-      <label>
-        <span data-text="phone.field.password"></span>
-        <input name="password" type="password" autocomplete="current-password" required />
-      </label>
-    </template>
-    <template id="newLogin">
-      <label>
-        <span data-text="phone.field.newLogin"></span>
-        <input
-          name="loginId"
-          autocomplete="username"
-          autocapitalize="none"
-          spellcheck="false"
-          required
-        />
-      </label>
-    </template>
-    <template id="newPassword">
-      <label>
-        <span data-text="phone.field.newPassword"></span>
-        <input
-          name="password"
-          type="password"
-          autocomplete="new-password"
-          aria-describedby="rule"
-          required
-        />
-      </label>
-      <small id="rule" data-text="phone.field.passwordRule"></small>
-    </template>
-    <template id="joinCode">
-      <label>
-        <span data-text="phone.field.joinCode"></span>
-        <input
-          name="code"
-          class="code"
-          autocomplete="off"
-          autocapitalize="characters"
-          spellcheck="false"
-          required
-        />
-      </label>
-    </template>
-    <template id="resetCode">
-      <label>
-        <span data-text="phone.field.resetCode"></span>
-        <input
-          name="code"
-          class="code"
-          autocomplete="off"
-          autocapitalize="characters"
-          spellcheck="false"
-          required
-        />
-      </label>
-    </template>
-    <template id="stay">
-      <label class="tick">
-        <input name="stay" type="checkbox" />
-        <span data-text="phone.field.stay"></span>
-      </label>
+    <template id="tick">
+      <label class="tick"><input type="checkbox" /><span></span></label>
     </template>
   </body>
 </html>

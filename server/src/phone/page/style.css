@@ -8,7 +8,8 @@
   --coral: #ff5757;
   --coral-lettering: #f54b4b;
   --danger: #c22e2e;
-  --success: #1b7a33;
+  --success: #176b2c;
+  --success-ground: #e5f6e9;
   --link: #0b5cb8;
   --radius: 12px;
 }
@@ -68,6 +69,14 @@ h1.done {
   color: var(--success);
 }
 
+#news:not(:empty) {
+  padding: 0.75rem 1rem;
+  border-radius: var(--radius);
+  margin-bottom: 1rem;
+  background: var(--success-ground);
+  color: var(--success);
+}
+
 #gym,
 #detail {
   color: var(--muted);
@@ -80,7 +89,7 @@ label {
 
 label {
   display: block;
-  margin: 1.25rem 0 0.375rem;
+  margin-top: 1rem;
 }
 
 input,
@@ -103,7 +112,12 @@ label > input {
   font-weight: 400;
 }
 
-small {
+input[aria-invalid='true'] {
+  border-color: var(--danger);
+}
+
+small:not(:empty) {
+  margin-top: 0.25rem;
   color: var(--muted);
   font-size: 0.875rem;
 }
@@ -130,8 +144,8 @@ small {
   accent-color: var(--ink);
 }
 
-#problem {
-  margin: 0.5rem 0 1rem;
+#problem:not(:empty) {
+  margin-top: 0.375rem;
   color: var(--danger);
 }
 
@@ -142,6 +156,43 @@ button {
   color: var(--card);
   font-size: 1.2rem;
   font-weight: 700;
+}
+
+#action {
+  margin-top: 1rem;
+}
+
+.field {
+  display: grid;
+}
+
+.field label,
+.eye {
+  grid-area: 1 / 1;
+}
+
+.field input[name='password'] {
+  padding-right: 3.25rem;
+}
+
+.eye {
+  width: 3.25rem;
+  padding: 0.875rem;
+  background: none;
+  color: var(--link);
+  place-self: end;
+}
+
+.eye svg {
+  display: block;
+  fill: none;
+  stroke: currentcolor;
+  stroke-linecap: round;
+  stroke-width: 1.75;
+}
+
+.eye:not(.shown) .stroke {
+  display: none;
 }
 
 nav button {
