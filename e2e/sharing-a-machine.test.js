@@ -1,8 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { readTranslations } from '../server/src/translations.js';
 import { openTablet } from './support/browser.js';
-import { idField, logIn, qrCode, storedSessions, trainBriefly } from './support/login.js';
-import { button, chooseFunction, press, see, startWorkout } from './support/workout.js';
+import {
+  idField,
+  logIn,
+  qrCode,
+  scanQr,
+  storedSessions,
+  trainBriefly,
+  untilNewCode,
+} from './support/login.js';
+import { button, chooseFunction, press, see, simulate, startWorkout } from './support/workout.js';
 
 test('the next person inherits neither the login, the plan nor the figures', async (t) => {
   const { page, server } = await openTablet(t);
@@ -63,4 +72,32 @@ test('a member’s next visit offers their last workout in one tap', async (t) =
   await press(page, 'Same again');
   await press(page, 'Start');
   await see(page, 'Set 1 of 1');
+});
+
+test('the gym’s language, a member’s own and one chosen on Login each last their time', async (t) => {
+  const { en, es, pt } = readTranslations();
+  const { page, server } = await openTablet(t);
+  const [admin, ana, bruno] = await Promise.all(['admin', 'ana', 'bruno'].map(server.signIn));
+  const { gymId } = await admin.api('GET', `/machines/${server.demo.machineId}`);
+  await admin.api('PATCH', `/gyms/${gymId}`, { language: 'pt' });
+  await ana.api('PATCH', '/me', { language: 'es' });
+  const seeLogin = (words) => see(page, words.login.anonymous);
+  await seeLogin(pt);
+
+  await untilNewCode(page, () => assert.rejects(scanQr(page, bruno)));
+  await see(page, pt.errors.not_registered);
+
+  await scanQr(page, ana);
+  await press(page, es.setup.visitor.notMe);
+  await seeLogin(pt);
+
+  await page.getByRole('radio', { name: 'English' }).click();
+  await seeLogin(en);
+  await scanQr(page, ana);
+  await press(page, en.setup.visitor.notMe);
+  await seeLogin(pt);
+
+  await simulate(page, 'setNetwork', false);
+  await page.reload();
+  await see(page, pt.login.closed.title.offline);
 });

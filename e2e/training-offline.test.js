@@ -113,7 +113,11 @@ test('a refused workout is listed for the admin with its reason, and can be retr
   await openAdmin(page, server.demo);
   await see(page, /Set aside: the server did not accept restS/);
   await checkAccessibility(page);
+  await page.route('**/sessions', (route) => route.fulfill({ body: '<h1>Free Wi-Fi</h1>' }));
   await press(page, 'Retry now');
+  await see(page, 'Something other than the Gym Station server answered.');
+  await see(page, '1 waiting');
+  await page.unrouteAll();
   await see(page, 'All uploaded');
   assert.equal((await storedSessions(page))[0].syncState, 'synced');
 });

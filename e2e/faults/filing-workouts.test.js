@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { worldAt } from '../../server/test/support/world.js';
 import { startDemo } from '../support/station.js';
 import { adminOf, revoke, through } from './gyms.js';
 import { startNetwork } from './network.js';
@@ -8,11 +9,10 @@ import { sampleSession } from './sampleSession.js';
 
 const server = await startDemo();
 after(server.stop);
-const [north, harbour, ana, diego] = await Promise.all([
+const [north, harbour, admin, ana, carla, diego] = await Promise.all([
   adminOf(server, 'NORTH'),
   adminOf(server, 'HARBOUR'),
-  server.signIn('ana'),
-  server.signIn('diego'),
+  ...['admin', 'ana', 'carla', 'diego'].map(server.signIn),
 ]);
 
 async function rigWithWaitingWorkout(t) {
@@ -56,21 +56,69 @@ test('a gateway’s refusal sets nothing aside and ends no visit', async (t) => 
   assert.deepEqual(await rig.owners(), { [waiting.id]: ana.user.id });
 });
 
-test('what an older server refused goes again once another version answers', async (t) => {
-  const rig = await setUpRig(t, north);
-  let tries = 0;
-  rig.network.faultFor = () => (++tries === 1 ? 'olderServer' : 'none');
-  const refused = await rig.train(ana);
-  await rig.restart();
-  await rig.tablet.sessions.upload();
-  assert.deepEqual([tries, rig.entryOf(refused).refusal.code], [1, 'invalid_request']);
+for (const [older, fault, hidesVersion] of [
+  ['an older server', 'olderServer', false],
+  ['a server that gives no version', 'unversionedServer', true],
+]) {
+  test(`what ${older} refused goes again once another version answers`, async (t) => {
+    const rig = await setUpRig(t, north);
+    let tries = 0;
+    rig.network.hidesVersion = hidesVersion;
+    rig.network.faultFor = () => (++tries === 1 ? fault : 'none');
+    const refused = await rig.train(ana);
+    await rig.restart();
+    await rig.tablet.sessions.upload();
+    assert.deepEqual([tries, rig.entryOf(refused).refusal.code], [1, 'invalid_request']);
 
-  const synced = new Promise((resolve) =>
-    rig.tablet.sessions.subscribe(() => rig.tablet.sessions.queueLength() === 0 && resolve()),
-  );
-  await rig.tablet.station.refresh();
-  await synced;
-  assert.deepEqual(await rig.owners(), { [refused.id]: ana.user.id });
+    const synced = new Promise((resolve) =>
+      rig.tablet.sessions.subscribe(() => rig.tablet.sessions.queueLength() === 0 && resolve()),
+    );
+    rig.network.hidesVersion = false;
+    await rig.tablet.station.refresh();
+    await synced;
+    assert.deepEqual(await rig.owners(), { [refused.id]: ana.user.id });
+  });
+}
+
+test('a membership that ends in mid-set, in any way, still gets its workout', async (t) => {
+  const rig = await setUpRig(t, north);
+  const members = `/gyms/${north.gym.id}/members`;
+  const endings = [
+    ({ user }) => admin.api('PUT', `${members}/${user.id}`, { active: false }),
+    ({ user }) => admin.api('PUT', `${members}/${user.id}`, { endsOn: '2021-01-01' }),
+    ({ user }) => admin.api('DELETE', `${members}/${user.id}`),
+    (member) => member.api('DELETE', `/me/gyms/${north.gym.id}`),
+  ];
+  for (const end of endings) {
+    await admin.api('PUT', `${members}/${carla.user.id}`, { active: true, endsOn: null });
+    await rig.tablet.admit(carla.token);
+    const lifting = rig.tablet.identify();
+    await rig.tablet.save(sampleSession(lifting, { repCount: 1, state: 'active' }));
+    await end(carla);
+    await rig.tablet.save(sampleSession(lifting, { repCount: 3 }));
+    await rig.tablet.sessions.upload();
+
+    const { userId, totalReps } = await carla.api('GET', `/sessions/${lifting.id}`);
+    assert.deepEqual([userId, totalReps, rig.statusOf(lifting)], [carla.user.id, 3, 'history']);
+    await assert.rejects(rig.tablet.admit(carla.token), { code: 'not_registered' });
+  }
+});
+
+test('a workout that waited while its owner deleted her account leaves her id nowhere', async (t) => {
+  const rig = await setUpRig(t, north);
+  const leaver = await worldAt(server.origin).newPerson();
+  await admin.api('PUT', `/gyms/${north.gym.id}/members/${leaver.id}`, { active: true });
+  await rig.train(leaver);
+  rig.network.faultFor = () => 'unreachable';
+  await rig.train(leaver);
+  const { plain, files, secure } = rig.disk;
+  const isOnTablet = () => [...plain, ...files, ...secure].join().includes(leaver.id);
+  assert.equal(isOnTablet(), true);
+
+  await leaver.delete('/me');
+  rig.network.faultFor = () => 'none';
+  await rig.tablet.sessions.upload();
+  assert.deepEqual([isOnTablet(), await rig.owners()], [false, {}]);
 });
 
 test('"Not me" gives the stranger nothing of the member’s, and her none of his reps', async (t) => {
@@ -112,6 +160,19 @@ test('last time is the member’s latest workout here, sent or not, whatever the
   assert.equal(tablet.visit.getState().visitor.records[0].heaviest.reps, 7);
   await train(4, 0);
   assert.deepEqual(await lastReps(ana), [4]);
+});
+
+test('a workout that waits from another machine is not last time on this one', async (t) => {
+  const rig = await setUpRig(t, north);
+  rig.network.faultFor = () => 'unreachable';
+  // A gym's own app may give the functions of two machines the same id.
+  for (const name of ['Leg press 7', 'Leg curl 8']) {
+    const functions = [{ id: 'first', name, muscleGroup: 'legs' }];
+    const machine = await admin.api('POST', '/machines', { gymId: north.gym.id, name, functions });
+    await rig.tablet.enrol(through(rig.network.url, north), machine);
+    await rig.train(ana);
+    assert.deepEqual(rig.tablet.visit.getState().visitor.lastSessions, []);
+  }
 });
 
 test('it goes to its own gym after the tablet moved to another', async (t) => {
@@ -157,6 +218,7 @@ test('a revoked tablet keeps its queue, and sends it once enrolled again', async
   assert.equal(rig.tablet.station.getState().revoked, true);
   const anonymous = await rig.train();
   assert.deepEqual(await rig.owners(), {});
+  assert.deepEqual([waiting, anonymous].map(rig.statusOf), ['refused', 'refused']);
 
   await rig.tablet.station.enrolAgain(through(rig.network.url, north));
   await rig.tablet.sessions.upload();

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { saveStatusOf } from '../../tablet/services/sessions/entries.js';
 import { startDemo } from '../support/station.js';
 import { adminOf } from './gyms.js';
 import { installReleasedDisk } from './releasedDisk.js';
@@ -84,7 +83,7 @@ test('a held workout is stored and not sent, until its answer or a restart', asy
   await tablet.save(sampleSession(answered, { repCount: 1 }), { isHeld: true });
   await tablet.save(sampleSession(abandoned, { repCount: 2 }), { isHeld: true });
   assert.deepEqual(await sent(), []);
-  assert.equal(saveStatusOf(tablet.sessions.getState(), answered.id), 'held');
+  assert.equal(rig.statusOf(answered), 'held');
 
   await tablet.save(sampleSession(answered, { repCount: 5 }));
   await tablet.save(sampleSession(answered, { repCount: 9 }));
@@ -136,15 +135,14 @@ test('when only AsyncStorage is full, the second copy carries the later reps', a
 
 test('a workout that could be neither stored nor sent is stored once there is room', async (t) => {
   const rig = await setUpRig(t, north);
-  const status = ({ id }) => saveStatusOf(rig.tablet.sessions.getState(), id);
   rig.disk.isFull = true;
   rig.network.faultFor = () => 'unreachable';
   const session = await rig.train(ana);
-  assert.equal(status(session), 'unstored');
+  assert.equal(rig.statusOf(session), 'unstored');
 
   rig.disk.isFull = false;
   await rig.tablet.sessions.upload();
-  assert.equal(status(session), 'waiting');
+  assert.equal(rig.statusOf(session), 'waiting');
 
   rig.network.faultFor = () => 'none';
   await rig.restart();

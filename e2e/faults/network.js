@@ -5,16 +5,17 @@ import { VERSION_HEADER } from '@gym-station/core/limits';
 
 const JSON_TYPE = { 'content-type': 'application/json' };
 const HTML_TYPE = { 'content-type': 'text/html' };
+const UNKNOWN_VALUE = { error: 'invalid_request', message: 'sets is not valid.', field: 'sets' };
 
 const refuse = (status, body, headers) => (reply) =>
   reply.writeHead(status, { ...JSON_TYPE, ...headers }).end(JSON.stringify(body));
 
 // What can become of an upload. `deliver()` hands it to the server and resolves with its answer.
 const FAULTS = {
-  none: async (reply, deliver) => {
+  none: async (reply, deliver, { hidesVersion }) => {
     const answer = await deliver();
-    const headers = { ...JSON_TYPE, [VERSION_HEADER]: answer.headers.get(VERSION_HEADER) };
-    reply.writeHead(answer.status, headers).end(await answer.text());
+    if (!hidesVersion) reply.setHeader(VERSION_HEADER, answer.headers.get(VERSION_HEADER));
+    reply.writeHead(answer.status, JSON_TYPE).end(await answer.text());
   },
   unreachable: (reply) => reply.destroy(),
   lostAnswer: (reply, deliver) => deliver().then(() => reply.destroy()),
@@ -26,11 +27,8 @@ const FAULTS = {
   gatewayBlock: refuse(403, { error: 'forbidden', message: 'Blocked by policy.' }),
   gatewayLogin: refuse(401, { error: 'invalid_token', message: 'Sign in to the gateway.' }),
   // As in an upgrade, when one of a server's processes is still the old version.
-  olderServer: refuse(
-    400,
-    { error: 'invalid_request', message: 'sets is not valid.', field: 'sets' },
-    { [VERSION_HEADER]: '1.0.0' },
-  ),
+  olderServer: refuse(400, UNKNOWN_VALUE, { [VERSION_HEADER]: '1.0.0' }),
+  unversionedServer: refuse(400, UNKNOWN_VALUE),
   // It reaches the server only after the tablet has given up, and so may race its own retry.
   timeout: (reply, deliver) => once(reply, 'close').then(deliver),
   rateLimited: (reply) => reply.writeHead(429, { 'retry-after': '1' }).end(),
@@ -40,10 +38,11 @@ export const FAULT_NAMES = Object.keys(FAULTS).filter((name) => name !== 'none')
 
 /**
  * A proxy in front of a real server. `network.faultFor(session)` names what happens to each
- * upload; every other call passes. `network.headersSeen` has those of every request.
+ * upload; every other call passes. `network.headersSeen` has those of every request. While
+ * `network.hidesVersion`, the answers give none, like those of release 1.1.0.
  */
 export async function startNetwork(serverUrl) {
-  const network = { faultFor: () => 'none', headersSeen: [] };
+  const network = { faultFor: () => 'none', headersSeen: [], hidesVersion: false };
 
   const proxy = createServer(async (request, reply) => {
     try {
@@ -53,7 +52,7 @@ export async function startNetwork(serverUrl) {
       const deliver = () =>
         fetch(serverUrl + url, { method, headers, body: body.length ? body : null });
       const fault = url === '/sessions' ? network.faultFor(JSON.parse(body)) : 'none';
-      await FAULTS[fault](reply, deliver);
+      await FAULTS[fault](reply, deliver, network);
     } catch {
       reply.destroy();
     }

@@ -1,3 +1,4 @@
+import { saveStatusOf } from '../../tablet/services/sessions/entries.js';
 import { createDisk } from './disk.js';
 import { enrolledIds, listSessions, through } from './gyms.js';
 import { startNetwork } from './network.js';
@@ -28,6 +29,10 @@ export async function setUpRig(t, admin) {
 
   rig.entryOf = ({ id }) =>
     rig.tablet.sessions.getState().entries.find(({ session }) => session.id === id);
+
+  /** What the Summary would say of it. */
+  rig.statusOf = ({ id }) =>
+    saveStatusOf(rig.tablet.sessions.getState(), id, rig.tablet.station.getState());
 
   rig.tokenKeys = () => [...disk.secure.keys()].filter((key) => key.startsWith('session.'));
 

@@ -62,7 +62,8 @@ export function launchTablet(disk) {
     const phone = { serverUrl: connection.serverUrl, token: accountToken };
     await request(phone, 'POST', `/challenges/${id}/confirm`, { nonce });
     const login = await readChallenge(connection, id);
-    visit.begin(withWaitingWorkouts(login, sessions.getState().entries));
+    const { machineId } = station.getState().config;
+    visit.begin(withWaitingWorkouts(login, sessions.getState().entries, machineId));
   }
 
   /** Who and what a workout that began now would be filed under. */

@@ -1,15 +1,26 @@
 // The ways in, as a person uses them, and what the tablet has stored afterwards.
+import assert from 'node:assert/strict';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import { chooseFunction, lift, press, startWorkout } from './workout.js';
 
+/** For `beforeLoad`: with one function, Setup follows a login directly. Gives the machine. */
+export async function keepOneFunction(page, server) {
+  const admin = await server.signIn('admin');
+  const path = `/machines/${server.demo.machineId}`;
+  const { name, functions } = await admin.api('GET', path);
+  return admin.api('PUT', path, { name, functions: functions.slice(0, 1) });
+}
+
 export const qrCode = (page) => page.getByRole('img', { name: /QR/ });
 
-/** Reads the code from the screen's pixels, as a phone's camera would. */
-export async function readQr(page) {
+/** Reads the code from the screen's pixels as a phone's camera would, which takes several looks. */
+export async function readQr(page, looksLeft = 5) {
   await qrCode(page).waitFor();
   const { data, width, height } = PNG.sync.read(await page.screenshot());
-  return new URL(jsQR(new Uint8ClampedArray(data), width, height).data);
+  const code = jsQR(new Uint8ClampedArray(data), width, height);
+  assert.ok(code || looksLeft > 1, 'The QR code cannot be read.');
+  return code ? new URL(code.data) : readQr(page, looksLeft - 1);
 }
 
 export async function untilNewCode(page, cause) {

@@ -23,6 +23,15 @@ test('a login on a tablet needs that tablet’s own token', async () => {
   await assertRefused(tablet.tryLogIn(ana), 401, 'tablet_revoked');
 });
 
+test('the server holds up nobody for longer than the tablet’s 60 s lock', async () => {
+  const { ana, tablet } = await api.newStation();
+  for (let tries = 1; tries <= 15; tries += 1) {
+    await assertRefused(tablet.tryLogIn(ana, 'a wrong one'), 401, 'invalid_credentials');
+    if (tries % 5 === 0) api.skipTime(60_000);
+  }
+  assert.equal((await tablet.logIn(ana)).user.id, ana.id);
+});
+
 test('a login on a tablet brings the user’s last session on each function', async () => {
   const { gym, ana, tablet } = await api.newStation();
   const startedAt = '2025-03-05T10:00:00.000Z';

@@ -80,8 +80,9 @@ export function createLogin({ records, station, visit, sessions, locale }) {
   }
 
   function begin(answer) {
+    const { machineId } = station.getState().config;
     const hasBegun = visit.begin(
-      answer && withWaitingWorkouts(answer, sessions.getState().entries),
+      answer && withWaitingWorkouts(answer, sessions.getState().entries, machineId),
     );
     close();
     return hasBegun;

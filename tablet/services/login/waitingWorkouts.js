@@ -15,15 +15,16 @@ function isLater(waiting, last, entries) {
   return !last || !waiting.refusal || waiting.session.startedAt > last.startedAt;
 }
 
-/** A login's answer, brought up to date with that member's workouts that the server lacks. */
-export function withWaitingWorkouts(login, entries) {
+/** A login's answer, brought up to date with that member's workouts here that the server lacks. */
+export function withWaitingWorkouts(login, entries, machineId) {
   let { lastSessions = [], records = [] } = login;
   const theirs = entries
-    .filter((entry) => isQueued(entry) && entry.session.userId === login.user.id)
+    .filter(isQueued)
+    .filter(({ session }) => session.userId === login.user.id && session.machineId === machineId)
     .sort((a, b) => a.order - b.order);
 
   for (const entry of theirs) {
-    const { id, machineId, functionId } = entry.session;
+    const { id, functionId } = entry.session;
     const isSameFunction = (item) => item.functionId === functionId;
 
     const asLast = toLastSession(entry.session);

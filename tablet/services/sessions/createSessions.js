@@ -13,6 +13,8 @@ export function createSessions({ station, visit, locale, toast, reportError, ...
   const { getState, setState, subscribe } = createStore({
     entries: [],
     sendingId: null,
+    // By a server's address: why the last upload to it got no verdict, or null.
+    outages: {},
     unreadableCount: 0,
   });
   let lastFinished = null;
@@ -32,6 +34,8 @@ export function createSessions({ station, visit, locale, toast, reportError, ...
     isSomeoneTraining: () => visit.getState().visitor !== null && idOnSummary() === null,
     onSending: (sendingId) => setState({ sendingId }),
     onRefused,
+    onTried: (serverUrl, outage) =>
+      setState({ sendingId: null, outages: { ...getState().outages, [serverUrl]: outage } }),
     afterSending: enrolments.retireFormer,
   });
 

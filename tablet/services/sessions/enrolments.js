@@ -1,5 +1,5 @@
 import { retireTablet } from '../api/stationApi.js';
-import { isFromGymOf } from './uploader.js';
+import { isFromGymOf } from './entries.js';
 
 // It was revoked already, or its server is too old to let a tablet retire.
 function ignoreRefusal(error) {

@@ -23,12 +23,19 @@ export const newestFirst = (a, b) => b.order - a.order;
 /** The copy that stays on the tablet names nobody, as its owner may delete their account. */
 export const asSynced = ({ userId, planId, ...session }) => ({ ...session, syncState: 'synced' });
 
-export function saveStatusOf({ entries, sendingId }, sessionId) {
+export const isFromGymOf = (enrolment, { serverUrl, session }) =>
+  enrolment?.serverUrl === serverUrl && enrolment.gymId === session.gymId;
+
+/** A revoked tablet sends nothing of its gym's, so each such workout is as good as refused. */
+export const refusalOf = (entry, { config, revoked }) =>
+  revoked && isFromGymOf(config, entry) ? { code: 'tablet_revoked' } : entry.refusal;
+
+export function saveStatusOf({ entries, sendingId }, sessionId, stationState) {
   const entry = entries.find(({ session }) => session.id === sessionId);
   if (!entry || isUnderWay(entry)) return 'saving';
   if (isSynced(entry)) return entry.session.anonymous ? 'anonymous' : 'history';
   if (sendingId === sessionId) return 'saving';
   if (!entry.isStored) return 'unstored';
   if (entry.isHeld) return 'held';
-  return entry.refusal ? 'refused' : 'waiting';
+  return refusalOf(entry, stationState) ? 'refused' : 'waiting';
 }

@@ -15,6 +15,7 @@ export function createUploadQueue({
   isSomeoneTraining,
   onSending,
   onRefused,
+  onTried,
   afterSending,
 }) {
   const failureCounts = new Map();
@@ -39,7 +40,7 @@ export function createUploadQueue({
       setTimeout(resolve, PAUSE_DURING_WORKOUT_MS);
     });
 
-  /** Rejects when there was no verdict. */
+  /** Resolves with null after a verdict, and otherwise with the error that came in its place. */
   async function deliver(entry) {
     const { id } = entry.session;
     try {
@@ -47,13 +48,14 @@ export function createUploadQueue({
       await entries.markSynced(entry);
       backoffMs = UPLOAD_RETRY.firstMs;
     } catch (error) {
-      if (!error.isRefusal) throw error;
+      if (!error.isRefusal) return error;
       const { code, field } = error;
       const refusal = { code, field, serverVersion: versionOf(entry.serverUrl) };
       await entries.update(id, { refusal });
       onRefused(id, error);
     }
     failureCounts.delete(id);
+    return null;
   }
 
   /** Resolves with the longest wait that a server asked for, in ms. */
@@ -67,12 +69,13 @@ export function createUploadQueue({
       triedIds.add(entry.session.id);
       // Only a first try shows, so that Summary doesn't flicker through the retries.
       if (failuresOf(entry) === 0) onSending(entry.session.id);
-      await deliver(entry).catch((error) => {
+      const outage = await deliver(entry);
+      if (outage) {
         failureCounts.set(entry.session.id, failuresOf(entry) + 1);
         silentServers.add(entry.serverUrl);
-        askedWaitMs = Math.max(askedWaitMs, (error.retryAfterS ?? 0) * 1000);
-      });
-      onSending(null);
+        askedWaitMs = Math.max(askedWaitMs, (outage.retryAfterS ?? 0) * 1000);
+      }
+      onTried(entry.serverUrl, outage);
       if (isSomeoneTraining()) await pause();
     }
     return askedWaitMs;

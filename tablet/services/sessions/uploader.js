@@ -1,12 +1,10 @@
 import { ApiError } from '../api/ApiError.js';
 import { versionOf } from '../api/http.js';
 import { askVersion, uploadSession } from '../api/sessionsApi.js';
+import { isFromGymOf } from './entries.js';
 
 const missingCredentials = () =>
   new ApiError({ code: 'credentials_missing', message: 'The workout’s tokens are gone.' });
-
-export const isFromGymOf = (connection, { serverUrl, session }) =>
-  connection?.serverUrl === serverUrl && connection.gymId === session.gymId;
 
 /** Sends one workout to the server that it was made for, as the person who made it. */
 export function createUploader({ storage, station }) {

@@ -19,10 +19,8 @@ const LOOKS = {
 export function SaveStatus({ sessionId, style }) {
   const { t } = useLocale();
   const { sessions, station } = useServices();
-  const queueStatus = useStore(sessions, (state) => saveStatusOf(state, sessionId));
-  const isRevoked = useStore(station, ({ revoked }) => revoked);
-  // No network will help a revoked tablet.
-  const status = queueStatus === 'waiting' && isRevoked ? 'refused' : queueStatus;
+  const stationState = useStore(station);
+  const status = useStore(sessions, (state) => saveStatusOf(state, sessionId, stationState));
   return (
     <View role="status" style={style}>
       <Chip {...LOOKS[status]} label={t(`uploads.status.${status}`)} />

@@ -4,15 +4,16 @@ import { useLocale } from '../../../hooks/useLocale.js';
 import { AppText } from '../AppText.jsx';
 import { Icon } from '../Icon.jsx';
 
-function reasonFor({ refusal, isStored }, { t, describeError }) {
+function reasonFor({ refusal, isStored }, outage, { t, describeError }) {
   if (refusal?.code === 'tablet_revoked') return t('uploads.reason.revoked');
   if (refusal?.field) return t('uploads.reason.badField', { field: refusal.field });
   if (refusal) return t('uploads.reason.refused', { reason: describeError(refusal) });
-  return isStored ? t('uploads.reason.waiting') : t('uploads.reason.unstored');
+  if (!isStored) return t('uploads.reason.unstored');
+  return outage ? describeError(outage) : t('uploads.reason.waiting');
 }
 
 /** One workout in the queue. It names nobody: the PIN gives no right to people's history. */
-export function UploadRow({ entry }) {
+export function UploadRow({ entry, outage }) {
   const locale = useLocale();
   const { t, format } = locale;
   const { startedAt, totalReps, anonymous } = entry.session;
@@ -29,7 +30,7 @@ export function UploadRow({ entry }) {
       <View style={styles.words}>
         <AppText variant="strong">{facts.join(' · ')}</AppText>
         <AppText variant="caption" color={color}>
-          {reasonFor(entry, locale)}
+          {reasonFor(entry, outage, locale)}
         </AppText>
       </View>
     </View>

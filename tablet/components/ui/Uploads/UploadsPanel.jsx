@@ -4,7 +4,7 @@ import { colors, space } from '../../../constants/theme.js';
 import { useServices } from '../../../context/ServicesContext.jsx';
 import { useLocale } from '../../../hooks/useLocale.js';
 import { useStore } from '../../../hooks/useStore.js';
-import { isQueued, newestFirst } from '../../../services/sessions/entries.js';
+import { isQueued, newestFirst, refusalOf } from '../../../services/sessions/entries.js';
 import { AppText } from '../AppText.jsx';
 import { Button } from '../Button.jsx';
 import { Card } from '../Card.jsx';
@@ -16,10 +16,10 @@ const ROWS_AT_A_TIME = 20;
 
 const setAsideFirst = (a, b) => Boolean(b.refusal) - Boolean(a.refusal) || newestFirst(a, b);
 
-function tally(queued, t) {
-  const setAside = queued.filter(({ refusal }) => refusal).length;
-  const waiting = queued.length - setAside;
-  if (queued.length === 0) return { tone: 'success', label: t('uploads.allUploaded') };
+function tally(queued, unreadableCount, t) {
+  const waiting = queued.filter(({ refusal }) => !refusal).length;
+  const setAside = queued.length - waiting + unreadableCount;
+  if (waiting + setAside === 0) return { tone: 'success', label: t('uploads.allUploaded') };
   const counts = [
     waiting > 0 && t('uploads.waiting', { count: waiting }),
     setAside > 0 && t('uploads.setAside', { count: setAside }),
@@ -30,11 +30,15 @@ function tally(queued, t) {
 /** The workouts that the server does not have yet, and why. They can be retried, not deleted. */
 export function UploadsPanel({ style }) {
   const { t } = useLocale();
-  const { sessions } = useServices();
-  const { entries, unreadableCount } = useStore(sessions);
+  const { sessions, station } = useServices();
+  const { entries, outages, unreadableCount } = useStore(sessions);
+  const stationState = useStore(station);
   const [rowCount, setRowCount] = useState(ROWS_AT_A_TIME);
   const [isRetrying, setRetrying] = useState(false);
-  const queued = entries.filter(isQueued).sort(setAsideFirst);
+  const queued = entries
+    .filter(isQueued)
+    .map((entry) => ({ ...entry, refusal: refusalOf(entry, stationState) }))
+    .sort(setAsideFirst);
 
   async function retry() {
     setRetrying(true);
@@ -54,7 +58,11 @@ export function UploadsPanel({ style }) {
   ].filter(Boolean);
 
   return (
-    <Card title={t('uploads.title')} aside={<Chip {...tally(queued, t)} />} style={style}>
+    <Card
+      title={t('uploads.title')}
+      aside={<Chip {...tally(queued, unreadableCount, t)} />}
+      style={style}
+    >
       {faults.length + queued.length > 0 && (
         <ScrollView tabIndex={0} nestedScrollEnabled>
           <View role="list" style={styles.rows}>
@@ -64,7 +72,7 @@ export function UploadsPanel({ style }) {
               </View>
             ))}
             {queued.slice(0, rowCount).map((entry) => (
-              <UploadRow key={entry.session.id} entry={entry} />
+              <UploadRow key={entry.session.id} entry={entry} outage={outages[entry.serverUrl]} />
             ))}
             {queued.length > rowCount && (
               <View role="listitem">
@@ -78,7 +86,7 @@ export function UploadsPanel({ style }) {
           </View>
         </ScrollView>
       )}
-      {queued.length > 0 ? (
+      {queued.length > 0 && (
         <Button
           kind="secondary"
           icon="refresh"
@@ -86,7 +94,8 @@ export function UploadsPanel({ style }) {
           busy={isRetrying}
           onPress={retry}
         />
-      ) : (
+      )}
+      {queued.length + unreadableCount === 0 && (
         <AppText color={colors.muted}>{t('uploads.empty')}</AppText>
       )}
     </Card>
