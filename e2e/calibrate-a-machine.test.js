@@ -8,6 +8,7 @@ import {
   findMachine,
   listMachines,
   openAdmin,
+  read,
   setMachine,
   takeReadings,
   type,
@@ -22,32 +23,32 @@ test('a reading that cannot be used names its cause, and nothing is saved', asyn
   await press(page, 'Calibrate');
 
   await setMachine(page, 'setLoadCell', false);
-  await press(page, 'Read the tare');
+  await read(page, 'Read the tare');
   await see(page, /The load cell sends nothing/);
   await checkAccessibility(page);
   await setMachine(page, 'setLoadCell', true);
   await setMachine(page, 'setWeightKg', 0);
-  await press(page, 'Read the tare');
+  await read(page, 'Read the tare');
 
   await type(page, 'Known weight', '200,5');
-  await press(page, 'Read the weight');
+  await read(page, 'Read the weight');
   await see(page, 'Type a load from 1 to 200 kg');
   await type(page, 'Known weight', '20');
-  await press(page, 'Read the weight');
+  await read(page, 'Read the weight');
   await see(page, /No change in load/);
   await setMachine(page, 'setWeightKg', 1_000);
-  await press(page, 'Read the weight');
+  await read(page, 'Read the weight');
   await see(page, /The load cell is overloaded/);
   await setMachine(page, 'setWeightKg', 20);
-  await press(page, 'Read the weight');
+  await read(page, 'Read the weight');
 
-  await press(page, 'Mark the start');
+  await read(page, 'Mark the start');
   await type(page, 'Distance lifted', '40');
-  await press(page, 'Read the distance');
+  await read(page, 'Read the distance');
   await see(page, /No movement since the start/);
   await simulate(page, 'setPower', false);
   await see(page, /Connection lost/);
-  await press(page, 'Read the distance');
+  await read(page, 'Read the distance');
   await see(page, /The sensor is not connected/);
   await simulate(page, 'setPower', true);
   await see(page, /The sensor dropped out and lost count/);
@@ -60,10 +61,18 @@ test('a reading that cannot be used names its cause, and nothing is saved', asyn
 
 test('in pounds, offline and with a long pause, it still reaches the server, sensor or no', async (t) => {
   const beforeLoad = (_, server) => changeGym(server, { weightUnit: 'lb' });
-  const { page, server } = await openTablet(t, { beforeLoad });
+  const { page, server } = await openTablet(t, { beforeLoad, locale: 'pt-BR' });
+  const admin = await server.signIn('admin');
+  const countStored = async () =>
+    (await admin.api('GET', `/calibrations/${server.demo.machineId}`)).items.length;
   await openAdmin(page, server.demo);
   await see(page, /on the server/);
+  const countBefore = await countStored();
+
+  // With no network it starts in the gym's language and unit, and not in the device's.
   await simulate(page, 'setNetwork', false);
+  await page.reload();
+  await openAdmin(page, server.demo);
   await simulate(page, 'setHardware', { cmPerCount: 0.05, kgPerRaw: 0.0002 });
   await page.clock.setSystemTime(new Date('2020-01-01'));
   await press(page, 'Calibrate');
@@ -89,6 +98,7 @@ test('in pounds, offline and with a long pause, it still reaches the server, sen
   const { calibration, problems, tablets } = machines.find(
     ({ id }) => id === server.demo.machineId,
   );
+  assert.equal(await countStored(), countBefore + 1);
   assertNear(calibration.cmPerCount, 0.05, 0.0001);
   assertNear(calibration.kgPerRaw / 0.0002, 1, 0.002);
   assert.deepEqual(problems, ['sensor_lost']);

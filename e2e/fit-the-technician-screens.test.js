@@ -4,30 +4,46 @@ import { NAME_LENGTH } from '@gym-station/core/limits';
 import { readTranslations } from '../server/src/translations.js';
 import { openTablet } from './support/browser.js';
 import { listClipped } from './support/clipping.js';
-import { changeGym, choose, revokeTablets, setMachine, type } from './support/technician.js';
+import {
+  changeGym,
+  choose,
+  listMachines,
+  read,
+  revokeTablets,
+  setMachine,
+  type,
+} from './support/technician.js';
 import { hurry, press, see, simulate } from './support/workout.js';
 
 const longName = (start) => start.padEnd(NAME_LENGTH.max - 1, ' de Musculação Wide').concat('W');
 const [GYM, MACHINE, FIRST, SECOND] = ['Academia', 'Máquina', 'Supino', 'Remada'].map(longName);
 
-for (const [language, words] of Object.entries(readTranslations())) {
-  const { admin, calibration, common, errors, onboarding, pin, technician } = words;
+const filledIn = (sentence, value) => sentence.replace(/{{\w+}}/, value);
 
-  async function onboard(page, { demo }, check) {
+for (const [language, words] of Object.entries(readTranslations())) {
+  const { admin, calibration, common, errors, onboarding, pin, splash, technician } = words;
+
+  async function submitAsAdmin(page, { demo }, label) {
+    await type(page, technician.adminEmail, demo.admin.email);
+    await type(page, technician.adminPassword, demo.admin.password);
+    await press(page, label);
+  }
+
+  async function onboard(page, server, check) {
     await type(page, onboarding.gym.server, 'my gym');
     await press(page, common.next);
     await check('gym', technician.rule.password);
-    await type(page, onboarding.gym.server, new URL(page.url()).host);
-    await type(page, onboarding.gym.code, demo.gymCode);
-    await type(page, technician.adminEmail, demo.admin.email);
-    await type(page, technician.adminPassword, demo.admin.password);
-    await press(page, common.next);
+    await type(page, onboarding.gym.server, server.origin);
+    await type(page, onboarding.gym.code, server.demo.gymCode);
+    await submitAsAdmin(page, server, common.next);
 
     await choose(page, 'Chest press / Row 01');
-    await check('machine', onboarding.machine.orExisting);
+    await check('machine', onboarding.machine.hasNoTablet);
     await type(page, onboarding.machine.newName, MACHINE);
     await press(page, common.next);
     await type(page, technician.function.name, FIRST);
+    await press(page, common.next);
+    await check('first function', technician.rule.muscleGroup);
     await choose(page, common.muscleGroup.chest);
     await press(page, onboarding.functions.add);
     await press(page, common.next);
@@ -37,7 +53,10 @@ for (const [language, words] of Object.entries(readTranslations())) {
     await choose(page, technician.function.otherWay);
     await press(page, common.next);
 
-    for (const label of [pin.new, pin.repeat]) await type(page, label, demo.pin);
+    await type(page, pin.repeat, '1');
+    await press(page, common.next);
+    await check('choosing a PIN', pin.repeatDiffers);
+    for (const label of [pin.new, pin.repeat]) await type(page, label, server.demo.pin);
     await press(page, common.next);
     await choose(page, 'DFS-7A21');
     await simulate(page, 'setNetwork', false);
@@ -49,55 +68,104 @@ for (const [language, words] of Object.entries(readTranslations())) {
   }
 
   async function calibrate(page, check) {
-    const { submit, problem } = calibration;
+    const { heading, problem, submit } = calibration;
     await press(page, onboarding.done.calibrateNow);
-    await press(page, submit.tare);
+    await setMachine(page, 'setWeightKg', 1_000);
+    await read(page, submit.tare);
+    await check('tare', problem.overload);
+    await setMachine(page, 'setWeightKg', 20);
+    await read(page, submit.tare);
+
     await type(page, calibration.knownWeight, '20');
+    await setMachine(page, 'setWeightKg', 0);
+    await read(page, submit.weight);
+    await check('known weight', problem.load_fell);
     await setMachine(page, 'setWeightKg', 40);
-    await press(page, submit.weight);
-    await press(page, submit.start);
+    await read(page, submit.weight);
+
+    await read(page, submit.start);
     await type(page, calibration.knownDistance, '40');
-    await press(page, submit.distance);
+    await read(page, submit.distance);
     await check('distance', problem.no_movement);
     await setMachine(page, 'moveTo', 40);
-    await press(page, submit.distance);
-    await see(page, calibration.heading.check);
+    await read(page, submit.distance);
+    await see(page, heading.check);
     await simulate(page, 'dropOut', 200);
     await check('check', calibration.startLost.check);
+    await press(page, common.cancel);
+    await check('leaving', calibration.leave.ask);
+    await press(page.getByRole('dialog'), common.cancel);
   }
 
-  async function unlock(page, { demo }, check) {
+  async function unlock(page, server, check) {
+    async function enterWrongPin() {
+      await type(page, pin.label, '0000');
+      await press(page, pin.unlock);
+    }
+
     await page.clock.fastForward('05:00');
-    await type(page, pin.label, '0000');
-    await press(page, pin.unlock);
-    await check('PIN', pin.wrong_other.replace('{{count}}', 2));
-    await type(page, pin.label, demo.pin);
-    await press(page, pin.unlock);
+    await enterWrongPin();
+    await check('PIN', filledIn(pin.wrong_other, 2));
+    await enterWrongPin();
+    await see(page, filledIn(pin.wrong_one, 1));
+    await enterWrongPin();
+    await check('locked', pin.lockedDetail);
+    await press(page, pin.forgotten);
+    await press(page, pin.replace.submit);
+    await check('forgotten PIN', pin.repeatMissing);
+    for (const label of [pin.new, pin.repeat]) await type(page, label, server.demo.pin);
+    await submitAsAdmin(page, server, pin.replace.submit);
     await press(page, calibration.submit.check);
   }
 
-  async function lookAfter(page, server, check) {
-    const { functions } = admin;
+  async function editOffline(page, check) {
+    const { functions, pair } = admin;
     await simulate(page, 'setNetwork', false);
-    await press(page, functions.edit.replace('{{name}}', SECOND));
+    await press(page, filledIn(functions.edit, SECOND));
     await choose(page, common.muscleGroup.core);
     await press(page, common.save);
     await check('new name or exercise', functions.sameOrNew);
     await press(page, functions.newName);
     await check('failed edit', errors.unreachable);
-    await press(page, common.back);
-    await press(page, functions.delete.replace('{{name}}', FIRST));
+
+    for (const label of [common.back, admin.rename.open, common.save]) await press(page, label);
+    await check('failed rename', errors.unreachable);
+    for (const label of [common.back, pair.open]) await press(page, label);
+    await choose(page, 'DFS-3C09');
+    await press(page, pair.submit);
+    await check('another sensor', pair.confirm);
+
+    for (const label of [common.cancel, common.back]) await press(page, label);
+    await press(page, filledIn(functions.delete, FIRST));
+    await check('deleting', functions.askDeleteDetail);
     await press(page, functions.confirmDelete);
     await check('failed delete', errors.unreachable);
+  }
 
+  async function leaveService(page, server, check) {
+    const { title } = admin.outOfService;
     await revokeTablets(server);
     await simulate(page, 'setNetwork', true);
     await simulate(page, 'setPower', false);
     await hurry(page, 3_000);
-    await check('revoked', admin.outOfService.title.revoked);
-    await simulate(page, 'setBluetooth', 'denied');
+    await check('revoked', title.revoked);
+    await press(page, admin.reset.open);
+    await check('resetting', admin.reset.ask);
+    for (const label of [common.cancel, admin.enrol.open, admin.enrol.submit]) {
+      await press(page, label);
+    }
+    await check('enrolling again', technician.rule.password);
+    await submitAsAdmin(page, server, admin.enrol.submit);
+
     await press(page, admin.close);
-    await check('Splash', technician.blocked.title.denied);
+    await check('sensor lost', filledIn(splash.sensorLost, 'DFS-7A21'));
+    await simulate(page, 'setBluetooth', 'denied');
+    await check('no Bluetooth', technician.blocked.title.denied);
+
+    const { id: machineId } = (await listMachines(server)).find(({ name }) => name === MACHINE);
+    await (await server.signIn('admin')).api('POST', '/tablets', { machineId, replace: true });
+    await page.clock.fastForward('00:30');
+    await check('out of service', technician.problem.tablet_replaced);
   }
 
   test(`the installer’s screens clip nothing in ${words.format.languageName}`, async (t) => {
@@ -114,7 +182,8 @@ for (const [language, words] of Object.entries(readTranslations())) {
     await onboard(page, server, check);
     await calibrate(page, check);
     await unlock(page, server, check);
-    await lookAfter(page, server, check);
+    await editOffline(page, check);
+    await leaveService(page, server, check);
     assert.deepEqual(faults, []);
   });
 }

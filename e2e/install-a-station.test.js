@@ -7,7 +7,7 @@ import {
   fillInOnboarding,
   findMachine,
   listMachines,
-  onboard,
+  pressGoTwice,
   setMachine,
   signInToGym,
   takeReadings,
@@ -28,11 +28,6 @@ import {
 } from './support/workout.js';
 
 const LEG_PRESS = { machine: 'Leg press 07', exercise: { name: 'Leg press', muscleGroup: 'Legs' } };
-
-async function pressGoTwice(page) {
-  await page.keyboard.press('Enter');
-  await page.keyboard.press('Enter');
-}
 
 async function liftOneRep(page) {
   await startWorkout(page, { targetSets: 1, targetReps: 1 });
@@ -70,7 +65,7 @@ test('from the box to a true 30 cm rep, with an unknown scale and a reversed enc
   assertNear(calibration.kgPerRaw / hardware.kgPerRaw, 1, 0.002);
 });
 
-test('each step says what is wrong, and going back loses nothing', async (t) => {
+test('each step says what is wrong, going back loses nothing, and training awaits calibration', async (t) => {
   const { page, server } = await openTablet(t, { unboxed: true });
   const { gymCode, admin, people } = server.demo;
   const member = { email: 'ana', password: people[0].password };
@@ -86,7 +81,15 @@ test('each step says what is wrong, and going back loses nothing', async (t) => 
   await see(page, 'Wrong email or password.');
   await signInToGym(page, { gymCode, admin: member });
   await see(page, 'This account is not an admin of Northside Strength.');
-  await signInToGym(page, { gymCode: ' north ', admin: { ...admin, email: 'Admin@Example.com ' } });
+
+  const posts = [];
+  page.on(
+    'request',
+    (call) => call.method() === 'POST' && posts.push(new URL(call.url()).pathname),
+  );
+  await type(page, 'Gym code', ' north ');
+  await typeAdmin(page, { ...admin, email: 'Admin@Example.com ' });
+  await pressGoTwice(page);
 
   await type(page, 'Name of a new machine', 'chest press  / row 01 ');
   await press(page, 'Next');
@@ -133,7 +136,7 @@ test('each step says what is wrong, and going back loses nothing', async (t) => 
   await checkAccessibility(page);
 
   const logout = page.waitForResponse('**/auth/logout');
-  await press(page, 'Finish');
+  await button(page, 'Finish').dblclick();
   const token = (await logout).request().headers().authorization.replace('Bearer ', '');
   await assert.rejects(server.api('GET', '/me', { token }), { status: 401 });
   const stored = await page.evaluate(() => JSON.stringify(localStorage));
@@ -147,6 +150,12 @@ test('each step says what is wrong, and going back loses nothing', async (t) => 
       ['Squat guidé', 'legs', 'top', true],
     ],
   );
+  assert.deepEqual(posts, ['/gyms/lookup', '/auth/login', '/machines', '/tablets', '/auth/logout']);
+
+  await press(page, 'Later');
+  await beginAnonymously(page, 'Tirage');
+  await see(page, 'Machine needs calibration');
+  assert.ok(await button(page, 'Start').isDisabled());
 });
 
 test('the admin’s password is left neither by a failure nor by walking away', async (t) => {
@@ -210,13 +219,4 @@ test('a replacement finds its machine and takes it over, and the old tablet reti
   await beginAnonymously(page, 'Seated row');
   await liftOneRep(page);
   assertNear(await readFigure(page, 'Average range'), 30, 1);
-});
-
-test('a station that puts calibration off lets nobody train', async (t) => {
-  const { page, server } = await openTablet(t, { unboxed: true });
-  await onboard(page, server.demo, LEG_PRESS);
-  await press(page, 'Later');
-  await press(page, 'Anonymous');
-  await see(page, 'Machine needs calibration');
-  assert.ok(await button(page, 'Start').isDisabled());
 });

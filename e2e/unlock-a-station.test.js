@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { checkAccessibility, openTablet } from './support/browser.js';
-import { enterPin, holdLogo, openAdmin, typeAdmin, typeNewPin } from './support/technician.js';
+import {
+  enterPin,
+  holdLogo,
+  pressGoTwice,
+  type,
+  typeAdmin,
+  typeNewPin,
+} from './support/technician.js';
 import { button, press, see, simulate } from './support/workout.js';
 
 test('the lock outlasts a restart and a new date, and yields to the admin’s password', async (t) => {
@@ -10,7 +17,8 @@ test('the lock outlasts a restart and a new date, and yields to the admin’s pa
   await see(page, 'Anonymous');
   await holdLogo(page);
   for (const outcome of [/2 tries left/, /1 try left/, /Locked/]) {
-    await enterPin(page, '0000');
+    await type(page, 'PIN', '0000');
+    await pressGoTwice(page);
     await see(page, outcome);
   }
 
@@ -52,7 +60,7 @@ test('the lock outlasts a restart and a new date, and yields to the admin’s pa
   await see(page, 'Admin menu');
 });
 
-test('Splash names a dead sensor and a radio that is off, and still opens the PIN pad', async (t) => {
+test('with no sensor or radio the Admin menu still opens, and closes when left alone', async (t) => {
   const { page, server } = await openTablet(t);
   await see(page, 'Anonymous');
   await simulate(page, 'setPower', false);
@@ -65,13 +73,9 @@ test('Splash names a dead sensor and a radio that is off, and still opens the PI
   await holdLogo(page);
   await enterPin(page, server.demo.pin);
   await see(page, 'Admin menu');
-});
 
-test('an Admin menu that is left open closes by itself', async (t) => {
-  const { page, server } = await openTablet(t);
-  await openAdmin(page, server.demo);
-  await page.clock.fastForward('04:30');
+  await page.clock.fastForward('04:00');
   assert.ok(await button(page, 'Reset the tablet').isVisible());
-  await page.clock.fastForward('00:30');
-  await see(page, 'Anonymous');
+  await page.clock.fastForward('01:00');
+  await see(page, 'Bluetooth is switched off');
 });

@@ -1,4 +1,5 @@
 // What an installer does at the machine: onboarding, the PIN and calibration.
+import { READING_MS } from '@gym-station/core/calibration';
 import { button, hurry, press, see, simulate, stopClock } from './workout.js';
 
 const HOLD_LOGO_MS = 1_200;
@@ -17,6 +18,11 @@ export async function tapTwice(page, name, outcome) {
   await page.mouse.down();
   await page.mouse.up();
   await page.clock.resume();
+}
+
+export async function pressGoTwice(page) {
+  await page.keyboard.press('Enter');
+  await page.keyboard.press('Enter');
 }
 
 export async function typeAdmin(page, { email, password }) {
@@ -86,18 +92,24 @@ export async function setMachine(page, control, value) {
   await hurry(page, HANDLE_ARRIVES_MS);
 }
 
+/** Presses one of calibration's buttons, and hurries through its reading. */
+export async function read(page, name) {
+  await press(page, name);
+  await hurry(page, READING_MS);
+}
+
 /** Takes calibration's readings with 22.5 kg and 40.5 cm, and stops at the check. */
 export async function takeReadings(page, weight = { typed: '22,5', kg: 22.5 }) {
   await see(page, 'Connected');
   await setMachine(page, 'setWeightKg', 0);
-  await press(page, 'Read the tare');
+  await read(page, 'Read the tare');
   await type(page, 'Known weight', weight.typed);
   await setMachine(page, 'setWeightKg', weight.kg);
-  await press(page, 'Read the weight');
-  await press(page, 'Mark the start');
+  await read(page, 'Read the weight');
+  await read(page, 'Mark the start');
   await type(page, 'Distance lifted', ' 40.5 ');
   await setMachine(page, 'moveTo', 40.5);
-  await press(page, 'Read the distance');
+  await read(page, 'Read the distance');
   await see(page, 'Check and save');
 }
 

@@ -1,9 +1,11 @@
-import { colors } from '../../../constants/theme.js';
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../../../constants/theme.js';
 import { useServices } from '../../../context/ServicesContext.jsx';
 import { useLocale } from '../../../hooks/useLocale.js';
 import { useStore } from '../../../hooks/useStore.js';
 import { AppText } from '../AppText.jsx';
 import { Button } from '../Button.jsx';
+import { Icon } from '../Icon.jsx';
 import { Notice } from '../Notice.jsx';
 import { FormScreen } from '../Technician/FormScreen.jsx';
 
@@ -30,15 +32,30 @@ export function DoneStep({ frame }) {
       onSubmit={main.onPress}
       onBack={null}
       otherAction={<Button kind="secondary" {...other} />}
+      pinned={
+        calibration ? (
+          <Notice tone="success" title={t('onboarding.done.ready')} />
+        ) : (
+          <Notice title={t('onboarding.done.needsCalibration')} />
+        )
+      }
     >
-      <Notice
-        tone="success"
-        title={machine.name}
-        detail={t('onboarding.done.paired', { sensor: config.sensorName })}
-      />
-      <AppText color={colors.muted}>
-        {calibration ? t('onboarding.done.ready') : t('onboarding.done.needsCalibration')}
-      </AppText>
+      <View style={styles.station}>
+        <Icon name="checkmark-circle" color={colors.green} size={96} />
+        <AppText variant="title" align="center">
+          {machine.name}
+        </AppText>
+        <AppText variant="strong" align="center">
+          {machine.functions.map(({ name }) => name).join(' · ')}
+        </AppText>
+        <AppText color={colors.muted} align="center">
+          {t('onboarding.done.paired', { sensor: config.sensorName })}
+        </AppText>
+      </View>
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  station: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm },
+});

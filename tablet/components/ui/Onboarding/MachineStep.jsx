@@ -39,7 +39,9 @@ function ChoiceNotice({ machines, returnReason }) {
   if (returnReason && !dirty)
     return <Notice tone="warning" title={t('onboarding.machine.justAdded')} />;
   if (!chosen) return null;
-  const detail = chosen.tablets.length > 0 && t('onboarding.machine.replacesTablet');
+  const detail = chosen.tablets.every(({ replacedAt }) => replacedAt)
+    ? t('onboarding.machine.hasNoTablet')
+    : t('onboarding.machine.replacesTablet');
   return <Notice icon="swap-horizontal" title={chosen.name} detail={detail} />;
 }
 

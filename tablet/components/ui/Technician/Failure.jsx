@@ -10,7 +10,7 @@ function causeOf(error, { t, describeError }) {
 }
 
 function adviceFor({ isOffline, code, message }, { t }) {
-  if (isOffline) return t('technician.checkNetwork');
+  if (isOffline && code !== 'untrusted_certificate') return t('technician.checkNetwork');
   if (code === 'tablet_revoked') return t('technician.enrolAgain');
   // The system's own words, as for a full disk, are all that is known of such a failure.
   return code ? null : message;

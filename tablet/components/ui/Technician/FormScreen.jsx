@@ -87,7 +87,7 @@ export function FormScreen({
 }
 
 function Fields({ hasList, children }) {
-  if (hasList) return <View style={[styles.fields, styles.listArea]}>{children}</View>;
+  if (hasList) return <View style={[styles.fields, styles.shrinking]}>{children}</View>;
   return (
     <ScrollView
       tabIndex={0}
@@ -108,8 +108,7 @@ const styles = StyleSheet.create({
   narrow: { width: '100%', maxWidth: 840 },
   fill: { flex: 1 },
   shrinking: { flexShrink: 1 },
-  listArea: { flexGrow: 1, flexShrink: 1 },
-  fields: { gap: space.md },
+  fields: { flexGrow: 1, gap: space.md },
   actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.md },
   submit: { minWidth: 220 },
 });
