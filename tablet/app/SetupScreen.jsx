@@ -21,9 +21,9 @@ import { useVisitTimeout } from '../hooks/useVisitTimeout.js';
 
 export function SetupScreen() {
   const { t } = useLocale();
-  const { isPortrait } = useLayout();
+  const { isPortrait, isCompact } = useLayout();
   const exercise = useExercise();
-  const { user, machineFunction, lastSession } = exercise;
+  const { machineFunction, lastSession } = exercise;
   const form = useSetup(exercise);
   const { source, plan } = form;
   useVisitTimeout();
@@ -43,22 +43,21 @@ export function SetupScreen() {
           </StartPanel>
         }
       >
-        {source === 'written' && (
-          <View style={[styles.written, !isPortrait && styles.row]}>
-            <PlanCard plan={plan} user={user} style={!isPortrait && styles.beside} />
-            <PlannedSets sets={plan.sets} lastSession={lastSession} />
-          </View>
-        )}
-        {source === 'last' && <PlannedSets sets={plan.sets} lastSession={lastSession} />}
-        {source === 'steppers' && (
+        {source === 'steppers' ? (
           <>
             {lastSession && <LastTime session={lastSession} onRepeat={form.showLast} />}
             <Steppers
               setup={form.setup}
+              small={isCompact && Boolean(lastSession)}
               onChange={form.changeSetup}
               onTypingLoad={(typedLoad) => form.choose({ typedLoad })}
             />
           </>
+        ) : (
+          <View style={[styles.listed, !isPortrait && styles.row]}>
+            <PlanCard plan={plan} exercise={exercise} style={!isPortrait && styles.beside} />
+            <PlannedSets sets={plan.sets} lastSession={source === 'written' ? lastSession : null} />
+          </View>
         )}
         {source !== 'written' && (
           <Options warmUp={form.warmUp} tempo={plan.tempo} onChange={form.choose} />
@@ -85,7 +84,7 @@ function ExerciseHeader({ machineFunction: { name, muscleGroup } }) {
 }
 
 const styles = StyleSheet.create({
-  written: { flexGrow: 1, gap: space.md },
+  listed: { flexGrow: 1, gap: space.md },
   row: { flexDirection: 'row' },
-  beside: { width: '36%' },
+  beside: { width: '38%' },
 });

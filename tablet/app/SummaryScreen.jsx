@@ -28,9 +28,10 @@ export function SummaryScreen() {
   const { visit } = useServices();
   const { t } = useLocale();
   const { isPortrait, isCompact } = useLayout();
-  const { session, questions, repsAfterEnd } = useWorkout();
+  const { session, questions, repsAfterEnd, ownerName } = useWorkout();
   const exercise = useExercise();
-  const views = useSetViews(session);
+  const usualRangeCm = exercise.records?.usualRangeCm;
+  const views = useSetViews(session, usualRangeCm);
   useVisitTimeout();
 
   const [question] = questions;
@@ -38,7 +39,7 @@ export function SummaryScreen() {
   const totalsStyle = !isPortrait && (isCompact ? styles.narrowTotals : styles.totals);
   const nextLoad = hasReps && <NextLoad session={session} exercise={exercise} />;
   const message = question ? (
-    <OpenQuestion question={question} />
+    <OpenQuestion question={question} ownerName={ownerName} />
   ) : (
     repsAfterEnd > 0 && <Notice title={t('summary.repsAfterEnd', { count: repsAfterEnd })} />
   );
@@ -80,7 +81,7 @@ export function SummaryScreen() {
               <SetViews views={views} />
               <TechniqueCard
                 sets={session.sets}
-                usualRangeCm={exercise.records?.usualRangeCm}
+                usualRangeCm={usualRangeCm}
                 mostAdvice={message || views.rowCount > MOST_SETS_WITH_ROOM ? 1 : 2}
               />
             </>

@@ -27,3 +27,6 @@ export function loadsOf({ sets }) {
   const loadsKg = sets.map((set) => round(Math.round(trueLoadKg(set) * 20) / 20, 2));
   return [...new Set(loadsKg)].filter((loadKg) => loadKg > 0);
 }
+
+/** The heaviest load of a session, or of a "last time"; 0 if none is known. */
+export const topLoadKg = ({ sets = [] }) => Math.max(0, ...sets.map((set) => set.loadKg));

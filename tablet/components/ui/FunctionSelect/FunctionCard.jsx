@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, radius, shadow, space, target } from '../../../constants/theme.js';
+import { useLayout } from '../../../hooks/useLayout.js';
 import { useLocale } from '../../../hooks/useLocale.js';
 import { AppText } from '../AppText.jsx';
 import { Chip } from '../Chip.jsx';
@@ -15,6 +16,7 @@ export function FunctionCard({
   onPress,
 }) {
   const { t } = useLocale();
+  const { isCompact, isPortrait } = useLayout();
   return (
     <Pressable
       role="button"
@@ -34,16 +36,18 @@ export function FunctionCard({
         )}
       </GradientPanel>
       <View style={styles.caption}>
-        <View style={styles.words}>
-          <AppText variant={nameVariant}>{name}</AppText>
-          <AppText variant="heading" color={colors.coralDeep}>
-            {t(`common.muscleGroup.${muscleGroup}`)}
-          </AppText>
-          {lastSession && <LastSets session={lastSession} most={4} style={styles.last} />}
+        <View style={styles.choice}>
+          <View style={styles.words}>
+            <AppText variant={nameVariant}>{name}</AppText>
+            <AppText variant="heading" color={colors.coralDeep}>
+              {t(`common.muscleGroup.${muscleGroup}`)}
+            </AppText>
+          </View>
+          <View style={styles.go}>
+            <Icon name="arrow-forward" size={36} color={colors.onDark} />
+          </View>
         </View>
-        <View style={styles.go}>
-          <Icon name="arrow-forward" size={36} color={colors.onDark} />
-        </View>
+        {lastSession && <LastSets session={lastSession} most={isCompact && !isPortrait ? 3 : 4} />}
       </View>
     </Pressable>
   );
@@ -54,22 +58,24 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.7, transform: [{ scale: 0.99 }] },
   picture: {
     flexGrow: 1,
+    justifyContent: 'flex-end',
     minHeight: 240,
+    // Both cards' pictures end on one line, unless a long caption needs more room.
+    maxHeight: '68%',
+    padding: 0,
     borderRadius: radius.dialog,
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
   },
-  plan: { alignSelf: 'flex-start' },
+  plan: { minHeight: target.regular, paddingHorizontal: space.lg, borderRadius: 0 },
   caption: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: 208,
+    marginVertical: 'auto',
+    gap: space.md - space.xs,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  choice: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1, gap: space.xs },
-  last: { marginTop: space.sm },
   go: {
     width: target.large,
     height: target.large,

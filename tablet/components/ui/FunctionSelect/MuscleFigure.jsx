@@ -52,7 +52,12 @@ export function MuscleFigure({ muscleGroup }) {
   ));
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox={VIEW_BOXES[muscleGroup] ?? VIEW_BOXES.upperBody}>
+      <Svg
+        width="100%"
+        height="100%"
+        preserveAspectRatio="xMidYMax meet"
+        viewBox={VIEW_BOXES[muscleGroup] ?? VIEW_BOXES.upperBody}
+      >
         <Ellipse cx={0} cy={20} rx={15} ry={19} fill={colors.onDarkLine} />
         <G>{half}</G>
         <G transform="scale(-1, 1)">{half}</G>

@@ -1,4 +1,3 @@
-import { differenceInCalendarDays } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../../constants/theme.js';
 import { useLayout } from '../../../hooks/useLayout.js';
@@ -7,16 +6,9 @@ import { AppText } from '../AppText.jsx';
 import { Button } from '../Button.jsx';
 import { Card } from '../Card.jsx';
 import { Icon } from '../Icon.jsx';
-import { describeSet } from './wording.js';
+import { describeSet, describeWhen } from './wording.js';
 
 const KIND_ICONS = { warmup: 'flame', drop: 'arrow-down' };
-
-function describeWhen(t, { startedAt }) {
-  const days = differenceInCalendarDays(new Date(), startedAt);
-  if (days > 1) return t('setup.lastTime.daysAgo', { days });
-  // A tablet whose clock runs behind must not put the last workout in the future.
-  return days === 1 ? t('setup.lastTime.yesterday') : t('setup.lastTime.today');
-}
 
 /** When the last session was, and its first `most` sets. */
 export function LastSets({ session, most, style }) {
@@ -27,7 +19,7 @@ export function LastSets({ session, most, style }) {
   return (
     <View role="group" aria-label={t('setup.lastTime.title')} style={[styles.last, style]}>
       <AppText variant="caption" color={colors.muted}>
-        {describeWhen(t, session)}
+        {describeWhen(locale, session)}
       </AppText>
       <View style={styles.sets}>
         {sets.slice(0, most).map((set, at) => (

@@ -6,6 +6,13 @@ import { TouchContext } from '../../../context/TouchContext.jsx';
 import { useLocale } from '../../../hooks/useLocale.js';
 import { StepperCard } from './StepperCard.jsx';
 
+/** As large as the other steppers' figures, for as long as the text fits. */
+function sizeFor({ length }, small) {
+  const [usual, smaller] = small ? [type.display, type.figure] : [type.hero, type.display];
+  const fitting = length <= 5 ? smaller : type.figure;
+  return { height: usual.lineHeight, fontSize: (length <= 3 ? usual : fitting).fontSize };
+}
+
 /**
  * A load, stepped or typed; null means measured, and steps then start from `measuredKg`.
  * Text reaches `onChange` only once it is finished and accepted. Until then `onTyping` gets how it
@@ -70,11 +77,7 @@ export function LoadStepper({ loadKg, measuredKg, isTarget, onChange, onTyping, 
         onChangeText={edit}
         // The keyboard's Done leaves the field too.
         onBlur={finishTyping}
-        style={[
-          styles.input,
-          (text === '' || text.length > 3) && styles.smaller,
-          small && styles.short,
-        ]}
+        style={[styles.input, sizeFor(text || t('setup.load.auto'), small)]}
       />
     </StepperCard>
   );
@@ -83,15 +86,11 @@ export function LoadStepper({ loadKg, measuredKg, isTarget, onChange, onTyping, 
 const styles = StyleSheet.create({
   input: {
     width: '100%',
-    height: type.hero.lineHeight,
     padding: 0,
     fontFamily: type.hero.fontFamily,
-    fontSize: type.hero.fontSize,
     color: colors.ink,
     textAlign: 'center',
     backgroundColor: colors.field,
     borderRadius: radius.card,
   },
-  short: { height: type.display.lineHeight, fontSize: type.figure.fontSize },
-  smaller: { fontSize: type.display.fontSize },
 });

@@ -1,13 +1,17 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../../constants/theme.js';
+import { colors, space } from '../../../constants/theme.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useLocale } from '../../../hooks/useLocale.js';
 import { AppText } from '../AppText.jsx';
 import { Card } from '../Card.jsx';
+import { MuscleFigure } from '../FunctionSelect/MuscleFigure.jsx';
+import { GradientPanel } from '../GradientPanel.jsx';
 import { Icon } from '../Icon.jsx';
-import { describeTempo } from './wording.js';
+import { describeSet, describeTempo, describeWhen } from './wording.js';
 
-const LONGEST_LARGE_NOTE = 100;
+// Past these, the note or the sets need the picture's room.
+const LONGEST_SHORT_NOTE = 80;
+const MOST_SETS_UNDER_PICTURE = 6;
 
 function describeAuthor(t, { author }, user) {
   if (author?.id === user.id) return t('setup.plan.byYou');
@@ -15,54 +19,91 @@ function describeAuthor(t, { author }, user) {
   return author?.name ? t('setup.plan.by', { name: author.name }) : t('setup.plan.byTrainer');
 }
 
-/** All of a plan but its sets: who wrote it, the note, and how to lift. */
-export function PlanCard({ plan, user, style }) {
+/** Where the sets come from: last time, or a written plan with its author, note and way to lift. */
+export function PlanCard({ plan, exercise, style }) {
   const locale = useLocale();
   const { t, format } = locale;
-  const { note, tempo, stopAtSpeedLossPercent: percent } = plan;
+  const { isPortrait, isCompact } = useLayout();
+  const { id, note, tempo, stopAtSpeedLossPercent: percent } = plan;
+  const isNoteLong = note?.length > LONGEST_SHORT_NOTE || note?.includes('\n');
+  const hasRoom = !isNoteLong && !(isPortrait && plan.sets.length > MOST_SETS_UNDER_PICTURE);
 
   return (
-    <Card style={style}>
-      <View style={styles.line}>
-        <View style={styles.badge}>
-          <Icon name="clipboard" size={28} color={colors.blueDeep} />
-        </View>
-        <View style={styles.words}>
+    <Card style={[styles.card, style]}>
+      {hasRoom && <Picture exercise={exercise} style={isPortrait && styles.banner} />}
+      <View style={[styles.words, isCompact && styles.tight, !hasRoom && styles.grow]}>
+        <View>
           <AppText variant="heading" role="heading" aria-level={2} numberOfLines={2}>
-            {describeAuthor(t, plan, user)}
+            {id ? describeAuthor(t, plan, exercise.user) : t('setup.sameAgain')}
           </AppText>
           <AppText variant="caption" color={colors.muted}>
-            {t('setup.plan.updated', { date: format.date(plan.updatedAt) })}
+            {id
+              ? t('setup.plan.updated', { date: format.date(plan.updatedAt) })
+              : describeWhen(locale, exercise.lastSession)}
           </AppText>
         </View>
+        {Boolean(note) && <Note text={note} isLong={isNoteLong} />}
+        {id && tempo && <Instruction icon="pulse" text={describeTempo(locale, tempo)} />}
+        {percent > 0 && (
+          <Instruction icon="speedometer" text={t('setup.plan.stopAt', { percent })} />
+        )}
       </View>
-      {Boolean(note) && <Note text={note} />}
-      {tempo && <Instruction icon="pulse" text={describeTempo(locale, tempo)} />}
-      {percent > 0 && <Instruction icon="speedometer" text={t('setup.plan.stopAt', { percent })} />}
     </Card>
   );
 }
 
-function Note({ text }) {
+/** The muscles to be worked, beside the record that there is to beat. */
+function Picture({ exercise: { machineFunction, records }, style }) {
+  const locale = useLocale();
+  const { isCompact, isPortrait } = useLayout();
+  const label = locale.t('setup.yourBest');
+  return (
+    <GradientPanel style={[styles.picture, style]}>
+      {records?.heaviest && (
+        <View role="group" aria-label={label} style={styles.best}>
+          <View style={styles.bestLabel}>
+            <Icon name="trophy" size={20} color={colors.gold} />
+            <AppText variant="strong" color={colors.onDark}>
+              {label}
+            </AppText>
+          </View>
+          <AppText variant={isCompact && !isPortrait ? 'heading' : 'title'} color={colors.onDark}>
+            {describeSet(locale, records.heaviest)}
+          </AppText>
+        </View>
+      )}
+      <View style={styles.fill}>
+        <MuscleFigure muscleGroup={machineFunction.muscleGroup} />
+      </View>
+    </GradientPanel>
+  );
+}
+
+function Note({ text, isLong }) {
   const { isPortrait } = useLayout();
+  const quote = (
+    <View style={styles.quote}>
+      <AppText variant="strong">{text}</AppText>
+    </View>
+  );
+  if (!isLong) return quote;
   return (
     <ScrollView
       tabIndex={0}
       nestedScrollEnabled
       persistentScrollbar
-      style={[styles.note, isPortrait ? styles.short : styles.tall]}
-      contentContainerStyle={styles.noteText}
+      style={isPortrait ? styles.lowNote : styles.tallNote}
     >
-      <AppText variant={text.length <= LONGEST_LARGE_NOTE ? 'heading' : 'label'}>{text}</AppText>
+      {quote}
     </ScrollView>
   );
 }
 
 function Instruction({ icon, text }) {
   return (
-    <View style={styles.line}>
-      <Icon name={icon} size={28} color={colors.ocean} />
-      <AppText variant="strong" style={styles.words}>
+    <View style={styles.instruction}>
+      <Icon name={icon} color={colors.ocean} />
+      <AppText variant="label" style={styles.fill}>
         {text}
       </AppText>
     </View>
@@ -70,15 +111,24 @@ function Instruction({ icon, text }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1 },
-  badge: {
-    padding: space.md - space.xs,
-    backgroundColor: colors.blueTint,
-    borderRadius: radius.pill,
+  card: { padding: 0, gap: 0 },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  picture: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    minHeight: 80,
+    padding: 0,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
   },
-  note: { backgroundColor: colors.page, borderRadius: radius.card },
-  tall: { flexGrow: 1, flexBasis: 0 },
-  short: { flexGrow: 0, maxHeight: 160 },
-  noteText: { padding: space.md },
+  banner: { minHeight: 200 },
+  best: { justifyContent: 'center', paddingLeft: space.lg },
+  bestLabel: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { padding: space.lg, gap: space.md },
+  tight: { paddingVertical: space.md, gap: space.md - space.xs },
+  quote: { paddingLeft: space.md, borderLeftWidth: 4, borderColor: colors.coral },
+  tallNote: { flexGrow: 1, flexBasis: 0 },
+  lowNote: { flexGrow: 0, maxHeight: 154 },
+  instruction: { flexDirection: 'row', alignItems: 'center', gap: space.md - space.xs },
 });

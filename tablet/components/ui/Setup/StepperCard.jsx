@@ -23,7 +23,7 @@ export function StepperCard({ name, title, icon, caption, error, small, children
           align="center"
           role={error ? 'alert' : undefined}
           color={error ? colors.coralDeep : colors.muted}
-          style={!small && styles.caption}
+          style={[styles.caption, !small && styles.twoLines]}
         >
           {error ?? caption}
         </AppText>
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
   card: { flex: 1, padding: space.md, gap: space.sm },
   top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
   value: { flexGrow: 1, justifyContent: 'center', gap: space.xs },
-  caption: { minHeight: 44 },
+  caption: { paddingHorizontal: space.xs },
+  twoLines: { minHeight: 44 },
 });

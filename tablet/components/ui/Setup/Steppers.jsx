@@ -8,9 +8,8 @@ import { LoadStepper } from './LoadStepper.jsx';
 import { StepperCard } from './StepperCard.jsx';
 
 /** Sets, reps, rest and load. `onChange` gets the part of `setup` that changed. */
-export function Steppers({ setup, onChange, onTypingLoad }) {
-  const { isPortrait, isCompact } = useLayout();
-  const small = isCompact && !isPortrait;
+export function Steppers({ setup, small, onChange, onTypingLoad }) {
+  const { isPortrait } = useLayout();
   const count = (name) => ({
     name,
     small,

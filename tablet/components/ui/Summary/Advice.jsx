@@ -15,7 +15,7 @@ function listReps(repNumbers) {
 }
 
 /** What a set showed, and what to do about it. */
-export function Advice({ advice, namesSet = true, style }) {
+export function Advice({ advice, namesSet = true, ...notice }) {
   const { t, format } = useLocale();
   const { code, isPraise, setNumber, repNumbers, repCount, rangeCm, usualRangeCm } = advice;
   const finding = t(`summary.finding.${code}`, {
@@ -33,7 +33,7 @@ export function Advice({ advice, namesSet = true, style }) {
       icon={isPraise ? 'ribbon' : 'bulb'}
       title={[set, finding].filter(Boolean).join(' · ')}
       detail={t(`summary.tip.${code}`)}
-      style={style}
+      {...notice}
     />
   );
 }

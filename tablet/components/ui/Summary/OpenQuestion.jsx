@@ -8,12 +8,13 @@ import { Button } from '../Button.jsx';
 import { Card } from '../Card.jsx';
 
 /** A question that the workout left unanswered. Its answer changes the record. */
-export function OpenQuestion({ question }) {
+export function OpenQuestion({ question, ownerName }) {
   const { training } = useServices();
   const { t, format } = useLocale();
   const { isCompact } = useLayout();
   const { id, code, setNumber, repCount, loadKg, enteredKg, measuredKg } = question;
   const values = {
+    name: ownerName?.split(' ')[0],
     number: setNumber,
     count: repCount,
     load: format.load(loadKg ?? measuredKg ?? 0),

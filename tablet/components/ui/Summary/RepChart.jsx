@@ -17,7 +17,7 @@ const SPEED = {
   strokeLinecap: 'round',
 };
 
-/** Range as bars and speed as a line, rep by rep, with a gap between sets. */
+/** Range as bars, amber if short, and speed as a line, rep by rep, with a gap between sets. */
 export function RepChart({ sets }) {
   const { t } = useLocale();
   const legend = [
@@ -49,15 +49,18 @@ function Plot({ sets, size }) {
       {sets.map((set, position) => {
         const firstSlot = reps.indexOf(set.reps[0]) + gapSlots * (position + 0.5);
         const x = (repPosition) => area.x((firstSlot + repPosition + 0.5) / slots);
-        // One path for a whole set, so that 500 reps stay a few dozen shapes.
-        const bars = set.reps.map(
-          (rep, at) => `M${x(at)} ${area.bottom}V${area.y(rep.rangeCm, cmAxis)}`,
-        );
+        // A set's bars share two paths, so that 500 reps stay a few dozen shapes.
+        const bars = { full: '', short: '' };
+        set.reps.forEach((rep, at) => {
+          const kind = set.shortReps.includes(rep) ? 'short' : 'full';
+          bars[kind] += `M${x(at)} ${area.bottom}V${area.y(rep.rangeCm, cmAxis)}`;
+        });
         const speeds = set.reps.map((rep, at) => `${x(at)} ${area.y(rep.meanSpeedMps, speedAxis)}`);
         const hasRoom = slotDp * set.reps.length >= NARROWEST_NAMED_SET_DP;
         return (
           <Fragment key={set.number}>
-            <Path d={bars.join('')} stroke={colors.blueSoft} strokeWidth={barDp} />
+            <Path d={bars.full} stroke={colors.blueSoft} strokeWidth={barDp} />
+            <Path d={bars.short} stroke={colors.amber} strokeWidth={barDp} />
             <Path d={`M${speeds.join('L')}`} fill="none" {...SPEED} />
             <Path
               d={speeds.map((point) => `M${point}h0`).join('')}

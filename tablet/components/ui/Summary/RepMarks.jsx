@@ -6,11 +6,11 @@ const HEIGHT_DP = 30;
 const WIDEST_SLOT_DP = 11.5;
 
 /** A bar for each rep, as tall as its range and amber if short, then a stub for each one missed. */
-export function RepMarks({ reps, missed, longestCm }) {
+export function RepMarks({ reps, shortReps, missed, longestCm }) {
   const bars = [
-    ...reps.map(({ rangeCm, feedback }) => ({
-      color: feedback.includes('short_range') ? colors.amber : colors.blueSoft,
-      heightDp: (HEIGHT_DP * rangeCm) / longestCm,
+    ...reps.map((rep) => ({
+      color: shortReps.includes(rep) ? colors.amber : colors.blueSoft,
+      heightDp: (HEIGHT_DP * rep.rangeCm) / longestCm,
     })),
     ...Array(missed).fill({ color: colors.outline, heightDp: 3 }),
   ];

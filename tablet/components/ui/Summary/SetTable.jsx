@@ -1,22 +1,22 @@
 import { phaseShares } from '@gym-station/core/workout';
-import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../../constants/theme.js';
+import { View } from 'react-native';
+import { colors } from '../../../constants/theme.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useLocale } from '../../../hooks/useLocale.js';
 import { Icon } from '../Icon.jsx';
 import { describeKind } from '../Setup/wording.js';
-import { Cell, Row, Table } from '../Table.jsx';
+import { Row, Table, TextCell } from '../Table.jsx';
 import { RepMarks } from './RepMarks.jsx';
 
 const NOTHING = '–';
 
 const columnsFor = (t, hasMarks) => ({
-  set: { title: t('setup.table.set'), flex: hasMarks ? 0.95 : 1.15 },
-  reps: { title: t('summary.column.reps'), flex: hasMarks ? 1.95 : 0.6 },
-  range: { title: t('summary.column.range'), flex: 1.05, align: 'right' },
-  phases: { title: t('summary.column.phases'), flex: 1.5, align: 'right' },
+  set: { title: t('setup.table.set'), flex: 1.1 },
+  reps: { title: t('summary.column.reps'), flex: hasMarks ? 1.95 : 0.55 },
+  range: { title: t('summary.column.range'), flex: 1, align: 'right' },
+  phases: { title: t('summary.column.phases'), flex: hasMarks ? 1.5 : 1.3, align: 'right' },
   time: { title: t('summary.column.time'), flex: 0.75, align: 'right' },
-  load: { title: t('setup.stepper.load'), flex: 1.25, align: 'right' },
+  load: { title: t('setup.stepper.load'), flex: 1.4, align: 'right' },
 });
 
 /** A row for each part of `results`, and for each set that a plan asked for in vain. */
@@ -27,12 +27,7 @@ export function SetTable({ results, isPlanned, hasMarks, rowDp, style }) {
   const shared = { columns, isPlanned, rowDp, longestCm: hasMarks && longestCm };
 
   return (
-    <Table
-      label={t('summary.total.sets')}
-      columns={Object.values(columns)}
-      style={style}
-      headStyle={isPlanned && styles.indented}
-    >
+    <Table label={t('summary.total.sets')} columns={Object.values(columns)} style={style}>
       {results.flatMap((set, at) =>
         (set.parts.length > 0 ? set.parts : [undefined]).map((part, partAt) => (
           <SetRow
@@ -41,7 +36,6 @@ export function SetTable({ results, isPlanned, hasMarks, rowDp, style }) {
             set={set}
             part={part}
             isFirstPart={partAt === 0}
-            isShaded={at % 2 === 0}
           />
         )),
       )}
@@ -60,7 +54,7 @@ function describePart({ t, format }, part) {
 }
 
 /** A set's target stands on its first part: always under a plan, and otherwise where it was missed. */
-function SetRow({ set, part, isFirstPart, isShaded, columns, isPlanned, rowDp, longestCm }) {
+function SetRow({ set, part, isFirstPart, columns, isPlanned, rowDp, longestCm }) {
   const locale = useLocale();
   const { t, format } = locale;
   const { isCompact } = useLayout();
@@ -76,24 +70,16 @@ function SetRow({ set, part, isFirstPart, isShaded, columns, isPlanned, rowDp, l
   const isShort = isFirstPart && missedReps > 0;
 
   return (
-    <Row isShaded={isShaded} style={[{ minHeight: rowDp }, isPlanned && styles.indented]}>
-      {hasTarget && (
-        <View style={styles.verdict}>
-          <Icon
-            name={set.isMet ? 'checkmark-circle' : 'alert-circle'}
-            color={set.isMet ? colors.green : colors.amber}
-            size={28}
-          />
-        </View>
-      )}
-      <Cell
+    <Row continues={!isFirstPart} style={{ minHeight: rowDp }}>
+      <TextCell
         {...cell('set')}
         text={set.number}
+        mark={hasTarget && <Verdict isMet={set.isMet} />}
         note={
           part?.unconfirmed ? t('summary.unconfirmed') : describeKind(locale, (part ?? set).kind)
         }
       />
-      <Cell
+      <TextCell
         {...cell('reps')}
         text={part?.reps.length ?? 0}
         note={(hasTarget || isShort) && t('summary.ofTarget', { reps: set.targetReps })}
@@ -102,15 +88,16 @@ function SetRow({ set, part, isFirstPart, isShaded, columns, isPlanned, rowDp, l
         {longestCm > 0 && (
           <RepMarks
             reps={part?.reps ?? []}
+            shortReps={set.shortReps}
             missed={part === set.parts.at(-1) ? missedReps : 0}
             longestCm={longestCm}
           />
         )}
-      </Cell>
-      <Cell {...cell('range')} />
-      <Cell {...cell('phases')} />
-      <Cell {...cell('time')} />
-      <Cell
+      </TextCell>
+      <TextCell {...cell('range')} />
+      <TextCell {...cell('phases')} />
+      <TextCell {...cell('time')} />
+      <TextCell
         {...cell('load')}
         note={
           hasTarget &&
@@ -123,7 +110,14 @@ function SetRow({ set, part, isFirstPart, isShaded, columns, isPlanned, rowDp, l
   );
 }
 
-const styles = StyleSheet.create({
-  indented: { paddingLeft: space.xxl - space.xs },
-  verdict: { position: 'absolute', left: space.sm },
-});
+function Verdict({ isMet }) {
+  const { t } = useLocale();
+  return (
+    <View role="img" aria-label={isMet ? t('summary.targetMet') : t('summary.targetMissed')}>
+      <Icon
+        name={isMet ? 'checkmark-circle' : 'alert-circle'}
+        color={isMet ? colors.green : colors.amber}
+      />
+    </View>
+  );
+}

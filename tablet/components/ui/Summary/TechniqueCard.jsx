@@ -1,17 +1,24 @@
 import { adviseOn, scoreTechnique } from '@gym-station/core/workout';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../../constants/theme.js';
 import { useLocale } from '../../../hooks/useLocale.js';
 import { AppText } from '../AppText.jsx';
+import { Button } from '../Button.jsx';
 import { Card } from '../Card.jsx';
 import { Advice } from './Advice.jsx';
 
-/** Scores for the whole workout, then the most useful advice. A single rep earns no score. */
+/** Scores for the whole workout, then its advice, `mostAdvice` at a time. One rep earns no score. */
 export function TechniqueCard({ sets, usualRangeCm, mostAdvice }) {
   const { t } = useLocale();
   const scores = Object.entries(scoreTechnique(sets, usualRangeCm)).filter(
     ([, { outOf }]) => outOf > 1,
   );
+  const [turns, setTurns] = useState(0);
+  const allAdvice = adviseOn(sets, usualRangeCm);
+  const pageCount = Math.ceil(allAdvice.length / mostAdvice);
+  const shown = allAdvice.slice((turns % pageCount) * mostAdvice).slice(0, mostAdvice);
+
   return (
     <Card style={styles.card}>
       {scores.length > 0 && (
@@ -21,11 +28,18 @@ export function TechniqueCard({ sets, usualRangeCm, mostAdvice }) {
           ))}
         </View>
       )}
-      {adviseOn(sets, usualRangeCm)
-        .slice(0, mostAdvice)
-        .map((advice) => (
-          <Advice key={advice.setNumber} advice={advice} style={styles.advice} />
-        ))}
+      {shown.map((advice) => (
+        <Advice key={advice.setNumber} advice={advice} style={styles.advice}>
+          {pageCount > 1 && advice === shown.at(-1) && (
+            <Button
+              kind="secondary"
+              label={t('summary.moreAdvice')}
+              onPress={() => setTurns(turns + 1)}
+              style={styles.more}
+            />
+          )}
+        </Advice>
+      ))}
     </Card>
   );
 }
@@ -56,5 +70,6 @@ const styles = StyleSheet.create({
   meter: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   track: { flex: 1, backgroundColor: colors.line, borderRadius: radius.pill },
   fill: { height: 10, borderRadius: radius.pill },
-  advice: { paddingVertical: space.sm },
+  advice: { paddingVertical: space.sm, paddingRight: space.sm },
+  more: { marginVertical: -space.xs, paddingHorizontal: space.md },
 });

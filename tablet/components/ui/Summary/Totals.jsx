@@ -1,5 +1,4 @@
-import { round } from '@gym-station/core/numbers';
-import { planResult } from '@gym-station/core/progress';
+import { planResult, topLoadKg } from '@gym-station/core/progress';
 import { compareWithLast } from '@gym-station/core/workout';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../../constants/theme.js';
@@ -19,21 +18,38 @@ const TOTALS = {
   kcal: { read: (session) => session.kcal, decimals: 2, unit: 'kcal' },
 };
 
-function describeChange({ t, format }, change, decimals) {
-  const shown = round(change, decimals);
-  const amount = format.number(Math.abs(shown), decimals);
-  if (shown === 0) return t('summary.change.none');
-  return shown > 0 ? t('summary.change.up', { amount }) : t('summary.change.down', { amount });
+// The panel holds three rows of two.
+const MOST_STATS = 6;
+
+function describeChange({ t }, change, write) {
+  const amount = write(Math.abs(change));
+  if (amount === write(0)) return t('summary.change.none');
+  return change > 0 ? t('summary.change.up', { amount }) : t('summary.change.down', { amount });
 }
 
 function describeTotals(locale, session, lastSession) {
   const change = lastSession && compareWithLast(session, lastSession);
-  return Object.entries(TOTALS).map(([name, { read, decimals = 0, unit, each = 1 }]) => ({
-    label: locale.t(`summary.total.${name}`),
-    value: locale.format.number(read(session) / each, decimals),
-    unit,
-    caption: change && describeChange(locale, change[name] / each, decimals),
-  }));
+  return Object.entries(TOTALS).map(([name, { read, decimals = 0, unit, each = 1 }]) => {
+    const write = (amount) => locale.format.number(amount / each, decimals);
+    return {
+      label: locale.t(`summary.total.${name}`),
+      value: write(read(session)),
+      unit,
+      caption: change && describeChange(locale, change[name], write),
+    };
+  });
+}
+
+function describeLoadChange(locale, session, lastSession) {
+  const { t, format } = locale;
+  const [loadKg, lastKg] = [session, lastSession].map(topLoadKg);
+  if (loadKg === 0 || lastKg === 0) return null;
+  return {
+    label: t('summary.total.load'),
+    value: format.loadAmount(loadKg),
+    unit: format.weightUnit,
+    caption: describeChange(locale, loadKg - lastKg, format.loadAmount),
+  };
 }
 
 function describePlan({ t }, session) {
@@ -50,13 +66,17 @@ function describePlan({ t }, session) {
 export function Totals({ session, exercise, style }) {
   const locale = useLocale();
   const { isPortrait, isCompact } = useLayout();
+  const { lastSession } = exercise;
   const records = recordsSetBy(session, exercise);
-  const [reps, ...others] = describeTotals(locale, session, exercise.lastSession);
+  const [reps, ...others] = describeTotals(locale, session, lastSession);
   const stats = [
     records.length > 0 && reps,
     session.planId && describePlan(locale, session),
     ...others,
-  ].filter(Boolean);
+    lastSession && describeLoadChange(locale, session, lastSession),
+  ]
+    .filter(Boolean)
+    .slice(0, MOST_STATS);
   const leadStyle = isPortrait ? styles.leadBeside : styles.leadAbove;
 
   return (
