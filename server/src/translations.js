@@ -3,15 +3,11 @@ import path from 'node:path';
 
 const FOLDER = new URL('../../locales/', import.meta.url);
 
-const wordsOf = (language) =>
-  Object.fromEntries(
-    readdirSync(new URL(language, FOLDER)).map((file) => [
-      path.parse(file).name,
-      JSON.parse(readFileSync(new URL(`${language}/${file}`, FOLDER), 'utf8')),
-    ]),
-  );
+export const LANGUAGES = readdirSync(FOLDER)
+  .filter((file) => file.endsWith('.json'))
+  .map((file) => path.parse(file).name);
 
-export const LANGUAGES = readdirSync(FOLDER);
+const wordsOf = (language) => JSON.parse(readFileSync(new URL(`${language}.json`, FOLDER), 'utf8'));
 
 /** Each language's words, by its code. */
 export const readTranslations = () =>

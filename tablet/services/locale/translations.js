@@ -1,9 +1,7 @@
 // Metro bundles every file in the folder, so a new language needs no line here.
-const files = require.context('../../../locales', true, /\.json$/);
+const files = require.context('../../../locales', false, /\.json$/);
 
 /** Each language's words, by its code. */
-export const translations = {};
-for (const file of files.keys()) {
-  const [, language, subject] = file.match(/(\w+)\/(\w+)\.json$/);
-  translations[language] = { ...translations[language], [subject]: files(file) };
-}
+export const translations = Object.fromEntries(
+  files.keys().map((file) => [file.slice('./'.length, -'.json'.length), files(file)]),
+);
