@@ -216,7 +216,7 @@ export default defineConfig([
       'no-restricted-syntax': [
         'error',
         ...['Literal[value', 'TemplateElement[value.raw'].map((text) => ({
-          selector: `${text}=/[A-Za-z]{2},? [a-z]{2}/]`,
+          selector: `:not(JSXAttribute) > ${text}=/[A-Za-z]{2},? [a-z]{2}/]`,
           message: WORDS_FROM_LOCALES.message,
         })),
       ],

@@ -13,6 +13,7 @@ import {
   takeReadings,
   tapTwice,
   type,
+  typeAdmin,
   typeNewPin,
 } from './support/technician.js';
 import {

@@ -44,7 +44,7 @@ async function startAsAna(t, setup) {
   const { page, server } = await openTablet(t);
   const ana = await server.signIn('ana');
   await scanQr(page, ana);
-  await chooseFunction(page, 'Seated row');
+  await chooseFunction(page);
   await startWorkout(page, setup);
   await stopClock(page);
   return { page, server, ana };

@@ -67,7 +67,7 @@ test('a member’s next visit offers their last workout in one tap', async (t) =
   await press(page, 'Done');
 
   await logIn(page, 'diego');
-  await see(page, 'Last time: 2 reps at 20 kg');
+  await see(page, '2 × 20 kg');
   await chooseFunction(page);
   await press(page, 'Same again');
   await press(page, 'Start');

@@ -47,9 +47,16 @@ function findClipped({ insets, names }) {
     return null;
   }
 
+  // Word by word, since the space that ends a line may hang over the edge.
+  const wordBoxes = (node) =>
+    Array.from(node.data.matchAll(/\S+/g), ({ 0: word, index }) => {
+      const range = document.createRange();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      return boxOf(range);
+    });
+
   function textFault(node) {
-    const range = document.createRange();
-    range.selectNode(node);
     const holder = node.parentElement.closest(':not(span, tspan)');
     if (boxOf(holder).width <= 1 || framesAround(node).some(isScrollingList)) return null;
 
@@ -59,9 +66,8 @@ function findClipped({ insets, names }) {
       return names.some((name) => holder.textContent.includes(name)) ? null : 'is shortened';
     }
     const frames = [holder.closest(CONTROLS), ...framesAround(holder)].filter(Boolean).map(boxOf);
-    return [safeArea, ...frames].every((frame) => fitsAcross(boxOf(range), frame))
-      ? null
-      : 'runs over its edge';
+    const isInside = (word) => [safeArea, ...frames].every((frame) => fitsAcross(word, frame));
+    return wordBoxes(node).every(isInside) ? null : 'runs over its edge';
   }
 
   const faults = [];

@@ -93,7 +93,10 @@ export async function readFigure(page, label) {
 
 export async function readSetTable(page) {
   const [, ...rows] = await page.getByRole('row').all();
-  return Promise.all(rows.map((row) => row.getByRole('cell').allInnerTexts()));
+  const withoutIcons = (text) => text.replaceAll(/\p{Private_Use}\n?/gu, '');
+  return Promise.all(
+    rows.map(async (row) => (await row.getByRole('cell').allInnerTexts()).map(withoutIcons)),
+  );
 }
 
 /** From here on only the test moves time, so that a slow computer cannot make a pause longer. */

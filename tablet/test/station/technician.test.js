@@ -60,6 +60,7 @@ test('a passer-by’s two wrong PINs do not let one typo lock the technician out
 
 test('a replaced tablet frees the sensor once its visitor has left, until it is back in service', async () => {
   const { station, sensorLink } = await launch();
+  await station.pairSensor(DEMO_SENSOR);
   const visit = createVisit({ station });
   followPairedSensor({ station, visit, sensorLink });
   const hearOf = (retirement) =>
