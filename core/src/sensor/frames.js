@@ -10,27 +10,25 @@ export const SENSOR_UUIDS = {
 /** A 24-bit load cell converter pins at these values when it is overloaded. */
 export const RAW_LOAD = { min: -(2 ** 23), max: 2 ** 23 - 1 };
 
-const CLOCK_OFFSET = 0;
-const VALUE_OFFSET = 4;
 const FRAME_BYTES = 8;
 
 /** Both notifications share one layout: the sensor's clock, then the counter or the raw load. */
 export function encodeFrame({ clockMs, value }) {
   const view = new DataView(new ArrayBuffer(FRAME_BYTES));
-  view.setUint32(CLOCK_OFFSET, clockMs, true);
-  view.setInt32(VALUE_OFFSET, value, true);
+  view.setUint32(0, clockMs, true);
+  view.setInt32(4, value, true);
   return new Uint8Array(view.buffer);
 }
 
 /** Gives null for a frame that is cut short. Further bytes are left for later firmware to use. */
 export function decodeFrame(bytes) {
   if (bytes.length < FRAME_BYTES) return null;
-  return { clockMs: int32At(bytes, CLOCK_OFFSET) >>> 0, value: int32At(bytes, VALUE_OFFSET) };
+  // Shifts, because making a DataView for every frame would cost more than the rest of decoding.
+  return {
+    clockMs: (bytes[0] | (bytes[1] << 8) | (bytes[2] << 16) | (bytes[3] << 24)) >>> 0,
+    value: bytes[4] | (bytes[5] << 8) | (bytes[6] << 16) | (bytes[7] << 24),
+  };
 }
 
 /** The signed step between two readings of the clock or the counter, across their wraparound. */
 export const stepBetween = (earlier, later) => (later - earlier) | 0;
-
-// Shifts, because making a DataView for every frame would cost more than the rest of decoding.
-const int32At = (bytes, at) =>
-  bytes[at] | (bytes[at + 1] << 8) | (bytes[at + 2] << 16) | (bytes[at + 3] << 24);
