@@ -7,9 +7,9 @@ const COUNTDOWN_REFRESH_MS = 100;
  * The value of `read()`, taken every `everyMs`: for what changes faster than a screen should.
  * Drawing it gives way to a new rep count.
  */
-export function usePolled(read, everyMs) {
+export function usePolled(read, everyMs, shouldSkip) {
   const [value, setValue] = useState(read);
-  const poll = useEffectEvent(() => startTransition(() => setValue(read())));
+  const poll = useEffectEvent(() => shouldSkip?.() || startTransition(() => setValue(read())));
   useEffect(() => {
     const timer = setInterval(() => poll(), everyMs);
     return () => clearInterval(timer);

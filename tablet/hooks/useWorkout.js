@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useServices } from '../context/ServicesContext.jsx';
 import { useStore } from './useStore.js';
 
@@ -10,16 +10,27 @@ export function useWorkout(select = (workout) => workout) {
   return useStore(training, ({ workout }) => select(workout ?? atMount));
 }
 
-/** The snapshot at React's low priority, so that drawing it never holds up the count. */
+// An animation frame's callback runs just before that frame is drawn.
+const afterNextFrame = (act) => requestAnimationFrame(() => setTimeout(act));
+
+/** The snapshot, which after a rep waits for the frame that draws the count and its chips. */
 export function useDeferredWorkout() {
   const { training } = useServices();
   const [snapshot, setSnapshot] = useState(training.getState().workout);
   useEffect(() => {
-    function follow({ workout }) {
-      if (workout?.plan) startTransition(() => setSnapshot(workout));
+    let isWaiting = false;
+    function catchUp() {
+      isWaiting = false;
+      const { workout } = training.getState();
+      if (workout?.plan) setSnapshot(workout);
     }
-    follow(training.getState());
-    return training.subscribe(follow);
+    catchUp();
+    return training.subscribe(({ event }) => {
+      if (isWaiting) return;
+      isWaiting = event === 'rep_counted';
+      if (isWaiting) afterNextFrame(catchUp);
+      else catchUp();
+    });
   }, [training]);
   return snapshot;
 }

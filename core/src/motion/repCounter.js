@@ -110,6 +110,9 @@ export function createRepCounter({ machine, measure, onCount, onSettle, onDiscar
       if (tMs >= timeUpMs) handle('timeUp');
     },
 
+    /** How much further the load must come back to count by returning. */
+    cmToHome: ({ toCm, direction }) =>
+      direction === -outward ? toCm * outward - homeCm : Infinity,
     settle: actions.settle,
     /** The strokes of the rep under way, or null. */
     attempt: () => (isUnderWay() ? attempt : null),

@@ -37,6 +37,9 @@ export function createRepDetector({ startsAt = 'bottom', onCount, onSettle, onDi
     /** Makes the figures so far final, without waiting for the load to land. */
     settle: () => stream.settle(),
 
+    /** Whether, at its present speed, the load will have come back to its baseline by then. */
+    isHomeWithin: (ms) => stream.isHomeWithin(ms),
+
     /** Samples were missed, and the encoder may have lost its place. */
     markGap() {
       stream.settle();

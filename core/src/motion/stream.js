@@ -3,7 +3,7 @@ import { createRepCounter } from './repCounter.js';
 import { createSampleFilter } from './sampleFilter.js';
 import { createSegmenter, LIFT, STILL } from './segmenter.js';
 import { LOAD_READING_MS } from './thresholds.js';
-import { createTrace } from './trace.js';
+import { createTrace, findIndex } from './trace.js';
 import { createWorkMeter } from './work.js';
 
 /**
@@ -45,6 +45,12 @@ export function followStream({ machine, totals, isAfterGap, onFault, ...listener
     listeners.onSettle(rep);
   }
 
+  function isHomeWithin(ms) {
+    const { last, msAt, cmAt } = trace;
+    const earlier = findIndex(last, trace.kept(0), (index) => msAt(index) <= msAt(last) - ms);
+    return counter.cmToHome(segment) <= Math.abs(cmAt(last) - cmAt(earlier));
+  }
+
   function takeJump({ atMs, isJumpBack }) {
     zero.hasSlipped = !isJumpBack;
     if (!isJumpBack) onFault({ reason: 'jump', atMs });
@@ -56,6 +62,7 @@ export function followStream({ machine, totals, isAfterGap, onFault, ...listener
       meter.payUntil(Infinity);
       counter.settle();
     },
+    isHomeWithin,
     nowMs: () => trace.msAt(trace.last),
     positionCm: () => (trace.last < 0 ? 0 : trace.cmAt(trace.last) - zero.cm),
     segment: () => segment,

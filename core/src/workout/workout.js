@@ -81,6 +81,7 @@ export function createWorkout({ clock, onChange, onHandOver, ...subject }) {
       return sum(sets.map(({ workJ }) => workJ)) + spareJ;
     },
 
+    isHomeWithin: runs.detector.isHomeWithin,
     positionCm: () => runs.detector.positionCm,
     usualMarkCm: () => guides.usualMarkCm(snapshot),
     tempoPath: () => guides.tempoPath(snapshot),

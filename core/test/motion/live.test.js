@@ -44,6 +44,18 @@ describe('the present phase', () => {
   });
 });
 
+test('a count is announced just before it comes, and never while the load waits', () => {
+  const dueAtMs = [];
+  const { counted } = lift([move(40, 1000), move(20, 500), hold(400), move(0, 600), rep(40)], {
+    afterEach: (detector, { tMs }) => detector.isHomeWithin(50) && dueAtMs.push(tMs),
+  });
+  const leadsMs = counted.map(({ countedAtMs }) =>
+    dueAtMs.map((tMs) => countedAtMs - tMs).filter((ms) => ms >= 0 && ms < 1000),
+  );
+  assert.equal(leadsMs.flat().length, dueAtMs.length);
+  for (const [earliestMs] of leadsMs) assertNear(earliestMs, 50, 25);
+});
+
 describe('settling', () => {
   test('follows the last rep of a set by itself, within 1.5 s', () => {
     const samples = record([hold(1000), move(60, 1000), move(0, 13_000)]);

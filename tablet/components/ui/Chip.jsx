@@ -4,9 +4,9 @@ import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
 
 export function Chip({ tone = 'neutral', icon, label, large = false, style }) {
-  const { text, ground, icon: toneIcon } = tones[tone];
+  const { text, icon: toneIcon } = tones[tone];
   return (
-    <View style={[styles.chip, { backgroundColor: ground }, style]}>
+    <View style={[styles.chip, grounds[tone], style]}>
       <Icon name={icon ?? toneIcon} color={text} size={large ? 28 : 20} />
       <AppText variant={large ? 'heading' : 'label'} color={text} style={styles.label}>
         {label}
@@ -14,6 +14,12 @@ export function Chip({ tone = 'neutral', icon, label, large = false, style }) {
     </View>
   );
 }
+
+const grounds = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(tones).map(([tone, { ground }]) => [tone, { backgroundColor: ground }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   chip: {

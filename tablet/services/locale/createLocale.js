@@ -22,6 +22,12 @@ function createTranslator(translations) {
   return translator;
 }
 
+/** A lookup takes as long as drawing its text, so words that take no values are looked up once. */
+function keepingPlainWords(translate) {
+  const kept = {};
+  return (key, values) => (values ? translate(key, values) : (kept[key] ??= translate(key)));
+}
+
 /**
  * The language and weight unit in force, with the words that follow from them. A choice on Login
  * comes first and lasts for one visit; then the member's own, the gym's, and the device's.
@@ -40,7 +46,7 @@ export function createLocale({ translations, deviceLanguages, station, visit }) 
 
     const current = getState();
     if (language === current.language && weightUnit === current.format.weightUnit) return;
-    const t = translator.getFixedT(language);
+    const t = keepingPlainWords(translator.getFixedT(language));
     const describeError = ({ code, retryAfterS }) =>
       t([`errors.${code}`, 'errors.unknown'], { seconds: retryAfterS });
     setState({ language, t, describeError, format: createFormat(t, weightUnit) });

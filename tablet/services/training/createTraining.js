@@ -2,17 +2,22 @@ import { createSampleConverter } from '@gym-station/core/sensor';
 import { createWorkout } from '@gym-station/core/workout';
 import { createStore } from '../store.js';
 import { historyOn } from '../visit/historyOn.js';
+import { rehearse } from './rehearse.js';
 import { createTrace } from './trace.js';
 
 const TICK_MS = 100;
 // Android stops timers in the background, and then the samples have to keep the time.
 const OVERDUE_TICK_MS = 500;
+// About as long as one drawing of the chart takes on a slow tablet.
+const COUNT_DUE_MS = 50;
+// Setup has been drawn by then, and takes no tap yet.
+const REHEARSE_AFTER_MS = 300;
 
 const clock = { nowMs: () => performance.now(), dateMs: () => Date.now() };
 
 /** Runs a workout for whoever is at the machine: feeds it samples and time, and saves it. */
 export function createTraining({ sensorLink, station, visit, sessions, locale, coach, newId }) {
-  const store = createStore({ workout: null });
+  const store = createStore({ workout: null, event: null });
   let current = null;
   let isHandingOver = false;
 
@@ -38,7 +43,7 @@ export function createTraining({ sensorLink, station, visit, sessions, locale, c
     function onChange(snapshot, event) {
       const { session, questions, sets } = snapshot;
       const before = store.getState().workout;
-      store.setState({ workout: snapshot });
+      store.setState({ workout: snapshot, event });
       coach.announce(snapshot, event);
       if (session !== before.session) save(session, { isHeld: questions.length > 0 });
       else if (!session && sets !== before.sets) changedAtMs ??= clock.nowMs();
@@ -88,18 +93,20 @@ export function createTraining({ sensorLink, station, visit, sessions, locale, c
     }
 
     const timer = setInterval(tick, TICK_MS);
+    const rehearsal = setTimeout(rehearse, REHEARSE_AFTER_MS);
     const subscriptions = [sensorLink.onSample(feed), sensorLink.onState(watchSensor)];
-    store.setState({ workout: workout.getSnapshot() });
+    store.setState({ workout: workout.getSnapshot(), event: null });
     watchSensor(sensorLink.getState());
 
     function close() {
       clearInterval(timer);
+      clearTimeout(rehearsal);
       subscriptions.forEach((unsubscribe) => unsubscribe());
       workout.end();
       const { session, questions } = workout.getSnapshot();
       // Nobody is left to answer, so the record goes as it stands.
       if (questions.length > 0) save(session);
-      store.setState({ workout: null });
+      store.setState({ workout: null, event: null });
     }
 
     return opened;
@@ -127,6 +134,7 @@ export function createTraining({ sensorLink, station, visit, sessions, locale, c
     // These change with every sample, so screens read them on their own beat, not from the state.
     nowMs: clock.nowMs,
     workJ: () => current?.workout.workJ() ?? 0,
+    isCountDue: () => current?.workout.isHomeWithin(COUNT_DUE_MS) ?? false,
     trace: () => current?.trace.points() ?? [],
     tempoPath: () => current?.workout.tempoPath() ?? null,
     usualMarkCm: () => current?.workout.usualMarkCm() ?? null,

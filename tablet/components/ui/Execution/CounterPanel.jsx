@@ -1,5 +1,5 @@
 import { nearestPinKg } from '@gym-station/core/workout';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { colors, space, type } from '../../../constants/theme.js';
@@ -15,6 +15,8 @@ import { SetProgress } from './SetProgress.jsx';
 const DIGIT_EMS = { width: 0.66, height: 0.88 };
 const PULSE = { scale: 1.12, durationMs: 220 };
 
+const countOf = ({ sets }) => sets.at(-1).reps.length;
+
 /** What is read from across the machine: the set, the count and the last rep's chips. */
 export function CounterPanel() {
   const { t } = useLocale();
@@ -23,7 +25,7 @@ export function CounterPanel() {
   const counter = (
     <View role="status" aria-label={t('execution.repCount')} style={styles.counter}>
       <View style={styles.room} onLayout={onLayout}>
-        {room && <Count room={room} />}
+        {room && <PulsingCount room={room} />}
       </View>
       <Target />
       <Load />
@@ -42,13 +44,9 @@ export function CounterPanel() {
   );
 }
 
-/** As large as the room allows. It floats in that room, so a new count moves nothing else. */
-function Count({ room }) {
-  const count = useWorkout(({ sets }) => sets.at(-1).reps.length);
-  const digits = Math.max(2, String(count).length);
-  const fontSize = Math.floor(
-    Math.min(room.height / DIGIT_EMS.height, room.width / (digits * DIGIT_EMS.width)),
-  );
+/** It floats in its room, so that a new count moves nothing else. */
+function PulsingCount({ room }) {
+  const count = countOf(useDeferredWorkout());
 
   // The pulse stands in for the buzz on tablets that have no motor.
   const scale = useSharedValue(1);
@@ -60,20 +58,32 @@ function Count({ room }) {
   }, [count, scale]);
 
   return (
-    <Animated.View style={[styles.count, { width: room.width, height: fontSize }, pulse]}>
-      <AppText
-        variant="hero"
-        align="center"
-        style={{ fontSize, lineHeight: fontSize }}
-        color={colors.onDark}
-        allowFontScaling={false}
-        testID="rep-count"
-      >
-        {count}
-      </AppText>
+    <Animated.View style={[styles.count, room, pulse]}>
+      <Count room={room} />
     </Animated.View>
   );
 }
+
+/** As large as the room allows. */
+const Count = memo(function Count({ room }) {
+  const count = useWorkout(countOf);
+  const digits = Math.max(2, String(count).length);
+  const fontSize = Math.floor(
+    Math.min(room.height / DIGIT_EMS.height, room.width / (digits * DIGIT_EMS.width)),
+  );
+  return (
+    <AppText
+      variant="hero"
+      align="center"
+      style={{ fontSize, lineHeight: room.height }}
+      color={colors.onDark}
+      allowFontScaling={false}
+      testID="rep-count"
+    >
+      {count}
+    </AppText>
+  );
+});
 
 /** An open set shows the load that it asks. In rest, that would be taken for the next set's. */
 function describeLoad({ isClosed, targetLoadKg, enteredKg, measuredKg }, { t, format }) {

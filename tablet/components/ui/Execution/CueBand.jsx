@@ -1,13 +1,11 @@
 import { useLocale } from '../../../hooks/useLocale.js';
 import { useTimeLeftMs } from '../../../hooks/usePolled.js';
-import { useWorkout } from '../../../hooks/useWorkout.js';
 import { Band } from './Band.jsx';
 import { describeCue } from './verdicts.js';
 
 /** The one thing to tell the lifter now. With nothing to correct, it says how far there is to go. */
-export function CueBand() {
+export function CueBand({ workout }) {
   const locale = useLocale();
-  const workout = useWorkout();
   const { cue, plan, isSensorLost, abortsAtMs } = workout;
 
   if (abortsAtMs !== null) return <PausedSet abortsAtMs={abortsAtMs} />;

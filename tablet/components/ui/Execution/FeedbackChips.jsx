@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../constants/theme.js';
 import { useLocale } from '../../../hooks/useLocale.js';
+import { useSize } from '../../../hooks/useSize.js';
 import { useWorkout } from '../../../hooks/useWorkout.js';
 import { Chip } from '../Chip.jsx';
 import { lookOf } from './verdicts.js';
@@ -19,14 +20,27 @@ function chipsFor({ feedback, tempo }) {
   ].filter(Boolean);
 }
 
+/** They float in room for all of them, so that new chips move nothing else. */
 export function FeedbackChips() {
   const { t } = useLocale();
-  const rep = useWorkout(({ sets }) => sets.at(-1).reps.at(-1));
+  const [room, onLayout] = useSize();
   return (
-    <View role="status" aria-label={t('execution.lastRep')} testID="chips" style={styles.chips}>
-      {rep && chipsFor(rep).map((code, position) => <Verdict key={position} code={code} />)}
+    <View style={styles.room} onLayout={onLayout}>
+      <View
+        role="status"
+        aria-label={t('execution.lastRep')}
+        testID="chips"
+        style={[styles.chips, room]}
+      >
+        <Verdicts />
+      </View>
     </View>
   );
+}
+
+function Verdicts() {
+  const rep = useWorkout(({ sets }) => sets.at(-1).reps.at(-1));
+  return rep && chipsFor(rep).map((code, position) => <Verdict key={position} code={code} />);
 }
 
 /** Praise sinks into the panel, so that only a correction draws the eye. */
@@ -45,11 +59,7 @@ const Verdict = memo(function Verdict({ code }) {
 });
 
 const styles = StyleSheet.create({
-  // Room for all of them, so that the count never moves.
-  chips: {
-    height: MOST_CHIPS * (CHIP_DP + space.sm) - space.sm,
-    justifyContent: 'flex-end',
-    gap: space.sm,
-  },
+  room: { height: MOST_CHIPS * (CHIP_DP + space.sm) - space.sm },
+  chips: { position: 'absolute', overflow: 'hidden', justifyContent: 'flex-end', gap: space.sm },
   chip: { height: CHIP_DP, justifyContent: 'center', paddingVertical: 0 },
 });

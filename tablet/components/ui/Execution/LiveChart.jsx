@@ -51,6 +51,8 @@ function Plot({ size, rangeMark, hasTempo }) {
       usualCm: training.usualMarkCm(),
     }),
     REDRAW_MS,
+    // A drawing begun now would be in the way of the count.
+    training.isCountDue,
   );
   const { minCm, maxCm, maxLoad } = boundsOf({ ...live, rangeMark, weightUnit });
   // Whatever was drawn to one scale stays as it is until the scale changes.

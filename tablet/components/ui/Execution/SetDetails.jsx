@@ -30,7 +30,7 @@ export function SetDetails() {
 
   return (
     <>
-      {headline === 'cue' && <CueBand />}
+      {headline === 'cue' && <CueBand workout={workout} />}
       {headline === 'next' && <NextSet {...next} />}
       {headline === 'question' && <Question question={question} ownerName={ownerName} isLarge />}
       {isResting ? (

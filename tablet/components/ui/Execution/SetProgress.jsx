@@ -1,17 +1,21 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../../constants/theme.js';
 import { useLocale } from '../../../hooks/useLocale.js';
-import { useWorkout } from '../../../hooks/useWorkout.js';
+import { useDeferredWorkout } from '../../../hooks/useWorkout.js';
 import { AppText } from '../AppText.jsx';
 
-/** Which set this is, over one segment for each set of the plan. */
 export function SetProgress() {
-  const { t } = useLocale();
-  const number = useWorkout(({ sets }) => sets.at(-1).number);
-  const kind = useWorkout(({ sets }) => sets.at(-1).kind);
-  const total = useWorkout(({ plan }) => plan.sets.length);
-  const isDone = useWorkout(({ state }) => state !== 'active');
+  const { sets, plan, state } = useDeferredWorkout();
+  const { number, kind } = sets.at(-1);
+  return (
+    <Progress number={number} kind={kind} total={plan.sets.length} isDone={state !== 'active'} />
+  );
+}
 
+/** Which set this is, over one segment for each set of the plan. */
+const Progress = memo(function Progress({ number, kind, total, isDone }) {
+  const { t } = useLocale();
   return (
     <View style={styles.progress}>
       <AppText variant="title" color={colors.onDark} role="heading" aria-level={2} align="center">
@@ -29,7 +33,7 @@ export function SetProgress() {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   progress: { gap: space.sm },
