@@ -9,6 +9,7 @@ import { newId, randomHex } from './native/random.js';
 import { secretStorage } from './native/secrets';
 import { storage } from './native/storage.js';
 import { createRecords } from './records.js';
+import { rehearse } from './rehearse.js';
 import { createLocale } from './locale/createLocale.js';
 import { translations } from './locale/translations.js';
 import { createLogin } from './login/createLogin.js';
@@ -21,6 +22,9 @@ import { toast } from './toast.js';
 import { createCoach } from './training/createCoach.js';
 import { createTraining } from './training/createTraining.js';
 import { createVisit } from './visit/createVisit.js';
+
+// Splash has been drawn by then, and is waiting for the sensor.
+const REHEARSE_AFTER_MS = 500;
 
 /** Builds every service of the app around a sensor link, real or simulated. */
 export function createServices({ sensorLink }) {
@@ -59,6 +63,7 @@ export function createServices({ sensorLink }) {
     }
     onNetworkFound(tryServerAgain);
     onForeground(tryServerAgain);
+    setTimeout(() => rehearse(locale.getState()), REHEARSE_AFTER_MS);
   }
 
   // Android can mount the app anew in a runtime that lives on. A second start would take the

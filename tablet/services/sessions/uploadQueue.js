@@ -3,7 +3,7 @@ import { versionOf } from '../api/http.js';
 import { isQueued, isUnsent, newestFirst } from './entries.js';
 
 // A backlog sent flat out would compete with the live set for the one JavaScript thread.
-const PAUSE_DURING_WORKOUT_MS = 500;
+const PAUSE_DURING_WORKOUT_MS = 1_000;
 
 /**
  * Sends finished workouts one by one, and keeps trying those that get no verdict. `afterSending` is

@@ -2,16 +2,13 @@ import { createSampleConverter } from '@gym-station/core/sensor';
 import { createWorkout } from '@gym-station/core/workout';
 import { createStore } from '../store.js';
 import { historyOn } from '../visit/historyOn.js';
-import { rehearse } from './rehearse.js';
 import { createTrace } from './trace.js';
 
 const TICK_MS = 100;
 // Android stops timers in the background, and then the samples have to keep the time.
 const OVERDUE_TICK_MS = 500;
-// About as long as one drawing of the chart takes on a slow tablet.
-const COUNT_DUE_MS = 50;
-// Setup has been drawn by then, and takes no tap yet.
-const REHEARSE_AFTER_MS = 300;
+// On a slow tablet: time for one drawing of the chart, and then for one of the count.
+const COUNT_NEAR_MS = { before: 60, after: 25 };
 
 const clock = { nowMs: () => performance.now(), dateMs: () => Date.now() };
 
@@ -20,6 +17,7 @@ export function createTraining({ sensorLink, station, visit, sessions, locale, c
   const store = createStore({ workout: null, event: null });
   let current = null;
   let isHandingOver = false;
+  let countedAtMs = -Infinity;
 
   function open({ visitor, machineFunction }) {
     const { gymId, machineId } = station.getState().config;
@@ -43,6 +41,7 @@ export function createTraining({ sensorLink, station, visit, sessions, locale, c
     function onChange(snapshot, event) {
       const { session, questions, sets } = snapshot;
       const before = store.getState().workout;
+      if (event === 'rep_counted') countedAtMs = clock.nowMs();
       store.setState({ workout: snapshot, event });
       coach.announce(snapshot, event);
       if (session !== before.session) save(session, { isHeld: questions.length > 0 });
@@ -93,14 +92,12 @@ export function createTraining({ sensorLink, station, visit, sessions, locale, c
     }
 
     const timer = setInterval(tick, TICK_MS);
-    const rehearsal = setTimeout(rehearse, REHEARSE_AFTER_MS);
     const subscriptions = [sensorLink.onSample(feed), sensorLink.onState(watchSensor)];
     store.setState({ workout: workout.getSnapshot(), event: null });
     watchSensor(sensorLink.getState());
 
     function close() {
       clearInterval(timer);
-      clearTimeout(rehearsal);
       subscriptions.forEach((unsubscribe) => unsubscribe());
       workout.end();
       const { session, questions } = workout.getSnapshot();
@@ -134,7 +131,9 @@ export function createTraining({ sensorLink, station, visit, sessions, locale, c
     // These change with every sample, so screens read them on their own beat, not from the state.
     nowMs: clock.nowMs,
     workJ: () => current?.workout.workJ() ?? 0,
-    isCountDue: () => current?.workout.isHomeWithin(COUNT_DUE_MS) ?? false,
+    isCountNear: () =>
+      clock.nowMs() - countedAtMs < COUNT_NEAR_MS.after ||
+      current?.workout.isHomeWithin(COUNT_NEAR_MS.before),
     trace: () => current?.trace.points() ?? [],
     tempoPath: () => current?.workout.tempoPath() ?? null,
     usualMarkCm: () => current?.workout.usualMarkCm() ?? null,

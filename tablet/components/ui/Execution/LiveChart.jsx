@@ -52,7 +52,7 @@ function Plot({ size, rangeMark, hasTempo }) {
     }),
     REDRAW_MS,
     // A drawing begun now would be in the way of the count.
-    training.isCountDue,
+    training.isCountNear,
   );
   const { minCm, maxCm, maxLoad } = boundsOf({ ...live, rangeMark, weightUnit });
   // Whatever was drawn to one scale stays as it is until the scale changes.
