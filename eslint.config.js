@@ -87,6 +87,7 @@ const SERVER_LAYERS = [
     'secrets.js',
     'time.js',
     'turns.js',
+    'groupedBy.js',
     'spelling.js',
     'translations.js',
     'csv.js',

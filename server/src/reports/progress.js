@@ -3,6 +3,7 @@ import { round } from '@gym-station/core/numbers';
 import { mayFollow } from '../access.js';
 import { findUser } from '../accounts/users.js';
 import { preparedByShape } from '../database/prepared.js';
+import { groupedBy } from '../groupedBy.js';
 import { notFound } from '../http/errors.js';
 import { longRead } from '../http/longRead.js';
 import { loadNames } from '../machines/names.js';
@@ -11,7 +12,6 @@ import { periodOf } from '../sessions/period.js';
 import { filtersIn } from '../sessions/search.js';
 import { localTime } from '../time.js';
 import { timeZonesOf } from '../totals/calendar.js';
-import { groupedBy } from './groupedBy.js';
 
 function trainingIn(sessions) {
   let [sets, reps, fullRangeReps, workJ] = [0, 0, 0, 0];

@@ -2,11 +2,11 @@ import { UPLOAD } from '@gym-station/core/limits';
 import { round, sum } from '@gym-station/core/numbers';
 import { requireRole, STAFF_ROLES } from '../access.js';
 import { inSnapshot } from '../database/transaction.js';
+import { groupedBy } from '../groupedBy.js';
 import { longRead } from '../http/longRead.js';
 import { countMembers } from '../totals/attendance.js';
 import { firstInstant, lastInstant, timeZonesOf } from '../totals/calendar.js';
 import { usageBetween } from '../totals/usage.js';
-import { groupedBy } from './groupedBy.js';
 
 const ALL_TIME = { from: `${UPLOAD.year.min}-01-01`, to: `${UPLOAD.year.max}-12-31` };
 

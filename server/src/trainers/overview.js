@@ -80,7 +80,7 @@ async function withTraining(context, trainerId, grants) {
   const presentFromMs = context.now() - ABSENT_DAYS * millisecondsInDay;
 
   return students.map((student) => {
-    const { newRecords, ...recent } = recents.get(student.id) ?? NOTHING_RECENT;
+    const { newRecords, userId, ...recent } = recents.get(student.id) ?? NOTHING_RECENT;
     const last = lastSessions.get(student.id);
     const flags = {
       absent: !(lasts.get(student.id)?.lastAt > presentFromMs),
@@ -101,7 +101,7 @@ export const listStudents = longRead(import.meta, async (context, trainerId, pag
   if (!memberships.some(({ role }) => role === 'trainer')) {
     throw forbidden('Only a trainer has students.');
   }
-  return readPage(context, {
+  const page = await readPage(context, {
     query: grantsNaming(context, 'studentId', trainerId)
       .where('trainerId', '=', trainerId)
       .where('studentId', 'in', coachedBy(context, trainerId).select('student.userId')),
@@ -109,4 +109,5 @@ export const listStudents = longRead(import.meta, async (context, trainerId, pag
     paging,
     present: (grants) => withTraining(context, trainerId, grants),
   });
+  return JSON.stringify(page);
 });

@@ -1,5 +1,6 @@
 import { findUser } from '../accounts/users.js';
 import { notFound } from '../http/errors.js';
+import { answeringJson } from '../http/longRead.js';
 import { Forbidden, NotFound } from '../http/refusals.js';
 import { NoContent, object, pageOf, PageQuery, UserRef } from '../http/schemas.js';
 import { listStudents } from './overview.js';
@@ -65,7 +66,7 @@ export async function trainerRoutes(app, { context }) {
       querystring: PageQuery,
       response: { 200: pageOf(Student), 403: Forbidden },
     },
-    handler: ({ caller, query }) => listStudents(context, caller.account.userId, query),
+    handler: answeringJson(context, listStudents),
   });
 
   app.delete('/me/students/:user', {

@@ -1,7 +1,10 @@
 import { coaching, nameInGrant, trainersAndStudents } from '../access.js';
+import { groupedBy } from '../groupedBy.js';
 import { notFound } from '../http/errors.js';
 import { readPage } from '../http/pages.js';
 import { toIso } from '../time.js';
+
+const OTHER_SIDE = { studentId: 'trainerId', trainerId: 'studentId' };
 
 /** The grants in which `side` (studentId or trainerId) is the other person, with their names. */
 export const grantsNaming = ({ db }, side, readerId) =>
@@ -20,10 +23,13 @@ export async function withGyms(context, grants, ownSide) {
     .orderBy('gyms.name')
     .execute();
 
-  return grants.map(({ studentId, trainerId, grantedAt, ...person }) => ({
-    ...person,
+  const byPerson = groupedBy(gyms, (gym) => gym[OTHER_SIDE[ownSide]]);
+  return grants.map(({ id, loginId, name, grantedAt }) => ({
+    id,
+    loginId,
+    name,
     grantedAt: toIso(grantedAt),
-    gyms: gyms.filter((gym) => gym.studentId === studentId && gym.trainerId === trainerId),
+    gyms: (byPerson.get(id) ?? []).map((gym) => ({ id: gym.id, name: gym.name })),
   }));
 }
 
