@@ -1,34 +1,63 @@
-// What a rep weighed. A span is `{ start, end }`, each the end of a stroke.
+// What a rep weighed. A stroke or span is `{ start, end }`, each of them `{ index, tMs }`.
 
-import { clamp } from '../numbers.js';
+import { clamp, median } from '../numbers.js';
 import { findIndex } from './trace.js';
 import { GRAVITY_MPS2 } from './work.js';
 
 // The ends of a quick stroke are only known this well, and its force is greatest there.
 const MARGIN_MS = 30;
-// No lifter brakes this hard, at over 1 g, so a stack that does has hit its stops.
-const IMPACT = { lastMs: 50, cmPerMs: 0.025 };
+// Lifters seldom brake harder, so the stops probably helped, and the load cell does not feel those.
+const CARRIED_BRAKING_G = 1;
+// Enough reps for a median to outvote two that were misread.
+const FRICTION_REPS = 5;
+// A machine that drags more than this is broken, or was misread.
+const MOST_FRICTION_SHARE = 0.2;
 
 /**
+ * Returns a function that weighs a rep, or gives 0 if neither stroke was read whole.
+ *
  * A load cell reads m × (g + a), and from rest to rest the acceleration adds up to nothing. So the
- * mean reading over such a span is the weight, whatever the mass. Gives 0 if none was read whole.
+ * mean reading over a stroke is the weight, whatever the mass, but for the friction that adds to it
+ * on the way up and takes from it on the way down. Two strokes give both. Where one has to do, the
+ * friction is that of the reps before.
  */
-export function weigh(trace, { lift, lowering, isHeld }) {
-  const liftsFirst = lift.start.tMs < lowering.start.tMs;
-  const [out, back] = liftsFirst ? [lift, lowering] : [lowering, lift];
-  const whole = { start: out.start, end: back.end };
-  // A held stack hangs from the load cell, but a held press may be sitting on its stops.
-  const carried = liftsFirst && isHeld ? { start: lift.start, end: lowering.start } : lift;
-  const spans = liftsFirst || !isHeld ? [whole, carried, lowering] : [carried, lowering];
+export function createScale(trace) {
+  let frictionShares = [];
 
-  // The load cell never feels the braking of a load that hits its stops.
-  const fromRestToRest = endsInImpact(trace, lowering) ? [] : spans.filter(isSeenWhole);
-  for (const span of [...fromRestToRest, carried]) {
-    const kg = meanKg(trace, span);
-    if (!Number.isNaN(kg)) return kg;
+  function weighByBoth(up, down) {
+    const frictionKg = (up.kg - down.kg) / (up.drag - down.drag);
+    const kg = up.kg - frictionKg * up.drag;
+    if (kg > 0) frictionShares = [...frictionShares, frictionKg / kg].slice(-FRICTION_REPS);
+    return kg;
   }
-  return 0;
+
+  const weighByOne = ({ kg, drag }) =>
+    kg / (1 + drag * clamp(median(frictionShares), 0, MOST_FRICTION_SHARE));
+
+  return function weigh({ lift, lowering, isHeld }) {
+    // A held stack hangs from the load cell, but a held press may be sitting on its stops.
+    const isHanging = isHeld && lift.start.tMs < lowering.start.tMs;
+    const midHold = isHanging ? halfway(lift.end, lowering.start) : null;
+    const up = read(trace, lift, { start: lift.start, end: midHold ?? lift.end });
+    const down = read(trace, lowering, { start: midHold ?? lowering.start, end: lowering.end });
+
+    const isCarriedDown = lowering.end.brakingG <= CARRIED_BRAKING_G;
+    if (down.isWhole && isCarriedDown) return up.isWhole ? weighByBoth(up, down) : weighByOne(down);
+    return Number.isNaN(up.kg) ? 0 : weighByOne(up);
+  };
 }
+
+/** The mean reading over a span about a stroke. `drag` is the share of friction in it, signed. */
+function read(trace, { start, end }, span) {
+  const kg = meanKg(trace, span);
+  return {
+    kg,
+    drag: (Math.sign(end.cm - start.cm) * (end.tMs - start.tMs)) / (span.end.tMs - span.start.tMs),
+    isWhole: !Number.isNaN(kg) && !start.isPredicted && !end.isPredicted,
+  };
+}
+
+const halfway = (from, to) => ({ index: to.index, tMs: (from.tMs + to.tMs) / 2 });
 
 export function highestForceN({ kgAt }, start, end) {
   let highestKg = 0;
@@ -38,18 +67,9 @@ export function highestForceN({ kgAt }, start, end) {
   return highestKg * GRAVITY_MPS2;
 }
 
-const isSeenWhole = ({ start, end }) => !start.isPredicted && !end.isPredicted;
-
 // The load was surely still at its furthest sample, so a span reaches a little towards that.
 const fromMsOf = ({ msAt }, { index, tMs }) => clamp(msAt(index), tMs - MARGIN_MS, tMs);
 const toMsOf = ({ msAt }, { index, tMs }) => clamp(msAt(index), tMs, tMs + MARGIN_MS);
-
-function endsInImpact(trace, { start, end }) {
-  const { cmAt, msAt } = trace;
-  const endMs = toMsOf(trace, end);
-  const before = findIndex(end.index, start.index, (index) => msAt(index) <= endMs - IMPACT.lastMs);
-  return (cmAt(before) - end.cm) / (endMs - msAt(before)) > IMPACT.cmPerMs;
-}
 
 /** NaN if any reading is missing. */
 function meanKg(trace, { start, end }) {

@@ -1,5 +1,5 @@
 import { round, sum } from '../numbers.js';
-import { highestForceN, weigh } from './load.js';
+import { highestForceN } from './load.js';
 import { LIFT } from './segmenter.js';
 import { predictEnds, predictRest } from './strokeEnds.js';
 import { END_SHARE, NEAR_CM, NOISE_CM } from './thresholds.js';
@@ -11,7 +11,7 @@ const msOf = ({ start, end }) => end.tMs - start.tMs;
 const cmOf = ({ start, end }) => Math.abs(end.cm - start.cm);
 
 /** The figures of the rep that these strokes make, with its ends measured from `zeroCm`. */
-export function measureRep(trace, strokes, zeroCm) {
+export function measureRep(strokes, { trace, weigh, zeroCm }) {
   const { out, hold, back, farCm } = findPhases(trace, strokes);
   const liftsFirst = strokes[0].direction === LIFT;
   const [lift, lowering] = liftsFirst ? [out, back] : [back, out];
@@ -32,7 +32,7 @@ export function measureRep(trace, strokes, zeroCm) {
     concentricMs,
     eccentricMs,
     holdMs: isHeld ? Math.round(msOf(hold)) : 0,
-    peakKg: round(weigh(trace, { lift, lowering, isHeld }), 1),
+    peakKg: round(weigh({ lift, lowering, isHeld }), 1),
     peakForceN: round(highestForceN(trace, out.start, back.end), 1),
     workJ: round(workJ, 1),
     unweighedCm: round(unseenCm + sum(strokes.map((stroke) => stroke.unweighedCm)), 2),

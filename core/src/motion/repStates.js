@@ -17,7 +17,6 @@ import { MIN_RANGE_CM, NEAR_CM } from './thresholds.js';
 
 const isRebound = ({ attempt, stroke }) => attempt.length === 1 && stroke.mayBeRebound;
 const isCut = ({ attempt }) => attempt[0].isCut;
-const isInSlack = ({ attempt, machine }) => remainingCm(attempt) <= machine.slackCm;
 const hasRange = ({ attempt }) => reachCm(attempt) >= MIN_RANGE_CM;
 const isPastRacking = ({ attempt, machine }) => reachCm(attempt) >= machine.sureRangeCm;
 
@@ -80,12 +79,14 @@ export const REP_STATES = {
   leaving: [
     // The floor threw it up, not the lifter.
     { on: ['turnsBack'], when: isRebound, to: 'resting' },
+    // It waited less than a rep's length out, with the slack taken up.
+    { on: PEAKS, when: hasPaused, act: 'startFromPause', to: 'away' },
     // Too far for a fidget.
     { on: PEAKS, when: hasRange, to: 'away' },
     // It came out of a gap, so it may have gone much further than was seen.
     { on: ['turnsBack'], when: isCut, to: 'away' },
     // Slack was taken up, or joints gave. The lift has not begun.
-    { on: ARRIVES, when: isInSlack, to: 'resting' },
+    { on: ARRIVES, when: isHome, to: 'resting' },
     ...OVERTIME,
   ],
 

@@ -1,10 +1,11 @@
-import { NEAR_CM, NOISE_CM } from './thresholds.js';
+import { G_CM_PER_MS2, MAX_LIFTER_G, NEAR_CM, NOISE_CM } from './thresholds.js';
 
 // Closer samples are repeats, or come from a sensor faster than lifting can make use of.
 const MIN_INTERVAL_MS = 4;
+// No muscle's force rises and falls by this much between three samples.
 const LOAD_NOISE_SHARE = 0.1;
-// About 2 g and 5 m/s: beyond any lifter, and beyond a falling stack.
-const MAX_ACCELERATION_CM_PER_MS2 = 0.002;
+const MAX_ACCELERATION_CM_PER_MS2 = MAX_LIFTER_G * G_CM_PER_MS2;
+// A stack that has fallen a whole metre is slower.
 const MAX_SPEED_CM_PER_MS = 0.5;
 
 const middleOf = (a, b, c) => Math.max(Math.min(a, b), Math.min(Math.max(a, b), c));
@@ -45,7 +46,7 @@ export function createSampleFilter({ onSample, onJump }) {
   /** A stack can stop dead, or bounce between two samples, but it needs time to gather speed. */
   function longestStepCm(ms) {
     const cmPerMs = Math.max(Math.abs(passed.cmPerMs), Math.abs(passed.earlierCmPerMs));
-    return NEAR_CM + cmPerMs * ms + (MAX_ACCELERATION_CM_PER_MS2 * ms * ms) / 2;
+    return NEAR_CM + cmPerMs * ms + MAX_ACCELERATION_CM_PER_MS2 * ms * ms;
   }
 
   function jump(byCm) {

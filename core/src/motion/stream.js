@@ -1,3 +1,4 @@
+import { createScale } from './load.js';
 import { measureRep } from './measureRep.js';
 import { createRepCounter } from './repCounter.js';
 import { createSampleFilter } from './sampleFilter.js';
@@ -15,6 +16,7 @@ import { createWorkMeter } from './work.js';
 export function followStream({ machine, totals, isAfterGap, onFault, ...listeners }) {
   const trace = createTrace();
   const zero = createZero(machine.outward);
+  const weigh = createScale(trace);
   const meter = createWorkMeter(trace, totals);
   const advance = createSegmenter(trace, { isAfterGap, onSegment: beginSegment });
   const counter = createRepCounter({ ...listeners, machine, measure, onSettle: settleRep });
@@ -37,7 +39,7 @@ export function followStream({ machine, totals, isAfterGap, onFault, ...listener
 
   function measure(strokes) {
     meter.payUntil(Infinity);
-    return measureRep(trace, strokes, zero.cm);
+    return measureRep(strokes, { trace, weigh, zeroCm: zero.cm });
   }
 
   function settleRep(rep) {

@@ -3,10 +3,21 @@
 // The samples from `inner` to `outer` approach an end, forwards or backwards in time.
 
 import { clamp } from '../numbers.js';
-import { DRIFT_CM_PER_MS, END_SHARE, NEAR_CM, STOP, TURN_CM } from './thresholds.js';
+import {
+  DRIFT_CM_PER_MS,
+  END_SHARE,
+  G_CM_PER_MS2,
+  MAX_LIFTER_G,
+  NEAR_CM,
+  STOP,
+  TURN_CM,
+} from './thresholds.js';
 import { findIndex } from './trace.js';
 
+// An encoder at rest flickers by less than this.
 const CLEAR_CM = 0.1;
+// Once it has slowed to a creep, even the gentlest stroke has only this share of its length to go.
+const TAIL_SHARE = 0.003;
 // Three bands of phase, each twice as far out as the last, and all in the nearer 80% of the stroke.
 const BANDS = { starts: [1, 2, 4], end: 8, maxPhase: 1.1 };
 // The ratio of the gaps between the bands' times: 2 under a steady force, about 1.7 when the force
@@ -36,12 +47,36 @@ export function findStart(trace, stroke, end) {
     while (outer > earliest && msAt(index) - msAt(outer) < STOP.ms) outer -= 1;
     return travelAt(index) - travelAt(outer) <= STOP.shareOfPace * stroke.paceCm;
   });
-  return findRest(trace, { inner: end.index, outer, heading: -stroke.direction, farCm: end.cm });
+  const heading = -stroke.direction;
+  return findRest(trace, stroke, { inner: end.index, outer, heading, farCm: end.cm });
 }
 
-export function findEnd(trace, { direction, start }) {
+/** The end of a lowering also has its `brakingG`. */
+export function findEnd(trace, stroke) {
+  const { direction: heading, start } = stroke;
   const inner = trace.kept(start.index);
-  return findRest(trace, { inner, outer: trace.last, heading: direction, farCm: start.cm });
+  const end = findRest(trace, stroke, { inner, outer: trace.last, heading, farCm: start.cm });
+  return heading < 0 ? findLanding(trace, inner, end) : end;
+}
+
+/**
+ * To stop from a speed v within a distance d takes v² / 2d. A load that came in faster than any
+ * lifter could stop it ran into its stops at that speed, however long it then took to settle.
+ */
+function findLanding({ cmAt, msAt }, inner, end) {
+  const landing = { ...end, brakingG: 0 };
+  let to = inner;
+  for (let from = inner; cmAt(from) - end.cm > TURN_CM; from += 1) {
+    // Over less than this, a speed would be mostly noise.
+    while (to < end.index && (to <= from || cmAt(from) - cmAt(to) < TURN_CM)) to += 1;
+    const fromCm = cmAt(from) - end.cm;
+    const toCm = cmAt(to) - end.cm;
+    const cmPerMs = (fromCm - toCm) / (msAt(to) - msAt(from));
+    const brakingG = cmPerMs ** 2 / (fromCm + toCm) / G_CM_PER_MS2;
+    if (brakingG > landing.brakingG) landing.brakingG = brakingG;
+    if (brakingG > MAX_LIFTER_G) landing.tMs = Math.min(landing.tMs, msAt(from) + fromCm / cmPerMs);
+  }
+  return landing;
 }
 
 /** The `start` and `end` of a stroke that is still on its way to `restCm`, or has passed it. */
@@ -62,14 +97,34 @@ export function predictRest({ cmAt, msAt }, otherEnd, outer, cm) {
   return { index: outer, cm, tMs: msAt(outer) + leftMs, isPredicted: true };
 }
 
-function findRest(trace, { inner, outer, heading, farCm }) {
+function findRest(trace, { paceCm }, { inner, outer, heading, farCm }) {
   const index = findFurthest(trace, inner, outer, heading);
   const scatterCm = measureScatterCm(trace, inner, index);
   // The furthest reading is the edge of the scatter, and the load itself is in the middle of it.
   const cm = trace.cmAt(index) - (heading * scatterCm) / 2;
-  const restMs = extrapolateRestMs(trace, { inner, outer: index, cm, farCm, scatterCm });
+  const approach = { inner, outer: index, cm, farCm, scatterCm };
+  const restMs = extrapolateRestMs(trace, withoutCreep(trace, approach, paceCm));
   const [fromMs, toMs] = [Math.min(inner, outer), Math.max(inner, outer)].map(trace.msAt);
   return { index, cm, tMs: Number.isNaN(restMs) ? trace.msAt(index) : clamp(restMs, fromMs, toMs) };
+}
+
+/** A held load sags or creeps on. That travel belongs to the stroke, but its time to the hold. */
+function withoutCreep({ cmAt, msAt }, approach, paceCm) {
+  const { inner, outer, cm, farCm } = approach;
+  const lengthCm = Math.abs(farCm - cm);
+  const creepCmPerMs = (STOP.shareOfPace * paceCm) / STOP.ms;
+  const shortCmAt = (index) => Math.abs(cmAt(index) - cm);
+
+  // The creep ends where the load is furthest behind one that keeps to the fastest pace of a creep.
+  const knee = { index: outer, behindCm: 0 };
+  findIndex(outer, inner, (index) => {
+    const behindCm = creepCmPerMs * Math.abs(msAt(index) - msAt(outer)) - shortCmAt(index);
+    if (behindCm > knee.behindCm) Object.assign(knee, { index, behindCm });
+    return shortCmAt(index) > END_SHARE * lengthCm;
+  });
+  const creepCm = shortCmAt(knee.index) - TAIL_SHARE * lengthCm;
+  if (creepCm <= 0) return approach;
+  return { ...approach, outer: knee.index, cm: cm + Math.sign(farCm - cm) * creepCm };
 }
 
 function findFurthest({ cmAt }, inner, outer, heading) {

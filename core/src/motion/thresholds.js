@@ -24,16 +24,20 @@ export const REBOUND_MS = 250;
 /** Enough for the last 3 cm of a 6-second lowering. */
 export const LANDING_MS = 1_500;
 
+export const G_CM_PER_MS2 = 0.000981;
+/** No lifter speeds a stack up or slows it down harder than this. Only its stops do. */
+export const MAX_LIFTER_G = 2;
+
 /** No working encoder is further off than this. */
 export const NOISE_CM = 0.4;
 /** The slowest load cells read ten times a second, and the slowest encoders show it 50 ms later. */
 export const LOAD_READING_MS = 150;
 
 /**
- * By where a machine starts: the way that a rep sets off, how far the resting place may give, and
- * the range from which a dip cannot be the lifter unracking or racking the load.
+ * By where a machine starts: the way that a rep sets off, and the range from which a dip
+ * cannot be the lifter unracking or racking the load.
  */
 export const MACHINES = {
-  bottom: { outward: 1, slackCm: NEAR_CM, sureRangeCm: MIN_RANGE_CM },
-  top: { outward: -1, slackCm: MIN_RANGE_CM, sureRangeCm: 12 },
+  bottom: { outward: 1, sureRangeCm: MIN_RANGE_CM },
+  top: { outward: -1, sureRangeCm: 12 },
 };

@@ -1,7 +1,18 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { assertNear, joules } from '../truth.js';
-import { detect, drop, hold, lift, move, press, recordAtRest, rep } from './lifting.js';
+import {
+  bounce,
+  detect,
+  drop,
+  feedbackOn,
+  hold,
+  lift,
+  move,
+  press,
+  recordAtRest,
+  rep,
+} from './lifting.js';
 
 const STACK = { kg: 40, hasMass: true };
 const THREE_PACES = [2000, 1000, 600].map((ms) => [move(40, ms), move(0, 1200), hold(430)]);
@@ -42,6 +53,24 @@ describe('the weight lifted', () => {
     for (const fall of [drop(40), move(0, 900, 'accelerating')]) {
       assertWeights(lift([move(40, 1000), fall], STACK).reps, 1);
     }
+  });
+
+  test('is true when the stack is let go and bounces, and that is a drop', () => {
+    for (const bounceCm of [0.3, 1, 2]) {
+      const path = [move(40, 1000), hold(1000), drop(40), bounce(bounceCm)];
+      const { reps } = lift(path, { ...STACK, hz: 50 });
+      assertWeights(reps, 1);
+      assert.ok(feedbackOn(reps)[0].includes('dropped'));
+    }
+  });
+
+  test('leaves out friction, also in a dropped rep that follows whole ones', () => {
+    const path = [move(40, 800), move(0, 2400), hold(500), move(40, 1000), hold(1000), drop(40)];
+    const samples = recordAtRest(path, STACK).map((sample, at, all) => {
+      const way = Math.sign(sample.cm - (all[at - 1] ?? sample).cm);
+      return { ...sample, kg: Math.max(0, sample.kg + 2 * way) };
+    });
+    assertWeights(detect(samples).reps, 2);
   });
 
   test('leaves out the time that the load sits on the floor or on its stops', () => {
