@@ -63,6 +63,7 @@ function createEngine(db, file) {
 
     // A transaction here already excludes every other writer.
     lockRows: (query) => query,
+    planAfresh() {},
 
     // SQLite itself stops reading a scope's index once the limit is out of its reach.
     firstRowsOfEach: (db, scopes, table, narrow) => narrow(db.selectFrom(scopes).crossJoin(table)),

@@ -15,6 +15,13 @@ export const inSnapshot = (context, work) =>
     .setIsolationLevel('repeatable read')
     .execute((db) => work({ ...context, db }));
 
+/** Runs `read` with queries that are planned for their own values, and not for an average gym. */
+export const plannedAfresh = (outer, read) =>
+  inSnapshot(outer, async (context) => {
+    await context.engine.planAfresh(context.db);
+    return read(context);
+  });
+
 /** A transaction during which no other stores or erases a session. */
 export const withSessionsHeld = (outer, work) =>
   inTransaction(outer, async (context) => {

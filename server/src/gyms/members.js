@@ -1,6 +1,7 @@
 import { isActive, nameAtGym, requireRole } from '../access.js';
 import { findUser } from '../accounts/users.js';
 import { matchesSearch } from '../database/queries.js';
+import { plannedAfresh } from '../database/transaction.js';
 import { notFound } from '../http/errors.js';
 import { longRead } from '../http/longRead.js';
 import { readPage } from '../http/pages.js';
@@ -43,16 +44,18 @@ export async function findMember(context, { gymId, userId }) {
 
 export const listMembers = longRead(
   import.meta,
-  (context, callerId, gymId, { role, active, pending, q, ...paging }) =>
-    readPage(context, {
-      query: members(context.db, gymId)
-        .$if(role !== undefined, (query) => query.where('role', '=', role))
-        .$if(active === true, (query) => query.where(isActive(context)))
-        .$if(active === false, (query) => query.where((eb) => eb.not(isActive(context))))
-        .$if(pending !== undefined, (query) => query.where('pending', '=', Number(pending)))
-        .$if(Boolean(q), (query) => query.where(matchesSearch('memberships', q))),
-      keys: ['memberships.joinedAt', 'memberships.userId'],
-      paging,
-      present: (rows) => rows.map((row) => presentStanding(context, row)),
-    }),
+  (outer, callerId, gymId, { role, active, pending, q, ...paging }) =>
+    plannedAfresh(outer, (context) =>
+      readPage(context, {
+        query: members(context.db, gymId)
+          .$if(role !== undefined, (query) => query.where('role', '=', role))
+          .$if(active === true, (query) => query.where(isActive(context)))
+          .$if(active === false, (query) => query.where((eb) => eb.not(isActive(context))))
+          .$if(pending !== undefined, (query) => query.where('pending', '=', Number(pending)))
+          .$if(Boolean(q), (query) => query.where(matchesSearch('memberships', q))),
+        keys: ['memberships.joinedAt', 'memberships.userId'],
+        paging,
+        present: (rows) => rows.map((row) => presentStanding(context, row)),
+      }),
+    ),
 );

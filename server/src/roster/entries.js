@@ -1,7 +1,7 @@
 import { JOIN_CODE_LIFETIME_MS } from '@gym-station/core/limits';
 import { hashCode, newCode } from '../accounts/codes.js';
 import { lookUpEach, matchesSearch } from '../database/queries.js';
-import { inTransaction } from '../database/transaction.js';
+import { inTransaction, plannedAfresh } from '../database/transaction.js';
 import { lockGym, removeMembership } from '../gyms/memberships.js';
 import { ApiError, notFound } from '../http/errors.js';
 import { longRead } from '../http/longRead.js';
@@ -40,17 +40,19 @@ export const findEntries = async (context, gymId, externalIds) =>
 
 export const listEntries = longRead(
   import.meta,
-  (context, callerId, gymId, { q, claimed, ...paging }) =>
-    readPage(context, {
-      query: ofGym(context.db.selectFrom(ENTRIES), gymId)
-        .$if(claimed !== undefined, (query) =>
-          query.where('userId', claimed ? 'is not' : 'is', null),
-        )
-        .$if(Boolean(q), (query) => query.where(matchesSearch('entry', q))),
-      keys: ['entry.createdAt', 'entry.externalId'],
-      paging,
-      present: presentEntries,
-    }),
+  (outer, callerId, gymId, { q, claimed, ...paging }) =>
+    plannedAfresh(outer, (context) =>
+      readPage(context, {
+        query: ofGym(context.db.selectFrom(ENTRIES), gymId)
+          .$if(claimed !== undefined, (query) =>
+            query.where('userId', claimed ? 'is not' : 'is', null),
+          )
+          .$if(Boolean(q), (query) => query.where(matchesSearch('entry', q))),
+        keys: ['entry.createdAt', 'entry.externalId'],
+        paging,
+        present: presentEntries,
+      }),
+    ),
 );
 
 /** Runs `change(context, entry)` in a transaction, during which nobody can claim the entry. */
