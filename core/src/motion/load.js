@@ -34,12 +34,12 @@ export function createScale(trace) {
   const weighByOne = ({ kg, drag }) =>
     kg / (1 + drag * clamp(median(frictionShares), 0, MOST_FRICTION_SHARE));
 
-  return function weigh({ lift, lowering, isHeld }) {
-    // A held stack hangs from the load cell, but a held press may be sitting on its stops.
-    const isHanging = isHeld && lift.start.tMs < lowering.start.tMs;
-    const midHold = isHanging ? halfway(lift.end, lowering.start) : null;
-    const up = read(trace, lift, { start: lift.start, end: midHold ?? lift.end });
-    const down = read(trace, lowering, { start: midHold ?? lowering.start, end: lowering.end });
+  return function weigh({ lift, lowering }) {
+    // At its top a stack hangs from the load cell, but a press may be sitting on its stops.
+    const isHanging = lift.start.tMs < lowering.start.tMs;
+    const top = isHanging ? halfway(lift.end, lowering.start) : null;
+    const up = read(trace, lift, { start: lift.start, end: top ?? lift.end });
+    const down = read(trace, lowering, { start: top ?? lowering.start, end: lowering.end });
 
     const isCarriedDown = lowering.end.brakingG <= CARRIED_BRAKING_G;
     if (down.isWhole && isCarriedDown) return up.isWhole ? weighByBoth(up, down) : weighByOne(down);
@@ -57,7 +57,8 @@ function read(trace, { start, end }, span) {
   };
 }
 
-const halfway = (from, to) => ({ index: to.index, tMs: (from.tMs + to.tMs) / 2 });
+/** Where two spans meet, with no moment in both or in neither. */
+const halfway = (from, to) => ({ index: to.index, tMs: (from.tMs + to.tMs) / 2, isExact: true });
 
 export function highestForceN({ kgAt }, start, end) {
   let highestKg = 0;
@@ -68,8 +69,10 @@ export function highestForceN({ kgAt }, start, end) {
 }
 
 // The load was surely still at its furthest sample, so a span reaches a little towards that.
-const fromMsOf = ({ msAt }, { index, tMs }) => clamp(msAt(index), tMs - MARGIN_MS, tMs);
-const toMsOf = ({ msAt }, { index, tMs }) => clamp(msAt(index), tMs, tMs + MARGIN_MS);
+const fromMsOf = ({ msAt }, { index, tMs, isExact }) =>
+  isExact ? tMs : clamp(msAt(index), tMs - MARGIN_MS, tMs);
+const toMsOf = ({ msAt }, { index, tMs, isExact }) =>
+  isExact ? tMs : clamp(msAt(index), tMs, tMs + MARGIN_MS);
 
 /** NaN if any reading is missing. */
 function meanKg(trace, { start, end }) {

@@ -32,7 +32,7 @@ export function measureRep(strokes, { trace, weigh, zeroCm }) {
     concentricMs,
     eccentricMs,
     holdMs: isHeld ? Math.round(msOf(hold)) : 0,
-    peakKg: round(weigh({ lift, lowering, isHeld }), 1),
+    peakKg: round(weigh({ lift, lowering }), 1),
     peakForceN: round(highestForceN(trace, out.start, back.end), 1),
     workJ: round(workJ, 1),
     unweighedCm: round(unseenCm + sum(strokes.map((stroke) => stroke.unweighedCm)), 2),
