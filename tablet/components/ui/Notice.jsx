@@ -3,21 +3,33 @@ import { radius, space, tones } from '../../constants/theme.js';
 import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
 
+const SIZES = { iconDp: 28, title: 'strong', detail: 'caption' };
+
 /** A message in the flow of a screen: what happened, then what to do. Children go at its end. */
-export function Notice({ tone = 'info', icon, title, detail, style, children }) {
+export function Notice({
+  tone = 'info',
+  icon,
+  title,
+  detail,
+  sizes = SIZES,
+  style,
+  children,
+  ...props
+}) {
   const { text, ground, icon: toneIcon } = tones[tone];
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
       style={[styles.notice, { backgroundColor: ground }, style]}
+      {...props}
     >
-      <Icon name={icon ?? toneIcon} color={text} size={28} />
+      <Icon name={icon ?? toneIcon} color={text} size={sizes.iconDp} />
       <View style={styles.words}>
-        <AppText variant="strong" color={text}>
+        <AppText variant={sizes.title} color={text}>
           {title}
         </AppText>
         {Boolean(detail) && (
-          <AppText variant="caption" color={text}>
+          <AppText variant={sizes.detail} color={text}>
             {detail}
           </AppText>
         )}
