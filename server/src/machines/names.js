@@ -1,5 +1,7 @@
 // A workout keeps the names from its day, so every name that a machine and function have had is kept.
+import { allFunctions } from '../access.js';
 import { preparedForRows } from '../database/prepared.js';
+import { groupedBy } from '../groupedBy.js';
 
 const NAMED = ['machineName', 'functionName', 'muscleGroup'];
 
@@ -23,18 +25,14 @@ async function historiesOf(context, machineIds) {
     context,
     Array.from(new Set(machineIds), (id) => ({ id })),
   );
-  const histories = new Map(rows.map((row) => [functionKey(row), []]));
-  for (const row of rows) histories.get(functionKey(row)).push(row);
-  return histories;
+  return groupedBy(rows, functionKey);
 }
 
 /** Call at the end of each transaction that makes or renames a machine or one of its functions. */
 export async function noteNames(context, machineId) {
   const { db, now } = context;
   const histories = await historiesOf(context, [machineId]);
-  const present = await db
-    .selectFrom('functions')
-    .innerJoin('machines', 'machines.id', 'functions.machineId')
+  const present = await allFunctions(db)
     .select(['machineId', 'functions.id as functionId', 'muscleGroup'])
     .select(['machines.name as machineName', 'functions.name as functionName'])
     .where('machineId', '=', machineId)

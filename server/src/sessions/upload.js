@@ -1,5 +1,6 @@
 import { sum } from '@gym-station/core/numbers';
 import { millisecondsInDay } from 'date-fns/constants';
+import { allFunctions } from '../access.js';
 import { ApiError, invalidField } from '../http/errors.js';
 import { invalidWorkoutToken } from '../tablets/tabletTokens.js';
 import { NO_CONTENT } from './erase.js';
@@ -69,9 +70,7 @@ function placeChecker({ db }) {
     const place = [gymId, machineId, functionId].join('\n');
     if (checked.has(place)) return;
 
-    const functions = await db
-      .selectFrom('functions')
-      .innerJoin('machines', 'machines.id', 'functions.machineId')
+    const functions = await allFunctions(db)
       .select('functions.id')
       .where((eb) => eb.and({ gymId, machineId }))
       .execute();
