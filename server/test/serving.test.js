@@ -2,12 +2,13 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import https from 'node:https';
-import { connect, createServer } from 'node:net';
+import { createConnection, createServer } from 'node:net';
 import { test } from 'node:test';
 import { REQUEST_TIMEOUT_MS } from '@gym-station/core/limits';
 import { sql } from 'kysely';
 import WebSocket from 'ws';
 import { defaultProxyFor } from '../src/cli/serve.js';
+import { connect, using } from '../src/database/connect.js';
 import { startApi } from './support/api.js';
 import { newCertificate } from './support/certificate.js';
 import { assertRefused, countStatuses, times } from './support/client.js';
@@ -97,7 +98,7 @@ async function startRelay() {
   const { hostname, port } = new URL(POSTGRES_URL);
   const relay = { isHung: false };
   const server = createServer((near) => {
-    const far = connect(port || 5432, hostname);
+    const far = createConnection(port || 5432, hostname);
     for (const [from, to] of [
       [near, far],
       [far, near],
@@ -136,5 +137,23 @@ test(
     assert.deepEqual(countStatuses(answers), { 503: 32 });
     assert.equal((await tablet.upload(session)).status, 201);
     assert.equal((await gym.admin.get(`/gyms/${gym.id}/usage`)).totals.sessions, 1);
+  },
+);
+
+test(
+  'a connection that went unanswered is not given to the next query',
+  { skip: !POSTGRES_URL && 'needs PostgreSQL' },
+  async () => {
+    const relay = await startRelay();
+    await using(connect({ url: relay.url }, 'requests'), async ({ db }) => {
+      const ask = () => sql`select 1 as answer`.execute(db);
+      await ask();
+
+      relay.isHung = true;
+      await assert.rejects(ask(), /timeout/);
+      relay.isHung = false;
+
+      assert.deepEqual((await ask()).rows, [{ answer: 1 }]);
+    });
   },
 );

@@ -30,12 +30,20 @@ const FEED_DEFINITIONS = [
    end $$`,
 ];
 
-/** A named statement is planned once per connection, which Kysely has no way to ask for. */
-class NamingClient extends pg.Client {
-  query(text, values, callback) {
-    const isNameable = typeof text === 'string' && Array.isArray(values) && values.length > 0;
-    const statement = isNameable ? { name: hash('sha256', text, 'base64url'), text } : text;
-    return super.query(statement, values, callback);
+// A timeout with a code is PostgreSQL's own answer.
+const isSilent = ({ code, message }) => !code && /timeout/.test(message);
+
+class ServingClient extends pg.Client {
+  async query(text, values = []) {
+    // A named statement is planned once per connection, which Kysely has no way to ask for.
+    const name = values.length > 0 ? hash('sha256', text, 'base64url') : undefined;
+    try {
+      return await super.query({ name, text, values });
+    } catch (error) {
+      // Otherwise the pool would hand this connection to the next request.
+      if (isSilent(error)) this.end();
+      throw error;
+    }
   }
 }
 
@@ -44,11 +52,10 @@ const CONNECT_WITHIN_MS = 4_000;
 const ANSWER_WITHIN_MS = 5_500;
 
 const SERVING = {
-  Client: NamingClient,
+  Client: ServingClient,
   // Connections are renewed now and then, so that the plans of rare statements do not pile up.
   maxLifetimeSeconds: 600,
   query_timeout: ANSWER_WITHIN_MS,
-  pipeline: true, // Only then does pg close a connection whose query has timed out.
 };
 
 // The newest few rows are read in an index's order. Stale statistics must not make that all of them.
@@ -90,8 +97,7 @@ function createEngine(db, settings) {
     storedByKey: '',
     isTransient: (error) =>
       TRANSIENT_CODES.test(error.code) || TRANSIENT_MESSAGES.test(error.message),
-    // A timeout with a code is PostgreSQL's own answer.
-    isSilent: ({ code, message }) => !code && /timeout/.test(message),
+    isSilent,
     isMissingTable: ({ code }) => code === '42P01',
     identity: sql`'settings'::regclass::oid::text`,
     requireSpace() {},
