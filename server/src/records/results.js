@@ -2,6 +2,7 @@
 import { bestsOf, planResult } from '@gym-station/core/progress';
 import { preparedForRows } from '../database/prepared.js';
 import {
+  EXERCISE,
   exerciseKeyOf,
   exercisesOf,
   loadTellingResults,
@@ -90,19 +91,23 @@ export async function addResults(context, entries) {
   );
 }
 
-/** `entries` are the sessions' rows as they were before they were erased, while no upload runs. */
+/** `entries` are one person's sessions at one gym, as they were before they were erased. */
 export async function removeResults(context, entries) {
   const { db } = context;
-  const lostBests = [];
-  for (const entry of entries) {
-    const removed = await db
-      .deleteFrom('results')
-      .where(isThisResult(entry))
-      .returning('isBest')
-      .executeTakeFirst();
-    if (removed?.isBest) lostBests.push(entry);
-  }
+  const startsMs = entries.map(({ startedAt }) => startedAt);
+  const removed = await db
+    .deleteFrom('results')
+    .where((eb) => eb.and(pick(entries[0], ['userId', 'gymId'])))
+    .where((eb) => eb.between('startedAt', Math.min(...startsMs), Math.max(...startsMs)))
+    .where(
+      'position',
+      'in',
+      entries.map(({ position }) => position),
+    )
+    .returning([...EXERCISE, 'isBest'])
+    .execute();
 
+  const lostBests = removed.filter(({ isBest }) => isBest);
   for (const exercise of exercisesOf(lostBests)) {
     const left = db
       .selectFrom('results')

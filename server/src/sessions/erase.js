@@ -3,7 +3,7 @@ import { giveWay, withSessionsHeld } from '../database/transaction.js';
 import { notFound } from '../http/errors.js';
 import { removeFromTotals } from '../totals/totals.js';
 
-const ERASED_AT_ONCE = 25;
+const ERASED_AT_ONCE = 15;
 const DISOWNED_AT_ONCE = 500;
 
 /** A session's content. Its id, gym and owner outlive it, so that a retry cannot bring it back. */

@@ -2,11 +2,13 @@
  * All that is worked out from the sessions and kept: a gym's use, who attended, and their records.
  * Each call belongs in the transaction that stores or erases those sessions' rows.
  */
+import { groupedBy } from '../groupedBy.js';
 import { addResults, removeResults } from '../records/results.js';
 import { addAttendance, recountAttendance } from './attendance.js';
 import { addUsage, removeUsage } from './usage.js';
 
 const identified = (sessions) => sessions.filter(({ userId }) => userId !== null);
+const visitorOf = ({ gymId, userId }) => `${gymId} ${userId}`;
 
 /** The rows come in order of arrival, each with its upload as `session`. */
 export async function addToTotals(context, sessions) {
@@ -18,8 +20,9 @@ export async function addToTotals(context, sessions) {
 
 /** The rows are as they were before they were erased, which happens `withSessionsHeld`. */
 export async function removeFromTotals(context, sessions) {
-  await removeResults(context, identified(sessions));
   await removeUsage(context, sessions);
-  const visitors = new Map(identified(sessions).map((row) => [`${row.gymId} ${row.userId}`, row]));
-  for (const visitor of visitors.values()) await recountAttendance(context, visitor);
+  for (const visits of groupedBy(identified(sessions), visitorOf).values()) {
+    await removeResults(context, visits);
+    await recountAttendance(context, visits[0]);
+  }
 }
