@@ -9,8 +9,8 @@ function remembering(compute) {
   return (key) => known.get(key) ?? known.set(key, compute(key)).get(key);
 }
 
-const offsetMsAt = (timeMs, timeZone) =>
-  tzOffset(timeZone, new Date(timeMs)) * millisecondsInMinute;
+export const offsetMsAt = (timeMs, timeZone) =>
+  Math.round(tzOffset(timeZone, new Date(timeMs)) * millisecondsInMinute);
 
 // Asking Intl, and writing a date, would be a third of a report's work.
 const dayNumbered = remembering((days) => toIso(days * millisecondsInDay).slice(0, 10));

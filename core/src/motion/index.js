@@ -1,3 +1,4 @@
 export { feedbackFor, fullRangeCm } from './feedback.js';
 export { createRepDetector } from './repDetector.js';
-export { GRAVITY_MPS2, joulesToLift, kcalFor } from './work.js';
+export { GRAVITY_MPS2 } from './thresholds.js';
+export { joulesToLift, kcalFor } from './work.js';

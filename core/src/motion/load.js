@@ -1,8 +1,8 @@
 // What a rep weighed. A stroke or span is `{ start, end }`, each of them `{ index, tMs }`.
 
 import { clamp, median } from '../numbers.js';
+import { GRAVITY_MPS2 } from './thresholds.js';
 import { findIndex } from './trace.js';
-import { GRAVITY_MPS2 } from './work.js';
 
 // The ends of a quick stroke are only known this well, and its force is greatest there.
 const MARGIN_MS = 30;

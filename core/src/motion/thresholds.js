@@ -24,7 +24,8 @@ export const REBOUND_MS = 250;
 /** Enough for the last 3 cm of a 6-second lowering. */
 export const LANDING_MS = 1_500;
 
-export const G_CM_PER_MS2 = 0.000981;
+export const GRAVITY_MPS2 = 9.81;
+export const G_CM_PER_MS2 = GRAVITY_MPS2 / 10_000;
 /** No lifter speeds a stack up or slows it down harder than this. Only its stops do. */
 export const MAX_LIFTER_G = 2;
 

@@ -1,6 +1,6 @@
 import { LIFT } from './segmenter.js';
+import { GRAVITY_MPS2 } from './thresholds.js';
 
-export const GRAVITY_MPS2 = 9.81;
 const JOULES_PER_KCAL = 4184;
 const MUSCLE_EFFICIENCY = 0.25;
 

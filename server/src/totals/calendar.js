@@ -1,9 +1,8 @@
 // Local days such as 2026-03-01, and months such as 2026-03.
-import { tzOffset } from '@date-fns/tz';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay } from 'date-fns/constants';
 import { sql } from 'kysely';
 import { preparedForRows } from '../database/prepared.js';
-import { localTime, toIso } from '../time.js';
+import { localTime, offsetMsAt, toIso } from '../time.js';
 
 export const isDay = (dayOrTime) => dayOrTime.length === 10;
 export const monthOf = (day) => day.slice(0, 7);
@@ -20,10 +19,9 @@ export function addMonths(month, count) {
 /** A day's first instant. When the clocks change, its midnight may come twice or not at all. */
 export function startOfDay(day, timeZone) {
   const utcMidnight = Date.parse(day);
-  const midnights = [-millisecondsInDay, millisecondsInDay].map((shiftMs) => {
-    const offsetMinutes = tzOffset(timeZone, new Date(utcMidnight + shiftMs));
-    return utcMidnight - Math.round(offsetMinutes * millisecondsInMinute);
-  });
+  const midnights = [-millisecondsInDay, millisecondsInDay].map(
+    (shiftMs) => utcMidnight - offsetMsAt(utcMidnight + shiftMs, timeZone),
+  );
   const [earlier, later] = midnights.sort((a, b) => a - b);
   return localTime(earlier, timeZone).day < day ? later : earlier;
 }

@@ -11,12 +11,12 @@ const faces = StyleSheet.create(type);
 const inks = sheetOf('color', Object.values(colors));
 const alignments = sheetOf('textAlign', ['left', 'center', 'right']);
 
-/** All text. `variant` names a style in the theme's `type`, and `color` one of its `colors`. */
+/** All text. `variant` names a style in the theme's `type`. */
 export function AppText({ variant = 'body', color = colors.ink, align, style, ...props }) {
   return (
     <Text
       maxFontSizeMultiplier={MOST_FONT_SCALE}
-      style={[faces[variant], inks[color], alignments[align], style]}
+      style={[faces[variant], inks[color] ?? { color }, alignments[align], style]}
       {...props}
     />
   );
