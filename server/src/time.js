@@ -1,4 +1,4 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 
 export const toIso = (timeMs) => (timeMs === null ? null : new Date(timeMs).toISOString());
@@ -35,12 +35,6 @@ export function localTime(timeMs, timeZone) {
     week: dayNumbered(days - daysSinceMonday),
     hour: wall.getUTCHours(),
   };
-}
-
-/** The instant at which a day, such as 2026-03-01, is over in that time zone. */
-export function endOfLocalDay(day, timeZone) {
-  const [year, month, date] = day.split('-').map(Number);
-  return new TZDate(year, month - 1, date + 1, timeZone).getTime();
 }
 
 /** Undefined where it has no name, as with TZ=:/etc/localtime. */

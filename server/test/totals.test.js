@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { inTransaction } from '../src/database/transaction.js';
 import { eraseSessionsOf } from '../src/sessions/erase.js';
 import { createSessionStore } from '../src/sessions/upload.js';
-import { startOfDay } from '../src/totals/calendar.js';
+import { endOfDay, startOfDay } from '../src/totals/calendar.js';
 import { completeTotals, markTotalsStale, rebuildTotals } from '../src/totals/rebuild.js';
 import { startApi } from './support/api.js';
 import { times } from './support/client.js';
@@ -223,4 +223,14 @@ test('rebuild-totals brings back totals that were lost', async () => {
 
   assert.deepEqual(await other.admin.get(`/gyms/${other.id}/usage`), before);
   assert.deepEqual([before.totals.sessions, before.totals.members], [1, 1]);
+});
+
+test('a day ends at the same instant, whatever the server’s own time zone', (t) => {
+  const ownZone = process.env.TZ;
+  t.after(() => (ownZone ? (process.env.TZ = ownZone) : delete process.env.TZ));
+  for (const serverZone of ['UTC', 'America/Sao_Paulo', 'Europe/Lisbon']) {
+    process.env.TZ = serverZone;
+    // Midnight comes twice in the Azores that night, and the day is over at the first.
+    assert.equal(endOfDay('2027-10-30', 'Atlantic/Azores'), Date.UTC(2027, 9, 31, 0));
+  }
 });

@@ -3,7 +3,8 @@ import { lookUpEach, replacing } from '../database/queries.js';
 import { inTransaction } from '../database/transaction.js';
 import { notFound } from '../http/errors.js';
 import { searchTextOf } from '../spelling.js';
-import { endOfLocalDay, toIso } from '../time.js';
+import { toIso } from '../time.js';
+import { endOfDay } from '../totals/calendar.js';
 import { isLastingAdmin, requireAnotherAdmin } from './admins.js';
 
 export const DEFAULT_TERMS = { role: 'student', active: true, endsOn: null };
@@ -77,7 +78,7 @@ function withTerms(before, { role, active, endsOn }, timeZone) {
     role,
     active: Number(active),
     endsOn,
-    endsAt: endsOn && endOfLocalDay(endsOn, timeZone),
+    endsAt: endsOn && endOfDay(endsOn, timeZone),
     revision: before.revision + Number(isChanged),
   };
 }
@@ -132,7 +133,7 @@ export async function moveEndsTo({ db }, gymId, timeZone) {
   for (const { endsOn } of days) {
     await db
       .updateTable('memberships')
-      .set({ endsAt: endOfLocalDay(endsOn, timeZone) })
+      .set({ endsAt: endOfDay(endsOn, timeZone) })
       .where((eb) => eb.and({ gymId, endsOn }))
       .execute();
   }

@@ -26,12 +26,15 @@ export function startOfDay(day, timeZone) {
   return localTime(earlier, timeZone).day < day ? later : earlier;
 }
 
+/** The instant at which a day is over. */
+export const endOfDay = (day, timeZone) => startOfDay(addDays(day, 1), timeZone);
+
 /** The first and the last millisecond of a local day, or of a time. */
 export const firstInstant = (dayOrTime, timeZone) =>
   isDay(dayOrTime) ? startOfDay(dayOrTime, timeZone) : Date.parse(dayOrTime);
 
 export const lastInstant = (dayOrTime, timeZone) =>
-  isDay(dayOrTime) ? startOfDay(addDays(dayOrTime, 1), timeZone) - 1 : Date.parse(dayOrTime);
+  isDay(dayOrTime) ? endOfDay(dayOrTime, timeZone) - 1 : Date.parse(dayOrTime);
 
 const findGyms = preparedForRows(({ db }, gyms) =>
   db
