@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import { preparedForRows } from '../database/prepared.js';
 import { unindexed } from '../database/unindexed.js';
+import { groupedBy } from '../groupedBy.js';
 
 const extreme = (column, operator) =>
   sql.raw(`case when excluded."${column}" ${operator} attendance."${column}"
@@ -17,16 +18,19 @@ const widening = (db) =>
 
 const widen = preparedForRows(({ db }, rows) => widening(db).values(rows));
 
+/** A Map of sessions, with one key for each person at each gym. */
+export const byVisitor = (sessions) =>
+  groupedBy(sessions, ({ gymId, userId }) => `${gymId} ${userId}`);
+
+function attendanceIn(sessions) {
+  const [{ gymId, userId }] = sessions;
+  const startsMs = sessions.map(({ startedAt }) => startedAt);
+  return { gymId, userId, firstAt: Math.min(...startsMs), lastAt: Math.max(...startsMs) };
+}
+
 export function addAttendance(context, sessions) {
-  const rows = new Map();
-  for (const { gymId, userId, startedAt } of sessions) {
-    const key = `${gymId} ${userId}`;
-    const row = rows.get(key) ?? { gymId, userId, firstAt: startedAt, lastAt: startedAt };
-    row.firstAt = Math.min(row.firstAt, startedAt);
-    row.lastAt = Math.max(row.lastAt, startedAt);
-    rows.set(key, row);
-  }
-  const inLockOrder = [...rows.keys()].sort().map((key) => rows.get(key));
+  const visits = byVisitor(sessions);
+  const inLockOrder = [...visits.keys()].sort().map((key) => attendanceIn(visits.get(key)));
   return widen(context, inLockOrder);
 }
 

@@ -2,13 +2,11 @@
  * All that is worked out from the sessions and kept: a gym's use, who attended, and their records.
  * Each call belongs in the transaction that stores or erases those sessions' rows.
  */
-import { groupedBy } from '../groupedBy.js';
 import { addResults, removeResults } from '../records/results.js';
-import { addAttendance, recountAttendance } from './attendance.js';
+import { addAttendance, byVisitor, recountAttendance } from './attendance.js';
 import { addUsage, removeUsage } from './usage.js';
 
 const identified = (sessions) => sessions.filter(({ userId }) => userId !== null);
-const visitorOf = ({ gymId, userId }) => `${gymId} ${userId}`;
 
 /** The rows come in order of arrival, each with its upload as `session`. */
 export async function addToTotals(context, sessions) {
@@ -21,7 +19,7 @@ export async function addToTotals(context, sessions) {
 /** The rows are as they were before they were erased, which happens `withSessionsHeld`. */
 export async function removeFromTotals(context, sessions) {
   await removeUsage(context, sessions);
-  for (const visits of groupedBy(identified(sessions), visitorOf).values()) {
+  for (const visits of byVisitor(identified(sessions)).values()) {
     await removeResults(context, visits);
     await recountAttendance(context, visits[0]);
   }
